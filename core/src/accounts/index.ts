@@ -1,0 +1,4 @@
+export * from './contact';
+export * from './contract';
+export * from './refusals';
+export * from './schemas';

@@ -1,0 +1,4 @@
+export * from './contract';
+export * from './fixes';
+export * from './refusals';
+export * from './schemas';

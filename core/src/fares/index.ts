@@ -1,0 +1,6 @@
+export * from './contract';
+export * from './finalFare';
+export * from './formula';
+export * from './refusals';
+export * from './routing';
+export * from './schemas';

@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './paging';
+export * from './refusal';
+export * from './route';

@@ -1,0 +1,3 @@
+import { defineRefusals } from '../protocol';
+
+export const tourRefusals = defineRefusals({});
