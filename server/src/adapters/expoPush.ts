@@ -1,0 +1,50 @@
+import { SECOND } from '@island-ride/core/time';
+import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
+import pTimeout from 'p-timeout';
+import type { Push, PushOutcome, PushSender } from '../ports';
+
+const TIMEOUT = { milliseconds: 8 * SECOND };
+
+function toMessage({ token, title, body, channel, ttlSeconds, ...target }: Push): ExpoPushMessage {
+  return {
+    to: token,
+    title,
+    body,
+    data: target,
+    channelId: channel,
+    priority: 'high',
+    sound: 'default',
+    ttl: ttlSeconds,
+    interruptionLevel: channel === 'offers' ? 'time-sensitive' : 'active',
+  };
+}
+
+/** Expo's own message quotes the token, so only its code is passed on to be logged. */
+function toFailure({ details }: ExpoPushErrorReceipt): PushOutcome {
+  return details?.error === 'DeviceNotRegistered'
+    ? { status: 'unregistered' }
+    : { status: 'failed', reason: details?.error ?? 'Unknown' };
+}
+
+export function createExpoPush(): PushSender {
+  const expo = new Expo();
+  return {
+    async send(pushes) {
+      const tickets = await pTimeout(
+        expo.sendPushNotificationsAsync(pushes.map(toMessage)),
+        TIMEOUT,
+      );
+      return tickets.map((ticket) =>
+        ticket.status === 'ok' ? { status: 'accepted', ticket: ticket.id } : toFailure(ticket),
+      );
+    },
+    async receipts(tickets) {
+      const receipts = await pTimeout(expo.getPushNotificationReceiptsAsync(tickets), TIMEOUT);
+      return tickets.map((ticket) => {
+        const receipt = receipts[ticket];
+        if (!receipt) return { status: 'accepted', ticket };
+        return receipt.status === 'ok' ? { status: 'delivered' } : toFailure(receipt);
+      });
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { SECOND } from '@island-ride/core/time';
+import type { Authenticate, Caller } from '../../caller';
+import { accountChanged } from '../../realtime';
+import type { Services } from '../../services';
+import { readSession } from './sessions';
+
+/** Bounds how long a process could trust an ended session if it missed the signal. */
+const MEMORY = 5 * SECOND;
+
+/** Remembers sessions briefly, so that the burst of requests from one screen costs one look-up. */
+export function createAuthenticator(services: Services): Authenticate {
+  let known = new Map<string, Caller>();
+  // Replaced and not cleared, so that a look-up under way cannot put back what was forgotten.
+  const forget = (): void => void (known = new Map<string, Caller>());
+  services.bus.on(accountChanged, forget);
+  services.jobs.repeat('forget sessions', MEMORY, forget);
+
+  return async (token) => {
+    const memory = known;
+    const caller = memory.get(token) ?? (await readSession(services, token));
+    if (caller) memory.set(token, caller);
+    return caller;
+  };
+}

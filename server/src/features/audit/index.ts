@@ -1,0 +1,2 @@
+export { differences, logChange } from './log';
+export { startAudit } from './routes';

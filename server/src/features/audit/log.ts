@@ -1,0 +1,69 @@
+import type { FieldChange, LogEntry } from '@island-ride/core/audit';
+import type { Language, Translated } from '@island-ride/core/language';
+import type { Page, SearchRequest } from '@island-ride/core/protocol';
+import { iso } from '@island-ride/core/time';
+import type { Caller } from '../../caller';
+import type { Change } from '../../change';
+import { type Db, json, mentions, newestFirst } from '../../db';
+import { changed } from '../../realtime';
+
+/** The log outlives a deletion, so it names people by `personId` and never in its text. */
+interface Deed {
+  summary: Translated<string>;
+  personId?: string | null;
+  changes?: FieldChange[];
+}
+
+type Fields = Partial<Record<string, string | number | boolean | null>>;
+
+/** The fields to which `edit` gives a new value. */
+export function differences<Edit extends Fields>(
+  before: Record<keyof Edit, Fields[string]>,
+  edit: Edit,
+): FieldChange[] {
+  return Object.entries(edit)
+    .filter(([field, value]) => value !== undefined && value !== before[field])
+    .map(([field, value]) => ({
+      field,
+      from: String(before[field] ?? ''),
+      to: String(value ?? ''),
+    }));
+}
+
+export async function logChange(
+  tx: Change,
+  operator: Pick<Caller, 'id'>,
+  { summary, personId, changes = [] }: Deed,
+): Promise<void> {
+  await tx.db
+    .insertInto('operator_log')
+    .values({
+      operator_id: operator.id,
+      person_id: personId,
+      summary,
+      changes: json(changes),
+      at: tx.now,
+    })
+    .execute();
+  tx.publish('operator', changed('audit'));
+}
+
+export function listLog(
+  db: Db,
+  language: Language,
+  request: SearchRequest,
+): Promise<Page<LogEntry>> {
+  const query = db
+    .selectFrom('operator_log as log')
+    .leftJoin('users as operator', 'operator.id', 'log.operator_id')
+    .leftJoin('users as person', 'person.id', 'log.person_id')
+    .select(['log.seq', 'summary', 'changes', 'at'])
+    .select(['operator.full_name as operatorName', 'person.full_name as personName'])
+    .where(mentions(['summary', 'operator.full_name', 'person.full_name'], request.search));
+  return newestFirst(query, 'log.seq', request, ({ seq, summary, at, ...entry }) => ({
+    ...entry,
+    id: String(seq),
+    summary: summary[language],
+    at: iso(at),
+  }));
+}

@@ -1,0 +1,2 @@
+export { checkIslandOpen } from './closures';
+export { startClosures } from './routes';

@@ -1,0 +1,3 @@
+export { readFareConfig } from './fareConfig';
+export { quoteTrip } from './quote';
+export { startFares } from './routes';

@@ -1,0 +1,41 @@
+import {
+  fareTotal,
+  meteredFare,
+  type Quote,
+  type QuoteRequest,
+  shownFigures,
+} from '@island-ride/core/fares';
+import { CURRENCY } from '@island-ride/core/money';
+import { isAtAirport, islandOfTrip } from '@island-ride/core/places';
+import type { Change } from '../../change';
+import type { Router } from '../../ports';
+import { checkIslandOpen } from '../closures';
+import { readFareConfig } from './fareConfig';
+
+export async function quoteTrip(
+  { db, now }: Pick<Change, 'db' | 'now'>,
+  router: Router,
+  { pickup, dropoff, pickupAt }: QuoteRequest,
+): Promise<Quote> {
+  const island = islandOfTrip(pickup, dropoff);
+  await checkIslandOpen(db, island, pickupAt ?? now);
+
+  const drive = router.route(pickup, dropoff);
+  const { deliveryFee, ...rates } = await readFareConfig(db);
+  const meter = {
+    ...rates,
+    speedKmh: drive.speedKmh,
+    atAirport: [pickup, dropoff].some(isAtAirport),
+  };
+  const fareLines = meteredFare(meter, drive.distanceKm);
+  return {
+    island,
+    ...shownFigures(drive),
+    approximate: drive.approximate,
+    line: drive.line,
+    currency: CURRENCY,
+    fareEstimate: fareTotal(fareLines),
+    fareLines,
+    meter,
+  };
+}

@@ -1,0 +1,66 @@
+import type { Translated } from '@island-ride/core/language';
+import type { PushChannel, Target } from '@island-ride/core/notifications';
+import { sql } from 'kysely';
+import type { Change } from '../../change';
+import { json } from '../../db';
+import { changed, type Signal } from '../../realtime';
+
+export type Wording = Translated<{ title: string; body: string }>;
+
+export interface Notice extends Target {
+  /** Null tells nobody: a caller has no account, and a deleted person no longer has one. */
+  userId: string | null;
+  wording: Wording;
+  /** Someone else whose name or words it holds. It is deleted with their data. */
+  about?: string | null;
+  channel?: PushChannel;
+  /** Confirmations, cancellations and reminders go by e-mail to an account that has no push. */
+  important?: boolean;
+  /** Makes it a push alone, which is never listed and is not sent after this time. */
+  expiresAt?: Date;
+}
+
+export const pushesDue: Signal<null> = { name: 'pushesDue', reach: 'this process' };
+
+/** Stores each notice in its reader's language, with its deliveries, as part of the change. */
+export async function notify(tx: Change, ...notices: Notice[]): Promise<void> {
+  const addressed = notices.filter((notice) => notice.userId !== null);
+  if (addressed.length === 0) return;
+
+  const { rows: deliveries } = await sql<{ step: string }>`
+    with notice as (
+      select gen_random_uuid() as id, given.*, given.wording -> users.language as words
+      from jsonb_to_recordset(${json(addressed)}) as given(
+        "userId" uuid, wording jsonb, about uuid, "targetType" text, "targetId" uuid,
+        prospective boolean, channel text, important boolean, "expiresAt" timestamptz)
+      join users on users.id = given."userId"
+    ), stored as (
+      insert into notifications (id, user_id, about_user_id, title, body, target_type, target_id,
+        prospective, channel, expires_at, created_at)
+      select id, "userId", about, words ->> 'title', words ->> 'body', "targetType", "targetId",
+        prospective is true, coalesce(channel, 'bookings'), "expiresAt", ${tx.now}
+      from notice
+    )
+    insert into deliveries (notification_id, step, session_id, due_at)
+    select notice.id, case when device.id is null then 'mail' else 'push' end, device.id, ${tx.now}
+    from notice
+    left join lateral (
+      select id from sessions where user_id = notice."userId" and push_token is not null for key share
+    ) device on true
+    where device.id is not null or notice.important
+    returning step`.execute(tx.db);
+
+  if (deliveries.some(({ step }) => step === 'push')) tx.signal(pushesDue, null);
+  for (const { userId, expiresAt } of addressed) {
+    if (userId && !expiresAt) tx.publish(`user:${userId}`, changed('notifications'));
+  }
+}
+
+/** Stops the expiring pushes about these bookings that have not left yet. */
+export async function withdrawExpiring(tx: Change, targetIds: string[]): Promise<void> {
+  await tx.db
+    .deleteFrom('notifications')
+    .where('target_id', 'in', targetIds)
+    .where('expires_at', 'is not', null)
+    .execute();
+}

@@ -1,0 +1,1 @@
+export { startOffice } from './routes';

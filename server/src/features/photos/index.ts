@@ -1,0 +1,1 @@
+export { startPhotos } from './routes';

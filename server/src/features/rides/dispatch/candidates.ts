@@ -1,0 +1,78 @@
+import { FIX_STALE_AFTER } from '@island-ride/core/drivers';
+import {
+  ASK_AGAIN_AFTER,
+  type Commitment,
+  type FreeDriver,
+  type WaitingRide,
+} from '@island-ride/core/rides';
+import { earlier } from '@island-ride/core/time';
+import { type NotNull, sql } from 'kysely';
+import type { Change } from '../../../change';
+import type { OpenRideRow, RideRow } from '../tables';
+
+export function toCommitment(ride: OpenRideRow, now: Date): Commitment {
+  const due = ride.pickup_at && ride.pickup_at > now ? ride.pickup_at : now;
+  return {
+    pickup: ride.pickup,
+    dropoff: ride.dropoff,
+    pickupAt: ride.started_at ?? due,
+    durationMin: ride.duration_min,
+  };
+}
+
+/** The rides that these drivers have reserved or are driving. */
+export async function readCommitments(
+  { db, now }: Pick<Change, 'db' | 'now'>,
+  driverIds: string[],
+): Promise<(Commitment & { driverId: string | null })[]> {
+  const rides = await db
+    .selectFrom('rides')
+    .selectAll()
+    .where('ended_at', 'is', null)
+    .where(sql<boolean>`coalesce(driver_id, reserved_by) = any(${driverIds})`)
+    .$narrowType<{ pickup: NotNull; dropoff: NotNull }>()
+    .execute();
+  return rides.map((ride) => ({
+    ...toCommitment(ride, now),
+    driverId: ride.driver_id ?? ride.reserved_by,
+  }));
+}
+
+export async function readFreeDrivers(tx: Change): Promise<FreeDriver[]> {
+  const rows = await tx.db
+    .selectFrom('drivers')
+    .innerJoin('users', 'users.id', 'drivers.user_id')
+    .select(['users.id', 'island', 'seats', 'last_lat as lat', 'last_lon as lon'])
+    .where('online_since', 'is not', null)
+    .where('users.suspended_at', 'is', null)
+    .where('last_fix_at', '>', earlier(tx.now, FIX_STALE_AFTER))
+    .where(sql<boolean>`not exists (select from assignments where open and driver_id = users.id)`)
+    .$narrowType<{ island: NotNull; lat: NotNull; lon: NotNull }>()
+    .execute();
+  if (rows.length === 0) return [];
+
+  const drivers = new Map(
+    rows.map((row) => [row.id, { ...row, reservations: [] as Commitment[] }]),
+  );
+  for (const reserved of await readCommitments(tx, [...drivers.keys()])) {
+    drivers.get(String(reserved.driverId))?.reservations.push(reserved);
+  }
+  return [...drivers.values()];
+}
+
+/** For each ride, the drivers who must not be asked. This is the specification's `declinedBy`. */
+export async function readUnwanted(tx: Change, rides: RideRow[]): Promise<Map<string, string[]>> {
+  const { rows } = await sql<{ id: string; unwanted: string[] }>`
+    select id, skipped_drivers || rider_id || array(
+      select driver_id from assignments where ride_id = rides.id and (state = 'declined'
+        or state = 'timed_out' and expires_at > ${earlier(tx.now, ASK_AGAIN_AFTER)})
+      union all select blocked_id from blocks where user_id = rides.rider_id
+      union all select user_id from blocks where blocked_id = rides.rider_id
+    ) as unwanted
+    from rides where id = any(${rides.map((ride) => ride.id)})`.execute(tx.db);
+  return new Map(rows.map(({ id, unwanted }) => [id, unwanted]));
+}
+
+export function toWaitingRide(ride: OpenRideRow, notFor: string[] = []): OpenRideRow & WaitingRide {
+  return { ...ride, pickupAt: ride.pickup_at, durationMin: ride.duration_min, notFor };
+}

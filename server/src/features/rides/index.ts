@@ -1,0 +1,3 @@
+export { readWork } from './dispatch/offers';
+export { isRideMember } from './members';
+export { startRides } from './routes';

@@ -1,0 +1,96 @@
+import { type Contract, isRefusal } from '@island-ride/core/api';
+import type { Ride } from '@island-ride/core/rides';
+import { SECOND } from '@island-ride/core/time';
+import type { Caller } from '../../caller';
+import { type Change, change } from '../../change';
+import { wholeList } from '../../db';
+import type { Call, Handlers } from '../../http';
+import type { Services } from '../../services';
+import { once } from '../accounts';
+import { availabilityChanged } from '../drivers';
+import { bookRide } from './booking';
+import { cancelRide } from './cancelling';
+import { listMessages, sendMessage } from './chat';
+import { acceptRide, declineOffer } from './dispatch/answers';
+import { dispatch } from './dispatch/step';
+import { currentLeg } from './leg';
+import { recordPayment, switchToCash } from './payment';
+import { rateRide } from './ratings';
+import { listOpenRides, listRides, readRide } from './reading';
+import { giveBackRide, rescheduleRide, reserveRide, tendScheduledRides } from './reservations';
+import { dispatchDue } from './signals';
+import { arrive, completeTrip, flagIfStartedBeforeCancel, startTrip } from './steps';
+import { startTracker, type Tracker } from './tracking/tracker';
+
+interface Rides {
+  routes: Handlers<Contract['rides']>;
+  recordFixes: Tracker['record'];
+}
+
+function rideRoutes(services: Services, tracker: Tracker): Rides['routes'] {
+  const { db, router } = services;
+
+  /** A route that changes a ride and answers with the ride as it then stands. */
+  function changing<Input extends { id: string }>(
+    operation: (tx: Change, caller: Caller, input: Input) => Promise<void>,
+  ): (call: Call<Input>) => Promise<Ride> {
+    return async ({ caller, input }) => {
+      await change(services, (tx) => operation(tx, caller, input));
+      return readRide(db, caller, input.id);
+    };
+  }
+
+  return {
+    book: ({ caller, input, attempt }) =>
+      change(services, async (tx) => {
+        const rideId = await once(tx, attempt, (id) =>
+          bookRide(tx, router, { ...input, id, riderId: caller.id }),
+        );
+        return readRide(tx.db, caller, rideId);
+      }),
+    list: ({ caller, input }) => listRides(db, caller, input),
+    open: async ({ caller }) => wholeList(await listOpenRides(db, caller)),
+    get: ({ caller, input }) => readRide(db, caller, input.id),
+    leg: async ({ caller, input }) => currentLeg(router, await readRide(db, caller, input.id)),
+    reschedule: changing((tx, caller, input) => rescheduleRide(tx, router, caller, input)),
+    reserve: ({ caller, input }) => change(services, (tx) => reserveRide(tx, caller, input.id)),
+    giveBack: ({ caller, input }) => change(services, (tx) => giveBackRide(tx, caller, input.id)),
+    accept: changing(acceptRide),
+    decline: ({ caller, input }) => change(services, (tx) => declineOffer(tx, caller, input.id)),
+    arrive: changing(arrive),
+    start: (call) =>
+      changing(startTrip)(call).catch(async (error: unknown) => {
+        if (call.input.at && isRefusal(error, 'WRONG_RIDE_STATUS'))
+          await changing(flagIfStartedBeforeCancel)(call);
+        throw error;
+      }),
+    async complete(call) {
+      await tracker.flush();
+      return changing(completeTrip)(call);
+    },
+    cancel: changing(cancelRide),
+    recordPayment: changing(recordPayment),
+    payCash: changing(switchToCash),
+    rate: changing(rateRide),
+    sendFixes({ caller, input }) {
+      tracker.record(caller.id, input.fixes);
+      return tracker.flush();
+    },
+    messages: {
+      list: ({ caller, input }) => listMessages(db, caller, input),
+      send: ({ caller, input, attempt }) =>
+        change(services, (tx) => sendMessage(tx, caller, input, attempt)),
+    },
+  };
+}
+
+export async function startRides(services: Services): Promise<Rides> {
+  const { bus, jobs } = services;
+  const tracker = await startTracker(services);
+  jobs.repeat('store fixes', SECOND / 2, tracker.flush);
+  jobs.repeat('tend scheduled rides', 5 * SECOND, () => change(services, tendScheduledRides));
+  const dispatchNow = jobs.repeat('dispatch', SECOND, () => change(services, dispatch));
+  bus.on(dispatchDue, dispatchNow);
+  bus.on(availabilityChanged, dispatchNow);
+  return { routes: rideRoutes(services, tracker), recordFixes: tracker.record };
+}

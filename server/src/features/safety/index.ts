@@ -1,0 +1,1 @@
+export { startSafety } from './routes';

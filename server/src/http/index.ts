@@ -1,0 +1,5 @@
+export * from './createHttp';
+export type * from './handlers';
+export * from './registerRoutes';
+export * from './serviceRoutes';
+export * from './webClient';

@@ -1,0 +1,3 @@
+export * from './bus';
+export * from './signals';
+export * from './sockets';
