@@ -1,0 +1,3 @@
+import type { Alarm } from '../ports';
+
+export const alarm = {} as Alarm;

@@ -1,0 +1,3 @@
+import type { DutyLocation } from '../ports';
+
+export const createDutyLocation = (_serverUrl: string): DutyLocation => ({}) as DutyLocation;

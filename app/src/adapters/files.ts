@@ -1,0 +1,3 @@
+import type { Files } from '../ports';
+
+export const files = {} as Files;

@@ -1,0 +1,3 @@
+import type { Geocoder } from '../ports';
+
+export const createGeocoder = (): Geocoder => ({ search: () => [] });

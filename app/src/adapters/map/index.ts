@@ -1,0 +1,3 @@
+import type { MapKit } from '../../ports';
+
+export const createMap = (_serverUrl: string): MapKit => ({ View: () => null, Marker: () => null });

@@ -1,0 +1,56 @@
+import { Target } from '@island-ride/core/notifications';
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+import type { Permission, Push } from '../ports';
+
+/** Android 13 reports "denied" before it has ever asked. */
+function toPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): Permission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+export const push: Push | undefined = {
+  async prepare(channelNames) {
+    Notifications.setNotificationHandler({
+      handleNotification: () =>
+        Promise.resolve({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
+    });
+    const { HIGH, MAX } = Notifications.AndroidImportance;
+    for (const [channel, name] of Object.entries(channelNames)) {
+      await Notifications.setNotificationChannelAsync(channel, {
+        name,
+        importance: channel === 'offers' ? MAX : HIGH,
+        enableVibrate: true,
+      });
+    }
+  },
+  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  requestPermission: async () =>
+    (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied',
+  openSettings: () => Linking.openSettings(),
+  // The project's id comes from `extra.eas.projectId`, which `eas init` writes.
+  token: async () => (await Notifications.getExpoPushTokenAsync()).data,
+  onTap(listener) {
+    let lastOpened: string | undefined;
+    function open(response: Notifications.NotificationResponse | null): void {
+      const request = response?.notification.request;
+      // The push that started the app can be reported both ways.
+      if (!request || request.identifier === lastOpened) return;
+      lastOpened = request.identifier;
+      Notifications.clearLastNotificationResponse();
+      if (Target.allows(request.content.data)) listener(request.content.data);
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    open(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+};

@@ -1,0 +1,164 @@
+import { type ApiClient, createApiClient, type Room } from '@island-ride/core/api';
+import { SECOND } from '@island-ride/core/time';
+import { QueryObserver } from '@tanstack/react-query';
+import { reaction, when } from 'mobx';
+import { AppState } from 'react-native';
+import type { Ports, Stop, Storage } from '../ports';
+import { Cache } from './cache';
+import { Connectivity } from './connectivity';
+import { ServerClock } from './serverClock';
+import { Session } from './session';
+import { Socket } from './socket';
+import { every, POLL_INTERVAL } from './timing';
+
+/** The app's link to its server, from before someone signs in until they sign out. */
+export class Client {
+  readonly cache = new Cache();
+  /** Emptied at sign-out, after which it takes no more writes. */
+  readonly storage: Storage;
+  readonly session: Session;
+  readonly serverClock: ServerClock;
+  readonly connectivity: Connectivity;
+  readonly api: ApiClient;
+  readonly socket: Socket;
+  private readonly stops: Stop[] = [];
+  private isOpen = false;
+  private onSignedOut?: () => void;
+
+  constructor(readonly ports: Ports) {
+    this.storage = {
+      ...ports.storage,
+      setItem: (key, value) =>
+        this.isOpen ? ports.storage.setItem(key, value) : Promise.resolve(),
+    };
+    this.session = new Session(this.storage, ports.tokenStore);
+    this.serverClock = new ServerClock(ports.clock, this.storage);
+    this.connectivity = new Connectivity(ports, this.serverClock);
+    this.api = createApiClient({
+      serverUrl: ports.serverUrl,
+      token: () => this.session.token,
+      fetch: async (url, init) => {
+        const wasSignedIn = this.session.token !== null;
+        const response = await this.connectivity.fetch(url, init);
+        if (response.status === 401 && wasSignedIn) void this.forgetAccount();
+        return response;
+      },
+    });
+    this.socket = new Socket(ports, {
+      onConnected: () => void this.cache.refresh(),
+      onLost: () => this.connectivity.probe(),
+      onRefused: () => void this.forgetAccount(),
+    });
+  }
+
+  open({ onSignedOut }: { onSignedOut: () => void }): Stop {
+    this.isOpen = true;
+    this.onSignedOut = onSignedOut;
+    void this.start();
+    return () => this.close();
+  }
+
+  /** Has something stopped at sign-out. */
+  untilClosed(stop: Stop): void {
+    if (this.isOpen) this.stops.push(stop);
+    else stop();
+  }
+
+  /** Leaves nothing of the account on the phone, and returns to Sign in. */
+  async forgetAccount(): Promise<void> {
+    if (!this.isOpen) return;
+    this.close();
+    const { storage, tokenStore, push } = this.ports;
+    await Promise.allSettled([storage.clear(), tokenStore.clear(), push?.dismissAll()]);
+    this.onSignedOut?.();
+  }
+
+  private async start(): Promise<void> {
+    try {
+      await this.session.restore();
+    } catch {
+      // The keychain is locked. Nobody is signed out for that.
+      return this.untilClosed(this.ports.clock.after(SECOND, () => void this.start()));
+    }
+    await this.serverClock.restore();
+    this.untilClosed(await this.cache.keepIn(this.storage));
+    if (!this.isOpen) return;
+    this.stayInSync();
+    this.untilClosed(
+      when(
+        () => this.session.user !== null,
+        () => this.followAccount(),
+      ),
+    );
+    this.session.markRestored(true);
+  }
+
+  private stayInSync(): void {
+    const { connectivity, session, socket, cache } = this;
+    function resync(): void {
+      void cache.refresh();
+      if (session.token && !socket.isConnected) socket.connect(session.token);
+    }
+    const foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && resync(),
+    );
+    this.untilClosed(() => foreground.remove());
+    this.untilClosed(connectivity.watch());
+    this.untilClosed(
+      reaction(
+        () => connectivity.isOnline,
+        (isOnline) => isOnline && resync(),
+      ),
+    );
+    this.untilClosed(
+      every(this.ports.clock, POLL_INTERVAL, () => {
+        if (session.token && connectivity.isOnline && !socket.isConnected) void cache.refresh();
+      }),
+    );
+    connectivity.probe();
+  }
+
+  private followAccount(): void {
+    const { api, cache, session, socket } = this;
+    if (!session.user || !session.token) return;
+
+    const account = new QueryObserver(cache.queries, {
+      queryKey: ['accounts', 'me'],
+      queryFn: () => api.accounts.me(),
+    });
+    this.untilClosed(
+      account.subscribe(
+        ({ data, isFetching, isSuccess }) => isSuccess && !isFetching && session.setUser(data),
+      ),
+    );
+
+    const follow = (room: Room): Stop =>
+      socket.join(
+        room,
+        (message) => message.type === 'changed' && void cache.refresh(message.topic),
+      );
+    this.untilClosed(follow('everyone'));
+    this.untilClosed(follow(`user:${session.user.id}`));
+    let leaveOffice: Stop | undefined;
+    this.untilClosed(
+      reaction(
+        () => session.user?.role === 'operator',
+        (isOperator) => {
+          leaveOffice?.();
+          if (isOperator) leaveOffice = follow('operator');
+        },
+        { fireImmediately: true },
+      ),
+    );
+    socket.connect(session.token);
+  }
+
+  private close(): void {
+    this.isOpen = false;
+    this.session.markRestored(false);
+    for (const stop of this.stops.splice(0)) stop();
+    this.socket.disconnect();
+    this.cache.queries.clear();
+  }
+}

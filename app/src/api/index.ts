@@ -1,0 +1,7 @@
+export { Client } from './client';
+export { Unreachable } from './connectivity';
+export { ClientProvider, defineStore, useAccount, useClient, useUser } from './context';
+export { useNow, useRoom } from './live';
+export { type Pages, putAnswer, usePages, useRead } from './reading';
+export { every, POLL_INTERVAL } from './timing';
+export { type Attempt, useAction } from './useAction';

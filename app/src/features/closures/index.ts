@@ -1,0 +1,5 @@
+import type { Feature } from '../../navigation';
+
+export const closures: Feature = {};
+
+export const ClosureBanner = (): null => null;

@@ -1,0 +1,13 @@
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
+import type { Feature } from '../../navigation';
+
+export const duty: Feature = {
+  tab: {
+    name: 'Drive',
+    path: 'drive',
+    audience: 'account',
+    icon: CarTaxiFront,
+    label: { en: 'Drive', es: 'Conducir' },
+    component: () => null,
+  },
+};

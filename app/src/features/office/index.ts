@@ -1,0 +1,3 @@
+export { OfficeCard } from './OfficeCard';
+export { OfflineBanner } from './OfflineBanner';
+export { useOffice } from './useOffice';

@@ -1,0 +1,3 @@
+import type { Feature } from '../../navigation';
+
+export const safety: Feature = {};

@@ -1,0 +1,9 @@
+import type { Feature } from '../../navigation';
+
+declare module '../../navigation/feature' {
+  interface Screens {
+    Order: { id: string };
+  }
+}
+
+export const store: Feature = {};

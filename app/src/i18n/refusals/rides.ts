@@ -1,0 +1,43 @@
+import type { rideRefusals } from '@island-ride/core/rides';
+import type { Wordings } from './wordings';
+
+export const rides: Wordings<typeof rideRefusals> = {
+  en: {
+    TOO_MANY_LIVE_RIDES: 'You already have {max} rides under way.',
+    TOO_MANY_SCHEDULED_RIDES: 'You already have {max} rides booked ahead.',
+    OFFER_GONE: 'That offer is no longer open. You are free for the next one.',
+    WRONG_RIDE_STATUS: 'The ride has moved on, so this can no longer be done.',
+    REASON_REQUIRED: 'Give a reason for cancelling.',
+    NO_SHOW_TOO_EARLY: 'Wait 5 minutes after arriving before reporting a no-show.',
+    ALREADY_PAID: 'This ride is already paid.',
+    NOT_A_CARD_RIDE: 'This ride is now paid in cash.',
+    ALREADY_RATED: 'You have already rated this ride.',
+    CHAT_CLOSED: 'The ride has ended, so its chat is closed.',
+    CHAT_FULL: 'This chat is full. Please phone instead.',
+    PICKUP_TOO_SOON: 'Choose a pickup time at least 30 minutes from now.',
+    PICKUP_TOO_FAR_AHEAD: 'Choose a pickup time within 90 days.',
+    ALREADY_RESERVED: 'Another driver has just reserved this ride.',
+    RESERVATION_CLASH: 'This ride clashes with another of yours.',
+    TOO_EARLY_TO_SET_OFF: 'You can set off from 60 minutes before the pickup time.',
+    DRIVER_UNAVAILABLE: 'That driver cannot take this ride now.',
+  },
+  es: {
+    TOO_MANY_LIVE_RIDES: 'Ya tienes {max} viajes en curso.',
+    TOO_MANY_SCHEDULED_RIDES: 'Ya tienes {max} viajes programados.',
+    OFFER_GONE: 'Esa oferta ya no está disponible. Quedas libre para la siguiente.',
+    WRONG_RIDE_STATUS: 'El viaje ha cambiado y esto ya no se puede hacer.',
+    REASON_REQUIRED: 'Indica un motivo para cancelar.',
+    NO_SHOW_TOO_EARLY: 'Espera 5 minutos tras llegar antes de indicar que no se presentó.',
+    ALREADY_PAID: 'Este viaje ya está pagado.',
+    NOT_A_CARD_RIDE: 'Este viaje se paga ahora en efectivo.',
+    ALREADY_RATED: 'Ya calificaste este viaje.',
+    CHAT_CLOSED: 'El viaje terminó y su chat está cerrado.',
+    CHAT_FULL: 'Este chat está lleno. Llama por teléfono.',
+    PICKUP_TOO_SOON: 'Elige una hora de recogida con al menos 30 minutos de antelación.',
+    PICKUP_TOO_FAR_AHEAD: 'Elige una fecha dentro de los próximos 90 días.',
+    ALREADY_RESERVED: 'Otro conductor acaba de reservar este viaje.',
+    RESERVATION_CLASH: 'Este viaje coincide con otro tuyo.',
+    TOO_EARLY_TO_SET_OFF: 'Puedes salir desde 60 minutos antes de la recogida.',
+    DRIVER_UNAVAILABLE: 'Ese conductor no puede tomar este viaje ahora.',
+  },
+};

@@ -1,0 +1,119 @@
+import { hasProfile } from '@island-ride/core/accounts';
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  type LinkingOptions,
+  NavigationContainer,
+  type NavigationState,
+  StackActions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { observer } from 'mobx-react-lite';
+import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useClient, useUser } from '../api';
+import { ClosureBanner } from '../features/closures';
+import { OfflineBanner } from '../features/office';
+import { BannersContext, useColors, useIsWide } from '../ui';
+import type { ScreenParams } from './feature';
+import { FEATURES, firstTab, SCREENS, TABS } from './features';
+import { Gate } from './Gate';
+import { FeaturesContext } from './slots';
+import { TabBar } from './TabBar';
+import { Tabs } from './Tabs';
+import { useNavigator } from './useNavigator';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+const BANNERS = (
+  <>
+    <OfflineBanner />
+    <ClosureBanner />
+  </>
+);
+
+function linksFor(serverUrl: string): LinkingOptions<ScreenParams> {
+  return {
+    prefixes: ['islandride://', serverUrl],
+    config: {
+      path: 'app',
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: { screens: Object.fromEntries(TABS.map(({ name, path }) => [name, path])) },
+        ...Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])),
+      },
+    },
+  };
+}
+
+/** On a wide screen the tabs become a rail that stays beside every screen. */
+const Frame = observer(function Frame({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactNode {
+  const { user, isLookingAround } = useClient().session;
+  const navigator = useNavigator();
+  const hasRail = useIsWide() && (isLookingAround || (user !== null && hasProfile(user)));
+  const [tabs] = state.routes;
+  return (
+    <View style={{ flex: 1, flexDirection: 'row' }}>
+      {hasRail && (
+        <TabBar
+          isRail
+          current={(tabs && getFocusedRouteNameFromRoute(tabs)) ?? firstTab(user)}
+          onOpen={(screen) => navigator.dispatch(StackActions.popTo('Tabs', { screen }))}
+        />
+      )}
+      <View style={{ flex: 1 }}>{children}</View>
+    </View>
+  );
+});
+
+function Watchers(): ReactNode {
+  const user = useUser();
+  if (!user || !hasProfile(user)) return null;
+  return FEATURES.map(({ Watcher }, index) => Watcher && <Watcher key={index} />);
+}
+
+/** After a sign-out `opensLink` is off, so the next person does not land on the last one's page. */
+export function RootNavigator({ opensLink }: { opensLink: boolean }): ReactNode {
+  const { serverUrl } = useClient().ports;
+  const { background } = useColors();
+  const [isReady, setReady] = useState(false);
+  const linking = useMemo(() => linksFor(serverUrl), [serverUrl]);
+  return (
+    <FeaturesContext value={FEATURES}>
+      <BannersContext value={BANNERS}>
+        <NavigationContainer
+          linking={linking}
+          initialState={opensLink ? undefined : { routes: [{ name: 'Tabs' }] }}
+          theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+          documentTitle={{
+            formatter: (options) => [options?.title, 'Island Ride'].filter(Boolean).join(' · '),
+          }}
+          onReady={() => setReady(true)}
+        >
+          <Navigator
+            screenOptions={{ headerShown: false }}
+            layout={(props) => <Frame {...props} />}
+          >
+            {[{ name: 'Tabs', component: Tabs, audience: 'visitor' as const }, ...SCREENS].map(
+              (screen) => (
+                <Screen
+                  key={screen.name}
+                  name={screen.name}
+                  component={screen.component as ComponentType}
+                  layout={({ children }) => <Gate audience={screen.audience}>{children}</Gate>}
+                />
+              ),
+            )}
+          </Navigator>
+          {isReady && <Watchers />}
+        </NavigationContainer>
+      </BannersContext>
+    </FeaturesContext>
+  );
+}

@@ -1,0 +1,7 @@
+/** Each picker resolves to null when it is dismissed. */
+export interface Files {
+  pickPhoto: () => Promise<File | null>;
+  pickSpreadsheet: () => Promise<File | null>;
+  /** Downloads in a browser, and opens the share sheet on a phone. */
+  save: (file: File) => Promise<void>;
+}

@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type Ink, radius, type Tone, useColors } from '../theme';
+
+export type Glyph = LucideIcon;
+
+/** Decoration. The words or the label beside it carry the meaning. */
+export function Icon({
+  glyph: Drawing,
+  tone = 'text',
+  size = 24,
+  filled,
+}: {
+  glyph: Glyph;
+  tone?: Ink;
+  size?: number;
+  filled?: boolean;
+}): ReactNode {
+  const color = useColors()[tone];
+  return (
+    <View aria-hidden>
+      <Drawing color={color} size={size} fill={filled ? color : 'none'} />
+    </View>
+  );
+}
+
+export function IconDisc({
+  glyph,
+  tone = 'primary',
+  size = 44,
+}: {
+  glyph: Glyph;
+  tone?: Tone;
+  size?: number;
+}): ReactNode {
+  const backgroundColor = useColors()[`${tone}Soft`];
+  return (
+    <View style={{ padding: size / 4, borderRadius: radius.round, backgroundColor }}>
+      <Icon glyph={glyph} tone={tone} size={size / 2} />
+    </View>
+  );
+}

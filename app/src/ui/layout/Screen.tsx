@@ -1,0 +1,76 @@
+import { type ReactNode, use } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Text } from '../content/Text';
+import { height, makeStyles, space } from '../theme';
+import { BackButton, Banners, Page, TabActionsContext, useScreenInsets } from './chrome';
+import { Inline } from './Stack';
+
+interface Props {
+  title: string;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** The main action, pinned at the bottom. */
+  footer?: ReactNode;
+  /** Off where the content is a list, which scrolls by itself. */
+  scroll?: boolean;
+  /** For grids and tables, which use a laptop's whole width. */
+  wide?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  actions,
+  footer,
+  scroll = true,
+  wide,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useScreenInsets();
+  const column = [styles.column, wide && styles.wide];
+  return (
+    <Page title={title} style={{ paddingTop: top, paddingBottom: footer ? 0 : bottom }}>
+      <View style={[column, styles.header]}>
+        <Inline gap="md" style={styles.titleRow}>
+          <BackButton />
+          <Text size="title" heading={1} style={styles.fill}>
+            {title}
+          </Text>
+          <Inline>
+            {actions}
+            {use(TabActionsContext)}
+          </Inline>
+        </Inline>
+        <Banners />
+      </View>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.fill]}>{children}</View>
+      )}
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <View style={[column, styles.actions]}>{footer}</View>
+        </View>
+      )}
+    </Page>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  column: { width: '100%', maxWidth: 680, alignSelf: 'center', paddingHorizontal: space.lg },
+  wide: { maxWidth: 1200 },
+  header: { paddingVertical: space.md, gap: space.sm },
+  titleRow: { minHeight: height.touch },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
+  footer: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  actions: { paddingVertical: space.md, gap: space.sm },
+}));

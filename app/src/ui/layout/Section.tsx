@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Text } from '../content/Text';
+import { Inline, Stack } from './Stack';
+
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Stack gap="sm">
+      <Inline spread wrap>
+        <Text heading={2} bold>
+          {title}
+        </Text>
+        {action}
+      </Inline>
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= 800;
+}

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import type { Pages } from '../../api';
+import { commonText, useText } from '../../i18n';
+import { Button } from '../actions/Button';
+import { space } from '../theme';
+import { Loaded } from './Loaded';
+
+export interface PagedListProps<Item> {
+  pages: Pages<Item>;
+  keyOf: (item: Item) => string;
+  children: (item: Item) => ReactElement;
+  empty: ReactNode;
+  header?: ReactNode;
+  skeleton?: ReactNode;
+  columns?: number;
+  gap?: number;
+}
+
+/** A list that loads more as it is scrolled. Its `Screen` takes `scroll={false}`. */
+export function PagedList<Item>({
+  pages,
+  keyOf,
+  children,
+  empty,
+  header,
+  skeleton,
+  columns = 1,
+  gap = space.md,
+}: PagedListProps<Item>): ReactNode {
+  const text = useText(commonText);
+  const cell = { padding: gap / 2 };
+
+  function loadMore(): void {
+    if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      key={columns}
+      tabIndex={0}
+      data={pages.data}
+      numColumns={columns}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <View style={[cell, { width: `${100 / columns}%` }]}>{children(item)}</View>
+      )}
+      onEndReached={loadMore}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -gap / 2 }}
+      contentContainerStyle={{ paddingBottom: space.xl }}
+      ListHeaderComponent={
+        header ? <View style={[cell, { gap: space.md }]}>{header}</View> : undefined
+      }
+      ListEmptyComponent={
+        <View style={cell}>
+          <Loaded read={pages} skeleton={skeleton}>
+            {() => empty}
+          </Loaded>
+        </View>
+      }
+      ListFooterComponent={
+        pages.hasNextPage ? (
+          <Button
+            kind="plain"
+            label={text.showMore}
+            busy={pages.isFetchingNextPage}
+            onPress={loadMore}
+          />
+        ) : undefined
+      }
+    />
+  );
+}
