@@ -1,0 +1,15 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// A real server answers when it is ready, so most updates come outside `act`, as they do on a phone.
+const report = console.error;
+console.error = (message, ...rest) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(message)))
+    report(message, ...rest);
+};

@@ -1,0 +1,75 @@
+import { join } from 'node:path';
+import { expect } from 'vitest';
+import { ROOT } from '../../support/build';
+import { PORT_ZANTE } from '../../support/places';
+import { accessProblems } from './audit';
+
+const PHONE = { width: 390, height: 844 };
+export const LAPTOP = { width: 1280, height: 800 };
+
+const CONTROL_ROLES = ['tab', 'radio', 'checkbox', 'switch', 'link'];
+
+/** Opens the web client in a browser of its own, with `person` signed in if one is given. */
+export async function openTab(
+  browser,
+  url,
+  { person, path = '/app', at = PORT_ZANTE, ...options } = {},
+) {
+  const context = await browser.newContext({
+    viewport: PHONE,
+    // Far from the islands, so that any time shown in the device's own zone is wrong.
+    timezoneId: 'Europe/Berlin',
+    permissions: ['geolocation'],
+    geolocation: { latitude: at.lat, longitude: at.lon },
+    serviceWorkers: 'block',
+    ...options,
+    storageState: person && signedInAs(person, url),
+  });
+  context.setDefaultTimeout(30_000);
+
+  /** Console errors, uncaught errors and requests that leave this machine. A test ends with none. */
+  const complaints = [];
+  context.on('weberror', (error) => complaints.push(error.error().stack));
+  context.on('console', (message) => {
+    if (message.type() === 'error') complaints.push(`${message.text()} ${message.location().url}`);
+  });
+  context.on('request', (request) => {
+    if (!/^(data:|blob:|http:\/\/(127\.0\.0\.1|localhost)[:/])/.test(request.url()))
+      complaints.push(`Request to ${request.url()}`);
+  });
+
+  const page = await context.newPage();
+  await page.goto(url + path);
+
+  const control = (name) =>
+    CONTROL_ROLES.reduce(
+      (found, role) => found.or(page.getByRole(role, { name, exact: true })),
+      page.getByRole('button', { name, exact: true }),
+    ).last();
+
+  return {
+    page,
+    context,
+    complaints,
+    control,
+    tap: (name) => control(name).click(),
+    type: (label, text) =>
+      page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text),
+    sees: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    moveTo: ({ lat, lon }) => context.setGeolocation({ latitude: lat, longitude: lon }),
+
+    /** Audits the screen. With `SHOTS=1`, also saves its picture under `screens/`. */
+    async check(name) {
+      if (process.env.SHOTS) await page.screenshot({ path: join(ROOT, 'screens', `${name}.png`) });
+      expect.soft(await accessProblems(page), name).toEqual([]);
+    },
+  };
+}
+
+function signedInAs({ token, api: _api, ...user }, origin) {
+  const localStorage = [
+    { name: 'token', value: token },
+    { name: 'user', value: JSON.stringify(user) },
+  ];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}

@@ -1,0 +1,43 @@
+import { join } from 'node:path';
+import { launchChromium } from '@island-ride/dev/server/chromium';
+import { expect, test as base } from 'vitest';
+import { ROOT } from '../../support/build';
+import { worldForTest } from '../../support/test';
+import { openTab } from './tab';
+
+/** The production web client in Chromium, against a real server. */
+export const test = base.extend({
+  browser: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const browser = await launchChromium();
+      await provide(browser);
+      await browser.close();
+    },
+    { scope: 'file' },
+  ],
+
+  /** Override it for a world with other ports or settings. */
+  worldOptions: {},
+
+  world: async ({ worldOptions }, provide) =>
+    provide(
+      await worldForTest({ ticking: true, webClient: join(ROOT, 'app/dist'), ...worldOptions }),
+    ),
+
+  open: async ({ browser, world, task }, provide) => {
+    const tabs = [];
+    await provide(async (options) => {
+      const tab = await openTab(browser, world.url, options);
+      tabs.push(tab);
+      return tab;
+    });
+    const complaints = tabs.flatMap((tab) => tab.complaints);
+    for (const [index, { page, context }] of tabs.entries()) {
+      if (task.result?.state === 'fail')
+        await page.screenshot({ path: join(ROOT, 'screens', `failed-${index}.png`) });
+      await context.close();
+    }
+    expect(complaints).toEqual([]);
+  },
+});

@@ -1,0 +1,133 @@
+import { createScratchDatabase } from '@island-ride/dev/server/databases';
+import { apiAt, makeOperator, signUp } from '@island-ride/dev/server/people';
+import { createMailbox, createPushBox } from '@island-ride/dev/server/standIns';
+import { createLog } from '@island-ride/server/adapters/log';
+import { straightLineRouter } from '@island-ride/server/adapters/straightLineRouter';
+import { createServer } from '@island-ride/server/createServer';
+import { serveWebClient } from '@island-ride/server/http/index';
+import { createMovableClock } from './clock';
+import { PORT_ZANTE } from './places';
+import { openSocket } from './socket';
+
+/** A real server on a database of its own, with the people and the clock of one test. */
+export async function startWorld({ ticking = false, webClient, ports, settings } = {}) {
+  const database = await createScratchDatabase();
+  const clock = createMovableClock({ ticking });
+  const [mail, push, logs] = [createMailbox(), createPushBox(), []];
+  const servers = [];
+  const log = createLog('info', { write: (line) => logs.push(JSON.parse(line)) });
+
+  /** Another server on the same database and clock. */
+  async function addServer(port = 0) {
+    const { http, services } = await createServer(
+      { clock, mail, push, log, router: straightLineRouter, ...ports },
+      {
+        databaseUrl: database.url,
+        publicUrl: 'http://localhost',
+        sessionSecret: 's'.repeat(32),
+        ...settings,
+      },
+    );
+    if (webClient) await serveWebClient(http, webClient);
+    const server = { http, services, url: await http.listen({ host: '127.0.0.1', port }) };
+    servers.push(server);
+    await services.jobs.idle();
+    return server;
+  }
+
+  let first = await addServer();
+  let people = 0;
+  let office;
+
+  const world = {
+    url: first.url,
+    databaseUrl: database.url,
+    clock,
+    mail,
+    push,
+    logs,
+    addServer,
+    /** The API with nobody signed in. */
+    visitor: apiAt(first.url),
+    get services() {
+      return first.services;
+    },
+    get db() {
+      return first.services.db;
+    },
+
+    /** Waits for the dispatch step and the pushes that earlier requests set off. */
+    async settle() {
+      for (const { services } of servers) await services.jobs.idle();
+    },
+
+    async restart({ downFor = 0 } = {}) {
+      await first.http.close();
+      await clock.advance(downFor);
+      first = await addServer(Number(new URL(world.url).port));
+    },
+
+    rider(profile) {
+      people += 1;
+      const phone = String(7650000 + people);
+      return signUp(world, {
+        email: `person${people}@example.com`,
+        fullName: `Rider ${people}`,
+        phone,
+        ...profile,
+      });
+    },
+
+    async newOperator(profile) {
+      return makeOperator(
+        first.services,
+        await world.rider({ fullName: 'Office Desk', ...profile }),
+      );
+    },
+
+    /** The same operator every time. */
+    operator: () => (office ??= world.newOperator()),
+
+    /** An approved driver, who is online at `at` unless `online` is false. */
+    async driver({
+      at = PORT_ZANTE,
+      online = true,
+      seats = 6,
+      vehiclePlate = 'TA 482',
+      ...profile
+    } = {}) {
+      const person = await world.rider({ fullName: `Driver ${people + 1}`, ...profile });
+      await person.api.drivers.register({ vehicleMake: 'Toyota HiAce', vehiclePlate, seats });
+      await (await world.operator()).api.operator.drivers.approve({ userId: person.id });
+      const moveTo = ({ lat, lon }) =>
+        person.api.rides.sendFixes({ fixes: [{ lat, lon, at: clock.now().toISOString() }] });
+      if (online) {
+        await moveTo(at);
+        await person.api.drivers.setOnline({ online });
+      }
+      return { ...person, role: 'driver', moveTo };
+    },
+
+    /** A socket that is signed in and has joined `rooms`. */
+    async socket(person, rooms = [], url = world.url) {
+      const socket = await openSocket(url);
+      socket.send({ type: 'auth', token: person.token });
+      await socket.next('ready');
+      for (const room of rooms) {
+        socket.send({ type: 'join', room });
+        await socket.next('joined');
+      }
+      return socket;
+    },
+
+    async close() {
+      for (const { http } of servers) {
+        const closing = http.close();
+        http.server.closeAllConnections();
+        await closing;
+      }
+      await database.drop();
+    },
+  };
+  return world;
+}
