@@ -3,7 +3,17 @@ const LAYERS = [
   ['bookings', 'desk', 'duty', 'journeys', 'operator', 'privacy', 'safety'],
   ['rides', 'tours', 'store'],
   ['drivers'],
-  ['accounts', 'audit', 'closures', 'fares', 'notifications', 'office', 'photos', 'places'],
+  [
+    'accounts',
+    'audit',
+    'closures',
+    'fares',
+    'notifications',
+    'office',
+    'photos',
+    'places',
+    'spreadsheets',
+  ],
 ];
 
 const FEATURES = '^(?:core/src|(?:server|app)/src/features)';
