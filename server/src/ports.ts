@@ -46,6 +46,28 @@ export interface Router {
   route: (from: Point, to: Point) => Drive;
 }
 
+/** A named place or street of a map extract. */
+export interface MapPlace extends Point {
+  name: string;
+  /** Other names that it goes by. */
+  aliases: string[];
+  /** The OpenStreetMap tag that says what it is: `tourism` and `hotel`, or `highway` for a street. */
+  key: string;
+  value: string;
+}
+
+export interface StreetMap {
+  /** Maps enlarge the tiles of this zoom to go closer. */
+  maxZoom: number;
+  /**
+   * A Mapbox vector tile, or null where there is nothing to draw. Its layers are `roads` and
+   * `waterways` (lines), and `landuse` and `water` (polygons). A feature has a `class`, and may
+   * have a `name`.
+   */
+  tile: (z: number, x: number, y: number) => Uint8Array | null;
+  places: MapPlace[];
+}
+
 /** Everything outside the database that the server talks to. An entry point hands these in. */
 export interface Ports {
   clock: Clock;
@@ -53,4 +75,6 @@ export interface Ports {
   mail: MailSender;
   push: PushSender;
   router: Router;
+  /** Only with a map extract. */
+  streetMap?: StreetMap;
 }

@@ -4,3 +4,4 @@ export * from './formula';
 export * from './refusals';
 export * from './routing';
 export * from './schemas';
+export * from './wording';

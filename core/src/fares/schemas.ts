@@ -20,10 +20,13 @@ export type Meter = typeof Meter.infer;
 
 /** A fare's lines add up to its total. */
 export const FareLine = type({
-  kind: "'base' | 'distance' | 'time' | 'minimum' | 'airport' | 'cap'",
+  kind: "'base' | 'distance' | 'time' | 'minimum' | 'airport' | 'cap' | 'zones' | 'passengers' | 'night'",
   amount: Money,
+  /** Kilometres, minutes, passengers or, at night, per cent. */
   'quantity?': 'number',
   'rate?': Money,
+  /** The names of the zones that a fixed fare joins. */
+  'zones?': 'string[]',
 });
 export type FareLine = typeof FareLine.infer;
 
