@@ -1,4 +1,7 @@
-/** Each picker resolves to null when it is dismissed. */
+/**
+ * Each picker resolves to null when it is dismissed. What it gives is for uploading: on a phone,
+ * a file has no `text()` or `arrayBuffer()`.
+ */
 export interface Files {
   pickPhoto: () => Promise<File | null>;
   pickSpreadsheet: () => Promise<File | null>;

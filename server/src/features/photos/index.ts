@@ -1,1 +1,2 @@
+export { photoIdFor, photoUrlOf } from './photos';
 export { startPhotos } from './routes';
