@@ -1,0 +1,56 @@
+import { translated } from '@island-ride/core/language';
+
+export const cancelText = translated({
+  en: {
+    cancelRide: 'Cancel ride',
+    question: 'Cancel this ride?',
+    free: 'Cancelling costs nothing.',
+    yes: 'Yes, cancel it',
+    keep: 'No, keep it',
+    why: 'Why are you cancelling?',
+    another: 'Another reason',
+    yourReason: 'Your reason',
+    needsReason: 'Give a reason first.',
+    noShowFrom: (time: string) => `From ${time} you can report that the rider did not show.`,
+    by: {
+      rider: 'Cancelled by the rider',
+      driver: 'Cancelled by the driver',
+      operator: 'Cancelled by the office',
+    },
+    byYou: 'You cancelled this ride',
+    reasons: {
+      'My plans changed': 'My plans changed',
+      'The driver is taking too long': 'The driver is taking too long',
+      'Wrong pickup or drop-off': 'Wrong pickup or drop-off',
+      'Vehicle trouble': 'Vehicle trouble',
+      'I cannot reach the pickup': 'I cannot reach the pickup',
+      'Rider did not show': 'Rider did not show',
+    },
+  },
+  es: {
+    cancelRide: 'Cancelar viaje',
+    question: '¿Cancelar este viaje?',
+    free: 'Cancelar no cuesta nada.',
+    yes: 'Sí, cancelarlo',
+    keep: 'No, mantenerlo',
+    why: '¿Por qué cancelas?',
+    another: 'Otro motivo',
+    yourReason: 'Tu motivo',
+    needsReason: 'Indica primero un motivo.',
+    noShowFrom: (time) => `Desde las ${time} puedes indicar que el pasajero no se presentó.`,
+    by: {
+      rider: 'Cancelado por el pasajero',
+      driver: 'Cancelado por el conductor',
+      operator: 'Cancelado por la oficina',
+    },
+    byYou: 'Cancelaste este viaje',
+    reasons: {
+      'My plans changed': 'Cambié de planes',
+      'The driver is taking too long': 'El conductor tarda demasiado',
+      'Wrong pickup or drop-off': 'Recogida o destino incorrectos',
+      'Vehicle trouble': 'Problema con el vehículo',
+      'I cannot reach the pickup': 'No puedo llegar a la recogida',
+      'Rider did not show': 'El pasajero no se presentó',
+    },
+  },
+});
