@@ -4,6 +4,7 @@ export { Chip } from './actions/Chip';
 export { dial } from './actions/dial';
 export { IconButton } from './actions/IconButton';
 export { Touchable } from './actions/Touchable';
+export { useShare } from './actions/useShare';
 export { Avatar } from './content/Avatar';
 export { Banner } from './content/Banner';
 export { CountBadge } from './content/CountBadge';
