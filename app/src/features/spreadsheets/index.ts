@@ -1,0 +1,3 @@
+export { ExportButton } from './ExportButton';
+export { PickSheetButton } from './PickSheetButton';
+export { SheetProblems } from './SheetProblems';

@@ -1,0 +1,4 @@
+export * from './cells';
+export * from './numbers';
+export * from './problems';
+export * from './words';
