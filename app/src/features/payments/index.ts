@@ -1,0 +1,2 @@
+export { PaymentActions } from './PaymentActions';
+export { PaymentStatus } from './PaymentStatus';
