@@ -21,6 +21,8 @@ export class Client {
   readonly connectivity: Connectivity;
   readonly api: ApiClient;
   readonly socket: Socket;
+  /** Tells a sign-out from the screens merely being unmounted, which a driver's duty outlives. */
+  wasSignedOut = false;
   private readonly stops: Stop[] = [];
   private isOpen = false;
   private onSignedOut?: () => void;
@@ -67,6 +69,7 @@ export class Client {
   /** Leaves nothing of the account on the phone, and returns to Sign in. */
   async forgetAccount(): Promise<void> {
     if (!this.isOpen) return;
+    this.wasSignedOut = true;
     this.close();
     const { storage, tokenStore, push } = this.ports;
     await Promise.allSettled([storage.clear(), tokenStore.clear(), push?.dismissAll()]);

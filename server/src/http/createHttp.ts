@@ -8,7 +8,7 @@ import type { Ports } from '../ports';
 import type { Settings } from '../settings';
 import { readBodies } from './bodies';
 import { answerError } from './errors';
-import { addSecurityHeaders } from './securityHeaders';
+import { DATA_HEADERS } from './securityHeaders';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -33,11 +33,11 @@ export async function createHttp(
     frameworkErrors: answerError,
   });
 
+  http.decorate('settings', settings);
   http.decorateRequest('caller', null);
   http.setErrorHandler(answerError);
   http.setNotFoundHandler((request, reply) => answerError(refusals.NOT_FOUND(), request, reply));
   await readBodies(http);
-  await addSecurityHeaders(http, settings);
   await http.register(rateLimit, {
     timeWindow: MINUTE,
     cache: 50_000,
@@ -52,7 +52,7 @@ export async function createHttp(
   });
 
   http.addHook('onRequest', (_request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, clock.now().getTime());
+    reply.headers(DATA_HEADERS).header(SERVER_TIME_HEADER, clock.now().getTime());
     done();
   });
   http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
