@@ -1,4 +1,5 @@
 export * from './contact';
 export * from './contract';
 export * from './refusals';
+export * from './reviewers';
 export * from './schemas';

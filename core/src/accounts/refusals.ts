@@ -7,5 +7,6 @@ export const accountRefusals = defineRefusals({
   MAIL_NOT_SENT: [503, 'The e-mail could not be sent. Try again'],
   PROFILE_INCOMPLETE: [403, 'Add your name and phone number first'],
   ACCOUNT_SUSPENDED: [403, 'This account is suspended. Please call the office'],
+  NOT_FOR_REVIEWERS: [409, "That cannot be done with a store reviewer's account"],
   TOO_MANY_PLACES: [409, 'An account keeps at most {max} saved places'],
 });

@@ -88,6 +88,10 @@ export const ridesContract = {
     input: ById.merge(NewRating),
     output: Ride,
   }),
+  emailReceipt: route('account', 'POST /rides/{id}/receipt', {
+    summary: "E-mail a completed ride's receipt to its rider",
+    input: ById,
+  }),
   sendFixes: route('driver', 'POST /driver/fixes', {
     summary: 'Report positions. They are stored when this answers',
     input: type({ fixes: Fixes }),

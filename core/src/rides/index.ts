@@ -2,6 +2,7 @@ export * from './contract';
 export * from './events';
 export * from './marker';
 export * from './matching';
+export * from './receipt';
 export * from './refusals';
 export * from './schedule';
 export * from './schemas';

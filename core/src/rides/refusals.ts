@@ -14,8 +14,11 @@ export const rideRefusals = defineRefusals({
   CHAT_FULL: [409, 'A ride holds at most {max} messages'],
   PICKUP_TOO_SOON: [422, 'Choose a pickup time at least 30 minutes from now'],
   PICKUP_TOO_FAR_AHEAD: [422, 'Choose a pickup time within 90 days'],
+  RETURN_TOO_SOON: [422, 'Choose a return time after the first trip arrives'],
   ALREADY_RESERVED: [409, 'Another driver has reserved this ride'],
   RESERVATION_CLASH: [409, 'This ride clashes with another of yours'],
   TOO_EARLY_TO_SET_OFF: [409, 'You can set off from 60 minutes before the pickup time'],
   DRIVER_UNAVAILABLE: [409, 'That driver cannot take this ride now'],
+  TOO_MANY_RECEIPTS: [429, 'Too many receipts were e-mailed. Try again in an hour'],
+  RIDE_IS_LIVE: [409, 'Ride {reference} must end first'],
 });

@@ -24,6 +24,16 @@ export function checkPickupTime(pickupAt: Moment, now: Moment): void {
   if (lead > MAX_LEAD) throw rideRefusals.PICKUP_TOO_FAR_AHEAD();
 }
 
+/** A return trip leaves no sooner than the first arrives, and needs the usual notice. */
+export function earliestReturn(
+  outward: { pickupAt?: Moment | null; durationMin: number },
+  now: Moment,
+): Date {
+  const arrival = millis(outward.pickupAt ?? now) + outward.durationMin * MINUTE;
+  const earliest = Math.max(arrival, millis(now) + MATCHING_LEAD);
+  return new Date(earliest - (earliest % MINUTE));
+}
+
 export function matchingEnds(pickupAt: Moment | undefined, now: Moment): Date {
   return pickupAt === undefined ? later(now, MATCHING_TIME) : later(pickupAt, MATCHING_GRACE);
 }

@@ -4,7 +4,7 @@ import { Position } from '../drivers';
 import { FareBasis, Quote, QuoteRequest } from '../fares';
 import { Money, PaymentMethod, PaymentState, Price } from '../money';
 import { Line, Place } from '../places';
-import { Id, requiredText, text } from '../protocol';
+import { Id, Instant, requiredText, text } from '../protocol';
 import { Party, RideStatus } from './status';
 
 /** A party of eight needs two taxis. */
@@ -76,6 +76,8 @@ export const NewRide = QuoteRequest.merge({
   'passenger?': Passenger,
   /** A ride that its driver cancelled. That driver is not asked again. */
   'replaces?': Id,
+  /** The way back, at the price that the rider saw for it. Both rides are booked, or neither. */
+  'returnTrip?': { pickupAt: Instant, fareEstimate: Price, 'flightNumber?': FlightNumber },
 });
 export type NewRide = typeof NewRide.infer;
 

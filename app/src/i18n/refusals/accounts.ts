@@ -9,6 +9,7 @@ export const accounts: Wordings<typeof accountRefusals> = {
     MAIL_NOT_SENT: 'We could not send the e-mail. Check the address and try again.',
     PROFILE_INCOMPLETE: 'Add your name and phone number first.',
     ACCOUNT_SUSPENDED: 'This account is suspended. Please call the office.',
+    NOT_FOR_REVIEWERS: "That cannot be done with a store reviewer's account.",
     TOO_MANY_PLACES: 'You can keep {max} saved places. Remove one first.',
   },
   es: {
@@ -18,6 +19,7 @@ export const accounts: Wordings<typeof accountRefusals> = {
     MAIL_NOT_SENT: 'No pudimos enviar el correo. Revisa la dirección e inténtalo de nuevo.',
     PROFILE_INCOMPLETE: 'Primero añade tu nombre y tu teléfono.',
     ACCOUNT_SUSPENDED: 'Esta cuenta está suspendida. Llama a la oficina.',
+    NOT_FOR_REVIEWERS: 'Eso no se puede hacer con una cuenta de revisión.',
     TOO_MANY_PLACES: 'Puedes guardar {max} lugares. Quita uno primero.',
   },
 };

@@ -134,4 +134,11 @@ create table chat_messages (
 );
 create index on chat_messages (ride_id, seq);
 create index on chat_messages (sender_id);
+
+create table receipt_mails (
+  seq bigint generated always as identity primary key,
+  user_id uuid not null references users on delete cascade,
+  sent_at timestamptz not null
+);
+create index on receipt_mails (user_id);
 `;

@@ -1,4 +1,5 @@
 export { once } from './idempotency';
+export { mailNow } from './mailNow';
 export { startAccounts } from './routes';
 export { signedOut } from './sessions';
 export { forgetCodes } from './signIn';

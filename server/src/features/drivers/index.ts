@@ -1,3 +1,3 @@
 export { setDriverStatus } from './applications';
-export { availabilityChanged, lockDriver, toDriver } from './drivers';
+export { availabilityChanged, lockDriver, readDriver, toDriver } from './drivers';
 export { startDrivers } from './routes';

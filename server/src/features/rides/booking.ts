@@ -1,8 +1,9 @@
 import type { QuoteRequest } from '@island-ride/core/fares';
 import { type Money, toCents } from '@island-ride/core/money';
-import { refusals } from '@island-ride/core/protocol';
+import { Refusal, refusals } from '@island-ride/core/protocol';
 import {
   checkPickupTime,
+  earliestReturn,
   matchingEnds,
   MAX_LIVE_RIDES,
   MAX_SCHEDULED_RIDES,
@@ -10,7 +11,7 @@ import {
   rideRefusals,
   SET_OFF_LEAD,
 } from '@island-ride/core/rides';
-import { earlier } from '@island-ride/core/time';
+import { earlier, millis } from '@island-ride/core/time';
 import type { InsertObject } from 'kysely';
 import type { Change } from '../../change';
 import { json, notFound, type Tables } from '../../db';
@@ -99,7 +100,7 @@ interface Booking extends NewRide {
   riderId: string | null;
 }
 
-export async function bookRide(tx: Change, router: Router, booking: Booking): Promise<RideRow> {
+async function bookOneWay(tx: Change, router: Router, booking: Booking): Promise<RideRow> {
   const { riderId, replaces } = booking;
   const isScheduled = booking.pickupAt !== undefined;
   if (riderId) await checkRoomForRide(tx, riderId, isScheduled);
@@ -127,5 +128,28 @@ export async function bookRide(tx: Change, router: Router, booking: Booking): Pr
   announceRide(tx, ride);
   if (isScheduled) await notify(tx, scheduleNotices.booked(ride));
   else tx.signal(dispatchDue, null);
+  return ride;
+}
+
+/** Lets a form show the refusal beside the trip that it concerns. */
+function blameReturnTrip(error: unknown): never {
+  if (!(error instanceof Refusal)) throw error;
+  throw new Refusal(error.status, error.code, error.message, { ...error.data, returnTrip: true });
+}
+
+/** Books the return trip too where there is one, and returns the outward ride. */
+export async function bookRide(tx: Change, router: Router, booking: Booking): Promise<RideRow> {
+  const ride = await bookOneWay(tx, router, booking);
+  const { returnTrip, riderId, passenger, passengers, paymentMethod, pickup, dropoff } = booking;
+  if (!returnTrip) return ride;
+
+  const outward = { pickupAt: ride.pickup_at, durationMin: ride.duration_min };
+  if (millis(returnTrip.pickupAt) < millis(earliestReturn(outward, tx.now))) {
+    blameReturnTrip(rideRefusals.RETURN_TOO_SOON());
+  }
+  // The note stays behind, since it describes the first pickup.
+  const party = { riderId, passenger, passengers, paymentMethod };
+  const wayBack = { ...returnTrip, ...party, pickup: dropoff, dropoff: pickup };
+  await bookOneWay(tx, router, wayBack).catch(blameReturnTrip);
   return ride;
 }

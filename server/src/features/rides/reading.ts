@@ -57,7 +57,10 @@ export function toRide(row: RideWithPeople, reader: Caller): Ride {
     version: row.version,
     status: row.status,
     riderId: row.rider_id,
-    rider: traveller && { fullName: traveller.fullName, phone: mayPhone ? traveller.phone : null },
+    rider: traveller && {
+      fullName: traveller.fullName,
+      phone: mayPhone || reader.id === row.rider_id ? traveller.phone : null,
+    },
     forSomeoneElse: row.passenger !== null,
     driverId: row.driver_id ?? row.reserved_by,
     driver: row.driver && {

@@ -9,7 +9,7 @@ import type { Router } from '../../ports';
 import { lockDriver } from '../drivers';
 import { notify } from '../notifications';
 import { agreeTerms } from './booking';
-import { readCommitments, readUnwanted, toCommitment } from './dispatch/candidates';
+import { isBarred, readCommitments, toCommitment } from './dispatch/candidates';
 import { lockRide, lockRideAs } from './members';
 import { scheduleNotices } from './notices/schedule';
 import type { OpenRideRow, RideRow } from './tables';
@@ -24,8 +24,9 @@ export async function reserveRide(tx: Change, caller: Caller, rideId: string): P
   if (ride.reserved_by === caller.id) return;
   const driver = await lockDriver(tx, caller.id);
   if (!driver.approved || caller.suspended) throw driverRefusals.DRIVER_NOT_APPROVED();
-  const unwanted = (await readUnwanted(tx, [ride])).get(ride.id);
-  if (ride.status !== 'scheduled' || unwanted?.includes(caller.id)) throw refusals.NOT_FOUND();
+  if (ride.status !== 'scheduled' || (await isBarred(tx, rideId, caller.id))) {
+    throw refusals.NOT_FOUND();
+  }
   if (ride.reserved_by) throw rideRefusals.ALREADY_RESERVED();
   if (driver.seats < ride.passengers || driver.island !== ride.island)
     throw rideRefusals.DRIVER_UNAVAILABLE();

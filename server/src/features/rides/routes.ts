@@ -1,6 +1,6 @@
 import { type Contract, isRefusal } from '@island-ride/core/api';
 import type { Ride } from '@island-ride/core/rides';
-import { SECOND } from '@island-ride/core/time';
+import { HOUR, SECOND } from '@island-ride/core/time';
 import type { Caller } from '../../caller';
 import { type Change, change } from '../../change';
 import { wholeList } from '../../db';
@@ -17,9 +17,11 @@ import { currentLeg } from './leg';
 import { recordPayment, switchToCash } from './payment';
 import { rateRide } from './ratings';
 import { listOpenRides, listRides, readRide } from './reading';
+import { emailReceipt, purgeReceiptCounts } from './receipts';
 import { giveBackRide, rescheduleRide, reserveRide, tendScheduledRides } from './reservations';
 import { dispatchDue } from './signals';
 import { arrive, completeTrip, flagIfStartedBeforeCancel, startTrip } from './steps';
+import { purgeTracks } from './tracking/fixes';
 import { startTracker, type Tracker } from './tracking/tracker';
 
 interface Rides {
@@ -72,6 +74,7 @@ function rideRoutes(services: Services, tracker: Tracker): Rides['routes'] {
     recordPayment: changing(recordPayment),
     payCash: changing(switchToCash),
     rate: changing(rateRide),
+    emailReceipt: ({ caller, input }) => emailReceipt(services, caller, input.id),
     sendFixes({ caller, input }) {
       tracker.record(caller.id, input.fixes);
       return tracker.flush();
@@ -89,6 +92,8 @@ export async function startRides(services: Services): Promise<Rides> {
   const tracker = await startTracker(services);
   jobs.repeat('store fixes', SECOND / 2, tracker.flush);
   jobs.repeat('tend scheduled rides', 5 * SECOND, () => change(services, tendScheduledRides));
+  jobs.repeat('purge tracks', HOUR, () => change(services, purgeTracks));
+  jobs.repeat('purge receipt counts', HOUR, () => change(services, purgeReceiptCounts));
   const dispatchNow = jobs.repeat('dispatch', SECOND, () => change(services, dispatch));
   bus.on(dispatchDue, dispatchNow);
   bus.on(availabilityChanged, dispatchNow);

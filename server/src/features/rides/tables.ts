@@ -89,6 +89,8 @@ declare module '../../db/tables' {
       comment: string;
       created_at: Date;
     };
+    /** The last hour's e-mailed receipts, which a limit counts. */
+    receipt_mails: { seq: GeneratedAlways<number>; user_id: string; sent_at: Date };
     chat_messages: {
       id: string;
       seq: GeneratedAlways<number>;

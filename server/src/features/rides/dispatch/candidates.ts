@@ -6,7 +6,7 @@ import {
   type WaitingRide,
 } from '@island-ride/core/rides';
 import { earlier } from '@island-ride/core/time';
-import { type NotNull, sql } from 'kysely';
+import { type NotNull, type RawBuilder, sql } from 'kysely';
 import type { Change } from '../../../change';
 import type { OpenRideRow, RideRow } from '../tables';
 
@@ -60,14 +60,31 @@ export async function readFreeDrivers(tx: Change): Promise<FreeDriver[]> {
   return [...drivers.values()];
 }
 
-/** For each ride, the drivers who must not be asked. This is the specification's `declinedBy`. */
+/** The drivers who may never have a ride: its own rider, those it skips, and those blocked. */
+const BARRED_DRIVERS = sql`array_remove(rides.skipped_drivers || rides.rider_id, null) || array(
+  select blocked_id from blocks where blocks.user_id = rides.rider_id
+  union all select blocks.user_id from blocks where blocked_id = rides.rider_id)`;
+
+/** For a query on `rides`. */
+export function isOpenTo(driverId: string): RawBuilder<boolean> {
+  return sql`${driverId}::uuid <> all(${BARRED_DRIVERS})`;
+}
+
+export async function isBarred(tx: Change, rideId: string, driverId: string): Promise<boolean> {
+  const open = tx.db.selectFrom('rides').select('id').where(isOpenTo(driverId));
+  return !(await open.where('id', '=', rideId).executeTakeFirst());
+}
+
+/**
+ * For each ride, the drivers who must not be asked: the specification's `declinedBy`. Only a ride
+ * booked ahead goes back to one who let its offer time out.
+ */
 export async function readUnwanted(tx: Change, rides: RideRow[]): Promise<Map<string, string[]>> {
   const { rows } = await sql<{ id: string; unwanted: string[] }>`
-    select id, skipped_drivers || rider_id || array(
-      select driver_id from assignments where ride_id = rides.id and (state = 'declined'
-        or state = 'timed_out' and expires_at > ${earlier(tx.now, ASK_AGAIN_AFTER)})
-      union all select blocked_id from blocks where user_id = rides.rider_id
-      union all select user_id from blocks where blocked_id = rides.rider_id
+    select id, ${BARRED_DRIVERS} || array(
+      select driver_id from assignments
+      where ride_id = rides.id and (state = 'declined' or state = 'timed_out'
+        and (rides.pickup_at is null or expires_at > ${earlier(tx.now, ASK_AGAIN_AFTER)}))
     ) as unwanted
     from rides where id = any(${rides.map((ride) => ride.id)})`.execute(tx.db);
   return new Map(rows.map(({ id, unwanted }) => [id, unwanted]));

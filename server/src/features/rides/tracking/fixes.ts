@@ -1,10 +1,12 @@
 import type { Fix, Position } from '@island-ride/core/drivers';
 import type { Island } from '@island-ride/core/places';
-import { iso, type Moment } from '@island-ride/core/time';
+import { DAY, earlier, iso, type Moment } from '@island-ride/core/time';
 import { sql } from 'kysely';
 import type { Change } from '../../../change';
 import { type Db, json } from '../../../db';
 import type { Trip } from '../signals';
+
+const TRACK_LIFETIME = 90 * DAY;
 
 export interface DriverFix extends Fix {
   driverId: string;
@@ -64,6 +66,10 @@ export async function readTrack(db: Db, rideId: string): Promise<Fix[]> {
     .where('ride_id', '=', rideId)
     .execute();
   return rows.map((row) => ({ ...row, at: iso(row.at) }));
+}
+
+export async function purgeTracks(tx: Change): Promise<void> {
+  await tx.db.deleteFrom('fixes').where('at', '<=', earlier(tx.now, TRACK_LIFETIME)).execute();
 }
 
 export async function readTrips(db: Db): Promise<Trip[]> {
