@@ -1,10 +1,7 @@
-import type { Point } from '@island-ride/core/places';
-
-export interface FoundPlace extends Point {
-  name: string;
-  locality: string;
-}
+import type { KnownPlace, PlaceSearch } from '@island-ride/core/places';
 
 export interface Geocoder {
-  search: (query: string, near: Point | null, limit: number) => FoundPlace[];
+  search: PlaceSearch<KnownPlace>;
+  /** Searches these from now on, in place of the bundled places. */
+  load: (places: readonly KnownPlace[]) => void;
 }

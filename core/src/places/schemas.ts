@@ -21,3 +21,74 @@ export const ChosenPlace = Point.merge({ address: Address });
 /** GeoJSON positions: longitude, then latitude. */
 export const Line = type(['number', 'number']).array();
 export type Line = typeof Line.infer;
+
+export const PLACE_KINDS = [
+  'town',
+  'village',
+  'neighbourhood',
+  'street',
+  'airport',
+  'port',
+  'hotel',
+  'beach',
+  'sight',
+  'restaurant',
+  'shop',
+  'hospital',
+  'school',
+  'church',
+  'other',
+] as const;
+
+export const PlaceKind = type.enumerated(...PLACE_KINDS);
+export type PlaceKind = typeof PlaceKind.infer;
+
+/** A place that search can find. */
+export const KnownPlace = Point.merge({
+  id: 'string',
+  name: 'string',
+  aliases: 'string[]',
+  kind: PlaceKind,
+  locality: 'string',
+  island: Island,
+  /** Its pin may be about a kilometre out. */
+  approximate: 'boolean',
+});
+export type KnownPlace = typeof KnownPlace.infer;
+
+/** A place as the operator sees it. */
+export const ManagedPlace = KnownPlace.merge({
+  origin: "'bundled' | 'extract' | 'operator'",
+  hidden: 'boolean',
+});
+export type ManagedPlace = typeof ManagedPlace.infer;
+
+/** Every phone keeps a copy of the operator's places. */
+export const MAX_PLACE_EDITS = 3000;
+
+export const Aliases = requiredText(100).array().atMostLength(10);
+
+export const PlaceDetails = Point.merge({
+  name: requiredText(100),
+  kind: PlaceKind,
+  'aliases?': Aliases,
+  'approximate?': 'boolean',
+  'hidden?': 'boolean',
+});
+export type PlaceDetails = typeof PlaceDetails.infer;
+
+/** How the server's places differ from those that the app was released with. */
+export const PlaceUpdates = type({
+  revision: 'string',
+  places: KnownPlace.array(),
+  hiddenIds: 'string[]',
+});
+export type PlaceUpdates = typeof PlaceUpdates.infer;
+
+export const MapSource = type({
+  /** An outside tile source, in place of the built-in map. */
+  styleUrl: 'string | null',
+  /** The version of the server's own street tiles, where it has any. */
+  streets: 'string | null',
+});
+export type MapSource = typeof MapSource.infer;

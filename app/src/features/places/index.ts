@@ -1,3 +1,63 @@
-import type { Feature } from '../../navigation';
+import { type Feature, lazyScreen } from '../../navigation';
+import { PlaceOnMapScreen } from './PlaceOnMapScreen';
+import { PlaceSearchScreen } from './PlaceSearchScreen';
+import { PlacesWatcher } from './PlacesWatcher';
+import { EditSavedPlaceScreen, NewSavedPlaceScreen } from './saved/SavedPlaceScreen';
+import { SavedPlacesSection } from './saved/SavedPlacesSection';
 
-export const places: Feature = {};
+export { Car } from './Car';
+export { useHere } from './here';
+export { savedPlaceIcon } from './icons';
+export { InlineMap } from './InlineMap';
+export { LocationBanner } from './LocationBanner';
+export { DropoffMarker, MeMarker, PickupMarker, PlaceMarker } from './markers';
+export { type PickedPlace, usePickPlace } from './picking';
+export { useSavedPlaces, useSavePlace } from './saved/savedPlaces';
+
+declare module '../../navigation/feature' {
+  interface Screens {
+    PlaceSearch: undefined;
+    PlaceOnMap: undefined;
+    NewSavedPlace: { lat: string; lon: string; address: string } | undefined;
+    EditSavedPlace: { id: string };
+    ConsolePlaces: undefined;
+    ConsoleNewPlace: undefined;
+    ConsolePlace: { id: string };
+  }
+}
+
+const loadConsole = (): Promise<typeof import('./console')> => import('./console');
+
+export const places: Feature = {
+  screens: {
+    PlaceSearch: { component: PlaceSearchScreen, path: 'places/search', audience: 'visitor' },
+    PlaceOnMap: { component: PlaceOnMapScreen, path: 'places/map', audience: 'visitor' },
+    NewSavedPlace: {
+      component: NewSavedPlaceScreen,
+      path: 'profile/places/new',
+      audience: 'account',
+    },
+    EditSavedPlace: {
+      component: EditSavedPlaceScreen,
+      path: 'profile/places/:id',
+      audience: 'account',
+    },
+    ConsolePlaces: {
+      component: lazyScreen(loadConsole, 'PlacesScreen'),
+      path: 'console/places',
+      audience: 'operator',
+    },
+    ConsoleNewPlace: {
+      component: lazyScreen(loadConsole, 'NewPlaceScreen'),
+      path: 'console/places/new',
+      audience: 'operator',
+    },
+    ConsolePlace: {
+      component: lazyScreen(loadConsole, 'EditPlaceScreen'),
+      path: 'console/places/:id',
+      audience: 'operator',
+    },
+  },
+  fills: { profile: SavedPlacesSection },
+  Watcher: PlacesWatcher,
+};

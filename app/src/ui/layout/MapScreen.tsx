@@ -1,11 +1,11 @@
 import { type ReactNode, use, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useClient } from '../../api';
-import type { MapViewProps } from '../../ports';
+import { ScrollView, View } from 'react-native';
+import type { MapContent } from '../../ports';
 import { Text } from '../content/Text';
 import { useAnnouncement } from '../states/useAnnouncement';
 import { height, makeStyles, radius, space } from '../theme';
 import { BackButton, Banners, Page, TabActionsContext, useScreenInsets } from './chrome';
+import { MapView } from './MapView';
 import { Inline } from './Stack';
 import { useIsWide } from './useIsWide';
 
@@ -14,8 +14,10 @@ const PANEL_WIDTH = 375;
 interface Props {
   /** The sheet's heading. Screen readers hear it change, so a status belongs here. */
   title: string;
-  map: Omit<MapViewProps, 'inset' | 'children'>;
+  map: MapContent;
   markers?: ReactNode;
+  /** How much of a phone's screen the sheet may take. `half` is for working on the map itself. */
+  sheet?: 'most' | 'half';
   /** Icon buttons over the map's top right corner. */
   actions?: ReactNode;
   footer?: ReactNode;
@@ -23,9 +25,16 @@ interface Props {
 }
 
 /** A full-bleed map under a sheet, which on a wide screen is a panel at the side. */
-export function MapScreen({ title, map, markers, actions, footer, children }: Props): ReactNode {
+export function MapScreen({
+  title,
+  map,
+  markers,
+  sheet = 'most',
+  actions,
+  footer,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
-  const MapView = useClient().ports.map.View;
   const isWide = useIsWide();
   const { top, bottom } = useScreenInsets();
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -50,7 +59,7 @@ export function MapScreen({ title, map, markers, actions, footer, children }: Pr
       <View
         style={[
           styles.surface,
-          isWide ? [styles.panel, { paddingTop: top }] : styles.sheet,
+          isWide ? [styles.panel, { paddingTop: top }] : [styles.sheet, styles[sheet]],
           { paddingBottom: bottom },
         ]}
         onLayout={({ nativeEvent }) =>
@@ -70,11 +79,9 @@ export function MapScreen({ title, map, markers, actions, footer, children }: Pr
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
-      <View style={StyleSheet.absoluteFill}>
-        <MapView {...map} inset={inset}>
-          {markers}
-        </MapView>
-      </View>
+      <MapView {...map} inset={inset}>
+        {markers}
+      </MapView>
     </Page>
   );
 }
@@ -84,10 +91,11 @@ const useStyles = makeStyles((colors) => ({
   surface: { zIndex: 1, backgroundColor: colors.surface, boxShadow: `0 0 24px ${colors.shadow}` },
   sheet: {
     marginTop: 'auto',
-    maxHeight: '68%',
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
+  most: { maxHeight: '68%' },
+  half: { maxHeight: '52%' },
   panel: { flex: 1, width: PANEL_WIDTH },
   content: { padding: space.lg, paddingTop: space.xl - space.xs, gap: space.md },
   footer: {

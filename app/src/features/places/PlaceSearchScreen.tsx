@@ -1,0 +1,103 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useText } from '../../i18n';
+import { useNavigator } from '../../navigation';
+import { Button, EmptyState, Row, Screen, SearchInput, space, Stack } from '../../ui';
+import { useGazetteer } from './gazetteer';
+import { useHere } from './here';
+import { KnownPlaceRow, usePickKnown } from './KnownPlaceRow';
+import { LocationBanner } from './LocationBanner';
+import { type PlaceRequest, usePlaceRequest } from './picking';
+import { Suggestions } from './Suggestions';
+import { placesText } from './text';
+
+const MAX_RESULTS = 12;
+
+const CurrentLocation = observer(function CurrentLocation({
+  onPicked,
+}: Pick<PlaceRequest, 'onPicked'>): ReactNode {
+  const here = useHere();
+  const navigator = useNavigator();
+  const text = useText(placesText).location;
+
+  async function pick(): Promise<void> {
+    const place = await here.locate({ mayAsk: true });
+    if (place && navigator.isFocused()) onPicked(place);
+  }
+
+  if (['denied', 'unavailable', 'away'].includes(here.status)) return <LocationBanner />;
+  return (
+    <Row
+      icon={LocateFixed}
+      title={text.current}
+      detail={here.status === 'locating' ? text.locating : here.place?.address}
+      trailing={false}
+      onPress={() => void pick()}
+    />
+  );
+});
+
+const Search = observer(function Search({ purpose, near, onPicked }: PlaceRequest): ReactNode {
+  const text = useText(placesText);
+  const navigator = useNavigator();
+  const gazetteer = useGazetteer();
+  const here = useHere();
+  const pickKnown = usePickKnown(onPicked);
+  const [typed, setTyped] = useState('');
+
+  const from = near ?? here.point;
+  const query = typed.trim();
+  const results = gazetteer.search(query, from, MAX_RESULTS);
+
+  return (
+    <Screen
+      title={text.searchTitle[purpose]}
+      scroll={false}
+      footer={
+        <Button
+          kind="secondary"
+          icon={MapPinned}
+          label={text.chooseOnMap}
+          onPress={() => navigator.navigate('PlaceOnMap')}
+        />
+      }
+    >
+      <SearchInput
+        autoFocus
+        label={text.search}
+        placeholder={text.searchHint}
+        value={typed}
+        onChange={setTyped}
+        onSubmitEditing={() => results[0] && pickKnown(results[0])}
+      />
+      <ScrollView
+        key={query ? 'results' : 'suggestions'}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+      >
+        {query === '' ? (
+          <Stack gap="md">
+            {purpose !== 'dropoff' && <CurrentLocation onPicked={onPicked} />}
+            <Suggestions near={from} onPicked={onPicked} />
+          </Stack>
+        ) : results.length === 0 ? (
+          <EmptyState icon={SearchX} tone="muted" title={text.noMatch} hint={text.noMatchHint} />
+        ) : (
+          results.map((place) => <KnownPlaceRow key={place.id} place={place} onPicked={onPicked} />)
+        )}
+      </ScrollView>
+    </Screen>
+  );
+});
+
+export function PlaceSearchScreen(): ReactNode {
+  const request = usePlaceRequest();
+  return request && <Search {...request} />;
+}
+
+const styles = StyleSheet.create({ list: { paddingVertical: space.md } });

@@ -1,0 +1,90 @@
+import { type Point, type Shelf, SHELVES, placesToBrowse } from '@island-ride/core/places';
+import Clock from 'lucide-react-native/icons/clock';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useText } from '../../i18n';
+import { Choice, Row, Stack, Text } from '../../ui';
+import { useGazetteer } from './gazetteer';
+import { savedPlaceIcon } from './icons';
+import { KnownPlaceRow } from './KnownPlaceRow';
+import type { PickedPlace } from './picking';
+import { useRecents } from './recents';
+import { useSavedPlaces } from './saved/savedPlaces';
+import { placesText } from './text';
+
+function Group({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
+  if (!rows.some(Boolean)) return null;
+  return (
+    <View>
+      <Text heading={2} size="small" tone="muted" bold>
+        {title}
+      </Text>
+      {rows}
+    </View>
+  );
+}
+
+/** What search offers before anything is typed. */
+export const Suggestions = observer(function Suggestions({
+  near,
+  onPicked,
+}: {
+  near: Point | null;
+  onPicked: (place: PickedPlace) => void;
+}): ReactNode {
+  const text = useText(placesText);
+  const { places } = useGazetteer();
+  const [shelf, setShelf] = useState<Shelf>('popular');
+
+  const saved = useSavedPlaces().map(({ id, label, ...place }) => (
+    <Row
+      key={id}
+      icon={savedPlaceIcon(label)}
+      title={label}
+      detail={place.address}
+      trailing={false}
+      onPress={() => onPicked(place)}
+    />
+  ));
+
+  const recent = useRecents().all.map((pin) => {
+    if (typeof pin === 'string') {
+      const place = places.find(({ id }) => id === pin);
+      return place && <KnownPlaceRow key={pin} place={place} icon={Clock} onPicked={onPicked} />;
+    }
+    return (
+      <Row
+        key={pin.address}
+        icon={Clock}
+        tone="muted"
+        title={pin.address}
+        detail={text.pinOnMap}
+        trailing={false}
+        onPress={() => onPicked(pin)}
+      />
+    );
+  });
+
+  return (
+    <>
+      <Group title={text.saved.title} rows={saved} />
+      <Group title={text.recent} rows={recent} />
+      <Stack gap="sm">
+        <Choice
+          hideLabel
+          fill
+          label={text.browse}
+          options={SHELVES.map((value) => ({ value, label: text.shelves[value] }))}
+          value={shelf}
+          onChange={setShelf}
+        />
+        <View>
+          {placesToBrowse(places, shelf, near).map((place) => (
+            <KnownPlaceRow key={place.id} place={place} onPicked={onPicked} />
+          ))}
+        </View>
+      </Stack>
+    </>
+  );
+});

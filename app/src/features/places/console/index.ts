@@ -1,0 +1,2 @@
+export { EditPlaceScreen, NewPlaceScreen } from './PlaceScreen';
+export { PlacesScreen } from './PlacesScreen';

@@ -1,0 +1,84 @@
+import { translated } from '@island-ride/core/language';
+import { useFocusEffect } from '@react-navigation/native';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useClient, useRead } from '../../api';
+import { useText } from '../../i18n';
+import type { MapContent, MapViewProps } from '../../ports';
+import { IconButton } from '../actions/IconButton';
+import { Text } from '../content/Text';
+import { makeStyles, radius, space } from '../theme';
+
+const DATA_CREDIT = '© OpenStreetMap contributors';
+const BUILT_IN = { styleUrl: null, streets: null };
+const NO_INSET = { top: 0, right: 0, bottom: 0, left: 0 };
+
+const mapText = translated({
+  en: { recentre: 'Recentre the map' },
+  es: { recentre: 'Volver a centrar el mapa' },
+});
+
+type Props = MapContent & Partial<Pick<MapViewProps, 'inset' | 'isInteractive' | 'children'>>;
+
+/** A map that fills its parent. Once it is panned, it stays put until it is recentred or left. */
+export function MapView({ inset = NO_INSET, isInteractive = true, ...content }: Props): ReactNode {
+  const styles = useStyles();
+  const text = useText(mapText);
+  const Drawing = useClient().ports.map.View;
+  const source = useRead('places.map', undefined, { keep: true, steady: true }).data ?? BUILT_IN;
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [credit, setCredit] = useState('');
+  const [isFollowing, setFollowing] = useState(true);
+  useFocusEffect(useCallback(() => () => setFollowing(true), []));
+
+  return (
+    <View
+      style={StyleSheet.absoluteFill}
+      // A browser gives a screen that lies under another no size.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
+      <Drawing
+        {...content}
+        source={source}
+        size={size}
+        inset={inset}
+        isInteractive={isInteractive}
+        isFollowing={isFollowing}
+        onPan={() => setFollowing(false)}
+        onCredit={setCredit}
+      />
+      <View style={[styles.foot, { bottom: inset.bottom, left: inset.left, right: inset.right }]}>
+        <View style={styles.credit}>
+          <Text tone="muted" maxFontSizeMultiplier={1.3} style={styles.smallPrint}>
+            {credit || DATA_CREDIT}
+          </Text>
+        </View>
+        {!isFollowing && (
+          <IconButton icon={LocateFixed} label={text.recentre} onPress={() => setFollowing(true)} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  foot: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingBottom: space.sm,
+    pointerEvents: 'box-none',
+  },
+  credit: {
+    flexShrink: 1,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  smallPrint: { fontSize: 11, lineHeight: 18 },
+}));

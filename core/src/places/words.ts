@@ -1,0 +1,24 @@
+const ABBREVIATIONS = new Map([
+  ['saint', 'st'],
+  ['street', 'st'],
+  ['mount', 'mt'],
+  ['road', 'rd'],
+]);
+
+/** A name's words, without the letter case, accents and punctuation that people type differently. */
+export function wordsOf(name: string): string[] {
+  const plain = name.normalize('NFD').replace(/[\u0300-\u036f'‘’`´]/g, '');
+  return plain.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** The same for every ordinary spelling of a name. */
+export function keyOf(name: string): string {
+  return wordsOf(name)
+    .map((word) => ABBREVIATIONS.get(word) ?? word)
+    .join('-');
+}
+
+/** A word with its short or long forms: "st" is also "saint". */
+export function spellingsOf(word: string): string[] {
+  return [...ABBREVIATIONS].find((forms) => forms.includes(word)) ?? [word];
+}
