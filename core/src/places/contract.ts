@@ -19,16 +19,15 @@ export const placesContract = {
     summary: 'Places that are new, corrected or hidden, compared with those bundled in the app',
     output: PlaceUpdates,
   }),
-  tile: route('anyone', 'GET /map/tiles/{version}/{z}/{x}/{y}', {
+  tile: route('anyone', 'GET /map/tiles/{z}/{x}/{y}', {
     summary: "A vector tile of the extract's streets",
     input: type({
-      version: requiredText(100),
       z: type('number.integer').atLeast(STREET_ZOOMS.first).atMost(STREET_ZOOMS.last),
       x: TileIndex,
       y: TileIndex,
     }),
     output: type('Blob'),
-    cache: FOR_GOOD,
+    cache: 'public, max-age=86400',
   }),
   glyphs: route('anyone', 'GET /map/glyphs/{font}/{range}', {
     summary: "Letters for the phone map's labels",

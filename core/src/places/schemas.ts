@@ -88,7 +88,7 @@ export type PlaceUpdates = typeof PlaceUpdates.infer;
 export const MapSource = type({
   /** An outside tile source, in place of the built-in map. */
   styleUrl: 'string | null',
-  /** The version of the server's own street tiles, where it has any. */
-  streets: 'string | null',
+  /** Whether the server has street tiles of its own. */
+  hasStreets: 'boolean',
 });
 export type MapSource = typeof MapSource.infer;

@@ -11,7 +11,7 @@ import { Text } from '../content/Text';
 import { makeStyles, radius, space } from '../theme';
 
 const DATA_CREDIT = '© OpenStreetMap contributors';
-const BUILT_IN = { styleUrl: null, streets: null };
+const BUILT_IN = { styleUrl: null, hasStreets: false };
 const NO_INSET = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const mapText = translated({

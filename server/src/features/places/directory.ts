@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import {
   BUNDLED_PLACES,
   indexPlaces,
@@ -10,6 +11,7 @@ import {
 import { type Page, PAGE_SIZE, refusals, type SearchRequest } from '@island-ride/core/protocol';
 import type { Db } from '../../db';
 import type { Ports } from '../../ports';
+import { kindOf } from './tags';
 
 /** Every place at one revision: the operator's, over the extract's, over the bundled ones. */
 export interface Directory {
@@ -32,10 +34,13 @@ function over(upper: ManagedPlace[], lower: ManagedPlace[]): ManagedPlace[] {
 
 /** The directory stays in memory. A read costs one index lookup, to see that it is still current. */
 export function openDirectory(db: Db, streetMap: Ports['streetMap']): () => Promise<Directory> {
-  const unedited = over(
-    from('extract', placesFromExtract(streetMap?.places ?? [])),
-    from('bundled', BUNDLED_PLACES),
-  ).sort((a, b) => a.name.localeCompare(b.name));
+  const tagged = streetMap?.places ?? [];
+  const extract = placesFromExtract(tagged.map((place) => ({ ...place, kind: kindOf(place) })));
+  const extractRevision =
+    extract.length > 0 && hash('sha256', JSON.stringify(extract)).slice(0, 12);
+  const unedited = over(from('extract', extract), from('bundled', BUNDLED_PLACES)).sort((a, b) =>
+    a.name.localeCompare(b.name),
+  );
   let current: Directory | undefined;
 
   async function build(): Promise<Directory> {
@@ -53,7 +58,7 @@ export function openDirectory(db: Db, streetMap: Ports['streetMap']): () => Prom
       search: (...request) => (search ??= indexPlaces(all))(...request),
       updates: {
         // Empty while the bundled places are all there is, so that an app has nothing to fetch.
-        revision: [streetMap?.version, lastEdit].filter(Boolean).join('-'),
+        revision: [extractRevision, lastEdit].filter(Boolean).join('-'),
         places: all.filter(({ origin, hidden }) => origin !== 'bundled' && !hidden),
         hiddenIds: all.filter(({ hidden }) => hidden).map(({ id }) => id),
       },

@@ -19,7 +19,6 @@ export async function readGlyphs(font: string, range: string): Promise<Blob> {
   return new Blob(isEmpty ? [] : [await answer.arrayBuffer()], PROTOBUF);
 }
 
-/** Any version gets the current tiles: it is in the address so that caches drop an old extract's. */
 export function readTile(
   streetMap: Ports['streetMap'],
   { z, x, y }: Record<'z' | 'x' | 'y', number>,

@@ -17,7 +17,7 @@ export function startPlaces(services: Services): Handlers<Contract['places']> {
   return {
     map: async () => ({
       styleUrl: settings.mapStyleUrl ?? null,
-      streets: streetMap?.version ?? null,
+      hasStreets: streetMap !== undefined,
       placesRevision: (await readDirectory()).updates.revision,
     }),
     updates: async () => (await readDirectory()).updates,
