@@ -10,6 +10,7 @@ const LAYERS = [
     'fares',
     'notifications',
     'office',
+    'payments',
     'photos',
     'places',
     'spreadsheets',
