@@ -31,6 +31,7 @@ export { Card } from './layout/Card';
 export { BannersContext, TabActionsContext } from './layout/chrome';
 export { ConfirmDialog, Dialog } from './layout/Dialog';
 export { MapScreen } from './layout/MapScreen';
+export { MapView } from './layout/MapView';
 export { Screen } from './layout/Screen';
 export { Section } from './layout/Section';
 export { Inline, Stack } from './layout/Stack';
