@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { createExpoPush } from './adapters/expoPush';
+import { loadExtract } from './adapters/extract';
 import { createLog } from './adapters/log';
 import { createSmtpMail } from './adapters/smtpMail';
-import { straightLineRouter } from './adapters/straightLineRouter';
 import { systemClock } from './adapters/systemClock';
 import { createServer } from './createServer';
 import { serveWebClient } from './http';
@@ -17,7 +17,7 @@ await runProgram(async () => {
       log: createLog('info'),
       mail: createSmtpMail(settings),
       push: createExpoPush(),
-      router: straightLineRouter,
+      ...(await loadExtract(settings.mapExtract)),
     },
     settings,
   );
