@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { Money } from '../money';
+import { exceeds, Money, Price } from '../money';
 import { ChosenPlace, Island, Line } from '../places';
 import { Instant } from '../protocol';
 
@@ -13,6 +13,24 @@ const Rates = type({
 
 export const FareConfig = Rates.merge({ deliveryFee: Money });
 export type FareConfig = typeof FareConfig.infer;
+
+/** Far above any real fare, and low enough that no ride's total overflows its column. */
+export const MAX_RATE = '9999.99';
+
+/** An amount that an operator sets. */
+export const Rate = Price.narrow(
+  (amount, ctx) =>
+    !exceeds(amount, MAX_RATE) || ctx.reject({ code: 'max', rule: Number(MAX_RATE) }),
+);
+
+export const GivenFareConfig = type({
+  base: Rate,
+  perKm: Rate,
+  perMin: Rate,
+  minimum: Rate,
+  airportSurcharge: Rate,
+  deliveryFee: Rate,
+});
 
 /** What turns a distance into a fare. A ride keeps the meter that it was quoted under. */
 export const Meter = Rates.merge({ speedKmh: 'number', atAirport: 'boolean' });

@@ -3,7 +3,9 @@ import type { MapPlace } from '../../ports';
 import { type OsmData, pointsOf, type Tags } from './osmFile';
 
 /** The first of these that a thing has says what it is. */
-const KEYS = 'place aeroway tourism amenity historic shop leisure office natural highway'.split(' ');
+const KEYS = 'place aeroway tourism amenity historic shop leisure office natural highway'.split(
+  ' ',
+);
 const ALIAS_KEYS = 'alt_name short_name official_name old_name loc_name name:en name:es'.split(' ');
 
 /** Too large to be an address, or nowhere that a taxi goes. */

@@ -23,7 +23,7 @@ export interface Stretch {
   /** Indexes into the road's nodes. */
   first: number;
   last: number;
-  /** The hours that it takes, with any penalty. */
+  /** Its kilometres, with any penalty. */
   cost: number;
 }
 
@@ -37,8 +37,8 @@ export function stretchBetween(
   road: Road,
   [first, last] = [0, road.nodes.length - 1],
 ): Stretch {
-  const hours = ruler.lineDistance(lineOf({ road, first, last })) / road.speedKmh;
-  const cost = hours * (road.forAccessOnly ? ACCESS_ONLY_PENALTY : 1);
+  const km = ruler.lineDistance(lineOf({ road, first, last }));
+  const cost = km * (road.forAccessOnly ? ACCESS_ONLY_PENALTY : 1);
   return { from, to, road, first, last, cost };
 }
 

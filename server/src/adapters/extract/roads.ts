@@ -6,7 +6,7 @@ export interface Road {
   nodes: OsmNode[];
   oneWay: boolean;
   speedKmh: number;
-  /** Open only to those who start or end their trip on it. */
+  /** Meant for those who start or end their trip on it, as a car park is. */
   forAccessOnly: boolean;
 }
 
@@ -77,6 +77,6 @@ export function drivableRoads({ tags, nodes }: OsmWay): Road[] {
       nodes: run,
       oneWay: direction !== 'both',
       speedKmh: speedLimitKmh(tags) ?? classSpeed,
-      forAccessOnly: !OPEN.test(access),
+      forAccessOnly: tags.highway === 'service' || !OPEN.test(access),
     }));
 }

@@ -14,7 +14,7 @@ import {
 import type { Road } from './roads';
 import type { Spot } from './snapping';
 
-/** A grid of streets has countless equally quick routes. This has the search follow only one. */
+/** A grid of streets has countless equally short routes. This has the search follow only one. */
 const TIE_BREAK = 1.001;
 
 /** Somebody this close to a junction is at it, and not yet in the one-way street that leaves it. */
@@ -48,7 +48,7 @@ function shortHop(a: Spot, atA: Junction, b: Spot, atB: Junction): Stretch {
   return partOfRoad(road, atA, atB, [a.point, ...between, b.point]);
 }
 
-/** Finds the quickest way between two spots on a connected network. */
+/** Finds the shortest way between two spots, not the quickest: riders pay by the kilometre. */
 export function createSearch(junctions: Junction[]): (from: Spot, to: Spot) => Leg[] {
   const start: Junction = { id: junctions.length, stretches: [] };
   const goal: Junction = { id: junctions.length + 1, stretches: [] };
@@ -65,9 +65,12 @@ export function createSearch(junctions: Junction[]): (from: Spot, to: Spot) => L
   function legBetween(here: Junction, next: Junction): Leg {
     const ways: Stretch[] = [];
     forEachExit(here, (stretch) => otherEnd(stretch, here) === next && ways.push(stretch));
-    const quickest = ways.reduce((best, way) => (way.cost < best.cost ? way : best));
+    const shortest = ways.reduce((best, way) => (way.cost < best.cost ? way : best));
     const line = lineOf(quickest);
-    return { line: quickest.from === here ? line : line.reverse(), speedKmh: quickest.road.speedKmh };
+    return {
+      line: shortest.from === here ? line : line.reverse(),
+      speedKmh: shortest.road.speedKmh,
+    };
   }
 
   // The search reads a graph through these two methods, so the network need not be held twice.

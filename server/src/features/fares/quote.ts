@@ -10,24 +10,26 @@ import { isAtAirport, islandOfTrip } from '@island-ride/core/places';
 import type { Change } from '../../change';
 import type { Router } from '../../ports';
 import { checkIslandOpen } from '../closures';
-import { readFareConfig } from './fareConfig';
+import { readPricing } from './pricing';
 
 export async function quoteTrip(
   { db, now }: Pick<Change, 'db' | 'now'>,
   router: Router,
-  { pickup, dropoff, pickupAt }: QuoteRequest,
+  { pickup, dropoff, passengers, pickupAt }: QuoteRequest,
 ): Promise<Quote> {
   const island = islandOfTrip(pickup, dropoff);
   await checkIslandOpen(db, island, pickupAt ?? now);
 
   const drive = router.route(pickup, dropoff);
-  const { deliveryFee, ...rates } = await readFareConfig(db);
+  const { config, fixedFare } = await readPricing(db);
+  const fixedLines = fixedFare({ pickup, dropoff, passengers, pickupAt: pickupAt ?? now });
+  const { deliveryFee, ...rates } = config;
   const meter = {
     ...rates,
     speedKmh: drive.speedKmh,
     atAirport: [pickup, dropoff].some(isAtAirport),
   };
-  const fareLines = meteredFare(meter, drive.distanceKm);
+  const fareLines = fixedLines ?? meteredFare(meter, drive.distanceKm);
   return {
     island,
     ...shownFigures(drive),
@@ -36,6 +38,6 @@ export async function quoteTrip(
     currency: CURRENCY,
     fareEstimate: fareTotal(fareLines),
     fareLines,
-    meter,
+    meter: fixedLines ? null : meter,
   };
 }
