@@ -66,7 +66,7 @@ export function createSearch(junctions: Junction[]): (from: Spot, to: Spot) => L
     const ways: Stretch[] = [];
     forEachExit(here, (stretch) => otherEnd(stretch, here) === next && ways.push(stretch));
     const shortest = ways.reduce((best, way) => (way.cost < best.cost ? way : best));
-    const line = lineOf(quickest);
+    const line = lineOf(shortest);
     return {
       line: shortest.from === here ? line : line.reverse(),
       speedKmh: shortest.road.speedKmh,
