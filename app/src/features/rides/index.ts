@@ -2,11 +2,17 @@ import type { Ride } from '@island-ride/core/rides';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import type { Feature } from '../../navigation';
 import { ChatScreen } from './chat/ChatScreen';
-import { HomeScreen } from './HomeScreen';
+import { HomeScreen } from './home/HomeScreen';
+import { type CrossingQuoteProps, QuoteScreen } from './quote/QuoteScreen';
+import { RideScreen } from './ride/RideScreen';
+import { RidesWatcher } from './ride/RidesWatcher';
 
 export { CancelledBanner } from './cancel/CancelledBanner';
 export { CancelRideButton } from './cancel/CancelRideButton';
 export { ChatButton } from './chat/ChatButton';
+export { RideList } from './list/RideList';
+export type { CrossingQuoteProps } from './quote/QuoteScreen';
+export { useOpenQuote } from './quote/useOpenQuote';
 export { RatingForm } from './rating/RatingForm';
 export { Stars } from './rating/Stars';
 export { CallButton } from './ride/CallButton';
@@ -17,17 +23,33 @@ export { putRide, useRide } from './ride/useRide';
 
 declare module '../../navigation/feature' {
   interface Screens {
+    Quote: undefined;
     Ride: { id: string };
     Chat: { id: string };
   }
   interface Slots {
+    /** At the foot of Home's sheet. Visitors see it too. */
+    home: object;
+    /** In place of the whole quote, when its ends are on different islands. */
+    crossingQuote: CrossingQuoteProps;
+    scheduledRide: { ride: Ride };
+    matchingRide: { ride: Ride };
+    liveTrip: { ride: Ride };
+    /** Icon buttons over the map of a live trip. */
+    liveTripActions: { ride: Ride };
     /** Icon buttons beside the title of a chat, for its rider and its driver. */
     chatActions: { ride: Ride };
+    /** At the foot of a receipt, and of a ride that was cancelled or found no driver. */
+    endedRide: { ride: Ride };
+    /** What an operator can do about someone else's ride. */
+    operatorRide: { ride: Ride };
   }
 }
 
 export const rides: Feature = {
   screens: {
+    Quote: { component: QuoteScreen, path: 'quote', audience: 'visitor' },
+    Ride: { component: RideScreen, path: 'rides/:id', audience: 'account' },
     Chat: { component: ChatScreen, path: 'rides/:id/chat', audience: 'account' },
   },
   tab: {
@@ -38,4 +60,5 @@ export const rides: Feature = {
     label: { en: 'Ride', es: 'Viajar' },
     component: HomeScreen,
   },
+  Watcher: RidesWatcher,
 };

@@ -1,0 +1,29 @@
+import type { Ride } from '@island-ride/core/rides';
+import type { ReactNode } from 'react';
+import { useText } from '../../../i18n';
+import { Button, Card, Screen, Section, UnsavedGuard } from '../../../ui';
+import { Payment } from '../receipt/Payment';
+import { DriverRow } from '../ride/Driver';
+import { RatingFields, SubmitRating, useRatingForm } from './RatingForm';
+import { ratingText } from './text';
+
+export function RateAndPay({ ride, onSkip }: { ride: Ride; onSkip: () => void }): ReactNode {
+  const text = useText(ratingText);
+  const form = useRatingForm();
+  return (
+    <Screen
+      title={text.title}
+      actions={<Button kind="plain" size="compact" label={text.skip} onPress={onSkip} />}
+      footer={<SubmitRating form={form} rideId={ride.id} />}
+    >
+      <Payment ride={ride} />
+      <Section title={text.howWasIt}>
+        <Card>
+          {ride.driver && <DriverRow driver={ride.driver} />}
+          <RatingFields form={form} />
+        </Card>
+      </Section>
+      <UnsavedGuard form={form} />
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { LIVE } from '@island-ride/core/rides';
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useClient } from '../../../api';
+import { useNavigator } from '../../../navigation';
+import { useMyRides, useOpenRides } from './useMyRides';
+import { putRide } from './useRide';
+
+/** False once a link, a push or the person has chosen where to be. */
+function isAtStart({ routes: [tabs, ...above] }: Pick<NavigationState, 'routes'>): boolean {
+  if (!tabs || above.length > 0) return false;
+  const tab = getFocusedRouteNameFromRoute(tabs) ?? 'Home';
+  return tab === 'Home' || (tab === 'Drive' && tabs.params === undefined);
+}
+
+/** Keeps the account's rides on the phone, and returns to a live one when the app is reopened. */
+export function RidesWatcher(): null {
+  const client = useClient();
+  const navigator = useNavigator();
+  const { rides, wasAsked } = useOpenRides();
+  useMyRides();
+
+  // A ride booked long ago may lie beyond the first page of the list.
+  useEffect(() => rides?.forEach((ride) => putRide(client, ride)), [client, rides]);
+
+  const resume = useEffectEvent(() => {
+    const live = rides?.find(({ status }) => LIVE.includes(status));
+    if (live && isAtStart(navigator.getState())) navigator.navigate('Ride', { id: live.id });
+  });
+  useEffect(() => {
+    if (wasAsked) resume();
+  }, [wasAsked]);
+
+  return null;
+}

@@ -1,0 +1,55 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { type ReactNode, useState } from 'react';
+import { useDates, useText } from '../../../i18n';
+import { Slot } from '../../../navigation';
+import { Button, Card, IconDisc, Inline, Screen, Stack, Text } from '../../../ui';
+import { PushBanner } from '../../notifications';
+import { CancelRideButton } from '../cancel/CancelRideButton';
+import type { RideWithEnds } from '../ride/hasEnds';
+import { RideFacts } from '../ride/RideFacts';
+import { rideText } from '../ride/text';
+import { MoveDialog } from './MoveDialog';
+import { Reservation } from './Reservation';
+import { scheduledText } from './text';
+
+export function ScheduledRide({ ride }: { ride: RideWithEnds }): ReactNode {
+  const text = useText(scheduledText);
+  const { status } = useText(rideText);
+  const dates = useDates();
+  const [isMoving, setMoving] = useState(false);
+  const pickupAt = ride.pickupAt ?? ride.requestedAt;
+  return (
+    <Screen
+      title={status.scheduled}
+      footer={
+        <Button
+          kind="secondary"
+          icon={CalendarClock}
+          label={text.move}
+          onPress={() => setMoving(true)}
+        />
+      }
+    >
+      <Inline gap="lg">
+        <IconDisc glyph={CalendarClock} size={72} />
+        <Stack gap="none" grow>
+          <Text bold>{dates.date(pickupAt)}</Text>
+          <Text size="display">{dates.time(pickupAt)}</Text>
+          <Text size="caption" tone="muted">
+            {text.islandTime}
+          </Text>
+        </Stack>
+      </Inline>
+      <Stack>
+        <Reservation ride={ride} pickupAt={pickupAt} />
+        <Slot name="scheduledRide" with={{ ride }} />
+        <Card>
+          <RideFacts ride={ride} />
+        </Card>
+        <PushBanner />
+        <CancelRideButton ride={ride} />
+      </Stack>
+      {isMoving && <MoveDialog ride={ride} onClose={() => setMoving(false)} />}
+    </Screen>
+  );
+}
