@@ -101,11 +101,13 @@ export async function startWorld({ ticking = false, webClient, ports, settings }
       await (await world.operator()).api.operator.drivers.approve({ userId: person.id });
       const moveTo = ({ lat, lon }) =>
         person.api.rides.sendFixes({ fixes: [{ lat, lon, at: clock.now().toISOString() }] });
-      if (online) {
-        await moveTo(at);
-        await person.api.drivers.setOnline({ online });
+      /** Also the way back for a driver whom a jump of the clock has set offline. */
+      async function goOnline(where = at) {
+        await moveTo(where);
+        await person.api.drivers.setOnline({ online: true });
       }
-      return { ...person, role: 'driver', moveTo };
+      if (online) await goOnline();
+      return { ...person, role: 'driver', moveTo, goOnline };
     },
 
     /** A socket that is signed in and has joined `rooms`. */

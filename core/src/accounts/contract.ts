@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 import { Language } from '../language';
-import { ById, pageOf, requiredText, route } from '../protocol';
+import { ById, ByUserId, pageOf, PageRequest, requiredText, route } from '../protocol';
 import { Email, SignInCode } from './contact';
+import { NewReviewer, Reviewer } from './reviewers';
 import { NewSavedPlace, Profile, SavedPlace, User } from './schemas';
 
 export const accountsContract = {
@@ -27,6 +28,22 @@ export const accountsContract = {
     summary: 'Say where this session gets pushes, or null for nowhere',
     input: type({ pushToken: requiredText(200).or('null') }),
   }),
+  reviewers: {
+    list: route('operator', 'GET /operator/reviewers', {
+      summary: "Store reviewers' sign-ins that have not ended",
+      input: PageRequest,
+      output: pageOf(Reviewer),
+    }),
+    add: route('operator', 'POST /operator/reviewers', {
+      summary: 'Make a rider account for a store reviewer. Its code is shown only this once',
+      input: NewReviewer,
+      output: Reviewer.merge({ code: 'string' }),
+    }),
+    end: route('operator', 'DELETE /operator/reviewers/{userId}', {
+      summary: "End a store reviewer's sign-in now, with its sessions",
+      input: ByUserId,
+    }),
+  },
   places: {
     list: route('account', 'GET /me/places', {
       summary: 'Saved places',

@@ -23,6 +23,8 @@ export const Driver = type({
   vehiclePlate: 'string',
   seats: 'number',
   online: 'boolean',
+  /** The server set them offline, since their fixes had stopped. */
+  offlineForSilence: 'boolean',
   /** Where the last fix was. */
   island: Island.or('null'),
   lastLat: 'number | null',

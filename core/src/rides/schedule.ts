@@ -17,10 +17,10 @@ const MATCHING_GRACE = 10 * MINUTE;
 /** Left between two trips for luggage, payment and traffic. */
 const TURNAROUND = 10 * MINUTE;
 
-export function checkPickupTime(pickupAt: Moment, now: Moment): void {
+export function checkPickupTime(pickupAt: Moment, now: Moment, notice = MATCHING_LEAD): void {
   // Times are picked in whole minutes, so the seconds that have passed of this one don't count.
   const lead = millis(pickupAt) - millis(now);
-  if (lead <= MATCHING_LEAD - MINUTE) throw rideRefusals.PICKUP_TOO_SOON();
+  if (lead <= notice - MINUTE) throw rideRefusals.PICKUP_TOO_SOON();
   if (lead > MAX_LEAD) throw rideRefusals.PICKUP_TOO_FAR_AHEAD();
 }
 
@@ -51,9 +51,10 @@ export function drivingTime(from: Point, to: Point): number {
   return shownFigures(straightLineDrive(from, to)).durationMin * MINUTE;
 }
 
+/** A reservation lapses unless its driver is free to set off before matching starts. */
 function leavesTimeFor(first: Commitment, second: Commitment): boolean {
-  const freeAt = millis(first.pickupAt) + first.durationMin * MINUTE + TURNAROUND;
-  return freeAt + drivingTime(first.dropoff, second.pickup) <= millis(second.pickupAt);
+  const between = millis(second.pickupAt) - millis(first.pickupAt) - first.durationMin * MINUTE;
+  return between >= Math.max(MATCHING_LEAD, TURNAROUND + drivingTime(first.dropoff, second.pickup));
 }
 
 export function clash(one: Commitment, other: Commitment): boolean {

@@ -57,6 +57,7 @@ export const Ride = Quote.omit('line').merge({
   startedAt: 'string | null',
   endedAt: 'string | null',
   endedBy: Party.or('null'),
+  /** Why it was cancelled, or why the office completed it. */
   cancelReason: 'string | null',
   /** The rider cancelled, yet the driver's phone later reported the trip as started. */
   disputed: 'boolean',

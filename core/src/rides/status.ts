@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { later, MINUTE, type Moment } from '../time';
+import { later, millis, MINUTE, type Moment } from '../time';
 
 export const RideStatus = type(
   "'scheduled' | 'requested' | 'accepted' | 'arrived' | 'in_progress' | 'completed' | 'cancelled' | 'expired'",
@@ -26,6 +26,7 @@ interface Move {
 /** The server enforces this table, and the app derives its buttons from it. */
 export const RIDE_MOVES = {
   release: { from: ['scheduled'], to: 'requested', by: ['dispatch'] },
+  reschedule: { from: ['scheduled', 'requested'], to: 'scheduled', by: ['rider', 'operator'] },
   expire: { from: ['requested'], to: 'expired', by: ['dispatch'] },
   accept: { from: ['scheduled', 'requested'], to: 'accepted', by: ['driver'] },
   arrive: { from: ['accepted'], to: 'arrived', by: ['driver'] },
@@ -62,6 +63,7 @@ export const CANCEL_REASONS = {
   driver: ['Vehicle trouble', 'I cannot reach the pickup', NO_SHOW],
 } as const;
 
-export function noShowAllowedFrom(arrivedAt: Moment): Date {
-  return later(arrivedAt, 5 * MINUTE);
+/** A driver who comes early for a ride booked ahead starts waiting at its pickup time. */
+export function noShowAllowedFrom(arrivedAt: Moment, pickupAt?: Moment | null): Date {
+  return later(Math.max(millis(arrivedAt), millis(pickupAt ?? arrivedAt)), 5 * MINUTE);
 }

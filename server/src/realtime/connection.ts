@@ -36,6 +36,7 @@ export interface ConnectionServices extends Pick<Ports, 'clock' | 'log'> {
 export class Connection {
   private token = '';
   private caller: Caller | null = null;
+  private isLookingUp = false;
   private readonly rooms = new Map<Room, () => void>();
   private turn: Promise<void> = Promise.resolve();
   private messages = 0;
@@ -50,8 +51,9 @@ export class Connection {
     socket.on('close', () => this.inTurn(() => this.rooms.forEach((_, room) => this.leave(room))));
   }
 
-  get userId(): string | undefined {
-    return this.caller?.id;
+  /** A look-up under way may have read the account just before it changed. */
+  mayBelongTo(userId: string): boolean {
+    return this.isLookingUp || this.caller?.id === userId;
   }
 
   checkAlive(): void {
@@ -110,7 +112,9 @@ export class Connection {
 
   private async authenticate(token: string): Promise<void> {
     this.token = token;
+    this.isLookingUp = true;
     this.caller = await this.services.authenticate(token);
+    this.isLookingUp = false;
     const caller = checkAccess('account', this.caller);
     for (const room of this.rooms.keys()) {
       if (!(await this.mayJoin(caller, room))) this.leave(room);

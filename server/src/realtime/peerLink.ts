@@ -69,7 +69,10 @@ export async function openPeerLink(
     // A lost connection fails the next exchange, which is where it is handled.
     fresh.on('error', () => undefined).on('notification', receive);
     await fresh.connect();
-    await fresh.query('listen island_ride');
+    await fresh.query('listen island_ride').catch((error: unknown) => {
+      void fresh.end();
+      throw error;
+    });
     return fresh;
   }
 

@@ -23,7 +23,7 @@ export async function registerSockets(
   });
   services.bus.on(accountChanged, ({ userId }) => {
     for (const connection of connections) {
-      if (connection.userId === userId) connection.reauthenticate();
+      if (connection.mayBelongTo(userId)) connection.reauthenticate();
     }
   });
   // Clients already resync after a reconnect, so that is also how they recover lost events.

@@ -11,20 +11,25 @@ create table users (
   show_usd boolean not null default false,
   suspended_at timestamptz,
   deletion_requested_at timestamptz,
+  review_code_hmac bytea,
+  review_ends_at timestamptz,
   created_at timestamptz not null,
-  constraint operators_are_not_suspended check (role <> 'operator' or suspended_at is null)
+  constraint operators_are_not_suspended check (role <> 'operator' or suspended_at is null),
+  constraint reviewers_are_not_operators check (role <> 'operator' or review_ends_at is null)
 );
 create index on users (role, seq);
 create index on users (deletion_requested_at) where deletion_requested_at is not null;
+create index on users (seq) where review_ends_at is not null;
 
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users on delete cascade,
-  push_token text unique,
-  last_seen_at timestamptz not null,
-  ends_at timestamptz
+  push_token text,
+  last_seen_at timestamptz not null
 );
 create index on sessions (user_id);
+-- Partial, so that changing a token does not block the deliveries that refer to its session.
+create unique index on sessions (push_token) where push_token is not null;
 
 create table sign_in_codes (
   seq bigint generated always as identity primary key,

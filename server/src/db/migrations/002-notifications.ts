@@ -10,6 +10,7 @@ create table notifications (
   target_id uuid not null,
   prospective boolean not null,
   channel text not null,
+  mail_if_unpushed boolean not null default false,
   expires_at timestamptz,
   read_at timestamptz,
   created_at timestamptz not null
@@ -18,6 +19,7 @@ create index on notifications (user_id, seq);
 create index on notifications (user_id) where read_at is null;
 create index on notifications (about_user_id) where about_user_id is not null;
 create index on notifications (target_id) where expires_at is not null;
+create index on notifications (target_id) where channel = 'chat';
 
 create table deliveries (
   seq bigint generated always as identity primary key,

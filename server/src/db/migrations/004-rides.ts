@@ -12,6 +12,7 @@ create table drivers (
   vehicle_plate text not null,
   seats integer not null check (seats > 0),
   online_since timestamptz,
+  offline_for_silence boolean not null default false,
   island island,
   last_lat double precision,
   last_lon double precision,
@@ -72,6 +73,9 @@ create index on rides (driver_id, seq);
 create index open_rides on rides (status, pickup_at) where ended_at is null;
 create index open_rides_of_rider on rides (rider_id) where ended_at is null;
 create index on rides (reserved_by) where reserved_by is not null;
+create index on rides (remind_at) where remind_at is not null;
+create index on rides ((passenger ->> 'phone')) where passenger is not null;
+create index rides_that_skip_drivers on rides (seq) where skipped_drivers <> '{}';
 create index disputed_rides on rides (seq) where disputed;
 create unique index one_ride_for_a_driver on rides (driver_id) where ended_at is null;
 

@@ -1,6 +1,5 @@
 export { once } from './idempotency';
 export { mailNow } from './mailNow';
+export { deleteAccount, exportAccount } from './personalData';
 export { startAccounts } from './routes';
-export { signedOut } from './sessions';
-export { forgetCodes } from './signIn';
 export { findOrCreateUser, lockUser, toUser, touchAccount, updateUser } from './users';

@@ -1,5 +1,5 @@
 import type { Contract } from '@island-ride/core/api';
-import { HOUR } from '@island-ride/core/time';
+import { HOUR, MINUTE } from '@island-ride/core/time';
 import type { Authenticate } from '../../caller';
 import { change } from '../../change';
 import { wholeList } from '../../db';
@@ -7,6 +7,7 @@ import type { Handlers } from '../../http';
 import type { Services } from '../../services';
 import { createAuthenticator } from './authenticator';
 import { purgeKeys } from './idempotency';
+import { addReviewer, closeEndedReviews, endReview, listReviewers } from './reviewers';
 import { editPlace, listPlaces, removePlace, savePlace } from './savedPlaces';
 import { endSession, purgeSessions, setPushToken } from './sessions';
 import { purgeCodes, sendCode, verifyCode } from './signIn';
@@ -18,7 +19,9 @@ interface Accounts {
 }
 
 export function startAccounts(services: Services): Accounts {
-  services.jobs.repeat('purge sign-in records', HOUR, () =>
+  const { db, clock, jobs, settings } = services;
+  jobs.repeat('close ended reviews', MINUTE, () => change(services, closeEndedReviews));
+  jobs.repeat('purge sign-in records', HOUR, () =>
     change(services, async (tx) => {
       await purgeCodes(tx);
       await purgeSessions(tx);
@@ -37,8 +40,14 @@ export function startAccounts(services: Services): Accounts {
         change(services, (tx) => editProfile(tx, caller.id, input)),
       setPushToken: ({ caller, input }) =>
         change(services, (tx) => setPushToken(tx, caller, input.pushToken)),
+      reviewers: {
+        list: ({ input }) => listReviewers({ db, now: clock.now() }, input),
+        add: ({ caller, input }) =>
+          change(services, (tx) => addReviewer(tx, settings, caller, input.days)),
+        end: ({ caller, input }) => change(services, (tx) => endReview(tx, caller, input.userId)),
+      },
       places: {
-        list: async ({ caller }) => wholeList(await listPlaces(services.db, caller.id)),
+        list: async ({ caller }) => wholeList(await listPlaces(db, caller.id)),
         save: ({ caller, input }) => change(services, (tx) => savePlace(tx, caller.id, input)),
         edit: ({ caller, input }) => change(services, (tx) => editPlace(tx, caller.id, input)),
         remove: ({ caller, input }) =>

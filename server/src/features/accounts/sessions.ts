@@ -3,7 +3,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
-import { accountChanged, type Signal } from '../../realtime';
+import { accountChanged } from '../../realtime';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
 import { toUser } from './users';
@@ -11,11 +11,10 @@ import { toUser } from './users';
 const IDLE_LIFETIME = 90 * DAY;
 const OPERATOR_IDLE_LIFETIME = 7 * DAY;
 
-export const signedOut: Signal<null> = { name: 'signedOut', reach: 'this process' };
-
 /** For a query that joins `sessions` and `users`. */
 function hasLapsed(now: Date): RawBuilder<boolean> {
-  return sql`(coalesce(sessions.ends_at <= ${now}, false) or sessions.last_seen_at <= case users.role
+  return sql`(coalesce(users.review_ends_at <= ${now}, false)
+    or sessions.last_seen_at <= case users.role
     when 'operator' then ${earlier(now, OPERATOR_IDLE_LIFETIME)}::timestamptz
     else ${earlier(now, IDLE_LIFETIME)} end)`;
 }
@@ -68,7 +67,6 @@ export async function readSession(
 export async function endSession(tx: Change, caller: Caller): Promise<void> {
   await tx.db.deleteFrom('sessions').where('id', '=', caller.sessionId).execute();
   tx.signal(accountChanged, { userId: caller.id });
-  tx.signal(signedOut, null);
 }
 
 /** Phones change hands, so a token leaves whichever session had it before. */
@@ -77,6 +75,8 @@ export async function setPushToken(
   caller: Caller,
   token: string | null,
 ): Promise<void> {
+  // Sessions that claim one token take turns. The seed keeps these apart from other turns.
+  await sql`select pg_advisory_xact_lock(hashtextextended(${token}, 1))`.execute(tx.db);
   await tx.db
     .updateTable('sessions')
     .set({ push_token: null })

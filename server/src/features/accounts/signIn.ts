@@ -1,11 +1,14 @@
-import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
-import { accountRefusals, type User } from '@island-ride/core/accounts';
+import { timingSafeEqual } from 'node:crypto';
+import { accountRefusals, isReviewerEmail, type User } from '@island-ride/core/accounts';
 import { type Language, translated } from '@island-ride/core/language';
 import { DAY, earlier, HOUR, MINUTE } from '@island-ride/core/time';
 import { type Selectable, sql } from 'kysely';
 import { type Change, change } from '../../change';
 import type { Tables } from '../../db';
 import type { Services } from '../../services';
+import { codeHmac, ipHmac, randomCode } from './codes';
+import { mailNow } from './mailNow';
+import { reviewerCodeHmac } from './reviewers';
 import { openSession } from './sessions';
 import { findOrCreateUser } from './users';
 
@@ -31,10 +34,6 @@ interface CodeRequest {
   language?: Language;
 }
 
-function hmac({ settings }: Services, ...parts: string[]): Buffer {
-  return createHmac('sha256', settings.sessionSecret).update(parts.join('\n')).digest();
-}
-
 /** The last day's codes, newest first. Requests for one address take turns, so limits hold. */
 async function lockCodes(
   tx: Change,
@@ -50,13 +49,13 @@ async function lockCodes(
     .execute();
 }
 
-async function checkCodeLimits(tx: Change, email: string, ipHmac: Buffer): Promise<void> {
+async function checkCodeLimits(tx: Change, email: string, ip: Buffer): Promise<void> {
   const hourAgo = earlier(tx.now, HOUR);
   const forEmail = (await lockCodes(tx, email)).filter((code) => code.created_at > hourAgo).length;
   const { forIp } = await tx.db
     .selectFrom('sign_in_codes')
     .select((eb) => eb.fn.countAll<number>().as('forIp'))
-    .where('ip_hmac', '=', ipHmac)
+    .where('ip_hmac', '=', ip)
     .where('created_at', '>', hourAgo)
     .executeTakeFirstOrThrow();
   if (forEmail >= CODES_AN_HOUR_FOR_AN_EMAIL || forIp >= CODES_AN_HOUR_FOR_AN_IP) {
@@ -64,28 +63,31 @@ async function checkCodeLimits(tx: Change, email: string, ipHmac: Buffer): Promi
   }
 }
 
-/** Never looks at `users`, so neither its answer nor its timing can tell who has an account. */
+/**
+ * Neither its answer nor its timing tells who has an account. A store reviewer gets no e-mail:
+ * asking makes their standing code the one to guess, under the same limits as any other.
+ */
 export async function sendCode(
   services: Services,
   { email, language = 'en' }: CodeRequest,
   ip: string,
 ): Promise<void> {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const hmacs = {
-    code_hmac: hmac(services, 'code', email, code),
-    ip_hmac: hmac(services, 'ip', ip),
-  };
+  const code = randomCode();
+  const ip_hmac = ipHmac(services.settings, ip);
   const { seq } = await change(services, async (tx) => {
-    await checkCodeLimits(tx, email, hmacs.ip_hmac);
+    await checkCodeLimits(tx, email, ip_hmac);
+    const standing = isReviewerEmail(email) ? await reviewerCodeHmac(tx, email) : null;
+    const code_hmac = standing ?? codeHmac(services.settings, email, code);
     return tx.db
       .insertInto('sign_in_codes')
-      .values({ email, ...hmacs, created_at: tx.now })
+      .values({ email, code_hmac, ip_hmac, created_at: tx.now })
       .returning('seq')
       .executeTakeFirstOrThrow();
   });
+  if (isReviewerEmail(email)) return;
 
   try {
-    await services.mail.send({ to: email, ...codeMail[language](code) });
+    await mailNow(services, { to: email, ...codeMail[language](code) });
   } catch (error) {
     // A code that never left must not count against its owner, or replace one that did arrive.
     await services.db
@@ -93,7 +95,7 @@ export async function sendCode(
       .where('seq', '=', seq)
       .where('wrong_guesses', '=', 0)
       .execute();
-    throw accountRefusals.MAIL_NOT_SENT({ reason: (error as NodeJS.ErrnoException).code });
+    throw error;
   }
 }
 
@@ -121,17 +123,14 @@ export async function verifyCode(
   { email, code, language }: CodeRequest & { code: string },
 ): Promise<{ token: string; user: User }> {
   const signedIn = await change(services, async (tx) => {
-    if (!(await spendCode(tx, email, hmac(services, 'code', email, code)))) return null;
+    if (!(await spendCode(tx, email, codeHmac(services.settings, email, code)))) return null;
+    if (isReviewerEmail(email) && !(await reviewerCodeHmac(tx, email))) return null;
     const user = await findOrCreateUser(tx, email, language);
     return { user, token: await openSession(tx, services.settings, user.id) };
   });
   // Refused only now, so that the wrong guess stays counted.
   if (!signedIn) throw accountRefusals.WRONG_CODE();
   return signedIn;
-}
-
-export async function forgetCodes(tx: Change, email: string): Promise<void> {
-  await tx.db.deleteFrom('sign_in_codes').where('email', '=', email).execute();
 }
 
 /** Codes outlive their ten minutes by a day, since the daily limit counts their guesses. */

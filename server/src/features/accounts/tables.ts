@@ -15,6 +15,9 @@ export interface UsersTable {
   show_usd: Generated<boolean>;
   suspended_at: Date | null;
   deletion_requested_at: Date | null;
+  /** Both are set only on a store reviewer's account. */
+  review_code_hmac: Buffer | null;
+  review_ends_at: Date | null;
   created_at: Date;
 }
 
@@ -26,8 +29,6 @@ declare module '../../db/tables' {
       user_id: string;
       push_token: string | null;
       last_seen_at: Date;
-      /** A fixed end, besides the idle one. */
-      ends_at: Date | null;
     };
     sign_in_codes: {
       seq: GeneratedAlways<number>;

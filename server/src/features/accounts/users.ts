@@ -1,4 +1,9 @@
-import type { Profile, User } from '@island-ride/core/accounts';
+import {
+  accountRefusals,
+  isReviewerEmail,
+  type Profile,
+  type User,
+} from '@island-ride/core/accounts';
 import type { Language } from '@island-ride/core/language';
 import { iso } from '@island-ride/core/time';
 import type { Selectable, Updateable } from 'kysely';
@@ -61,6 +66,9 @@ export async function updateUser(
   userId: string,
   fields: Updateable<UsersTable>,
 ): Promise<User> {
+  if (fields.role === 'operator' && isReviewerEmail((await lockUser(tx, userId)).email)) {
+    throw accountRefusals.NOT_FOR_REVIEWERS();
+  }
   const row = await tx.db
     .updateTable('users')
     .set({ ...fields, id: userId })

@@ -7,7 +7,9 @@ import {
 } from '@island-ride/core/drivers';
 import type { Change } from '../../change';
 import { lockUser, touchAccount, updateUser } from '../accounts';
+import { notify } from '../notifications';
 import { announceDriver, lockDriver, updateDriver } from './drivers';
+import { driverNotices } from './notices';
 
 /** Rides lie above drivers, so `createServer` hands this in. */
 export type ReadWork = (at: Pick<Change, 'db' | 'now'>, driverId: string) => Promise<Work>;
@@ -54,6 +56,10 @@ export async function setDriverStatus(
 ): Promise<Driver> {
   const isApproved = status === 'approved';
   const { role } = await lockUser(tx, userId);
+  const driver = await lockDriver(tx, userId);
+  if (driver.status === status) return driver;
+
+  if (status !== 'pending') await notify(tx, driverNotices.judged(userId, status));
   if (role !== 'operator') await updateUser(tx, userId, { role: isApproved ? 'driver' : 'rider' });
   return updateDriver(tx, userId, isApproved ? { status } : { status, online_since: null });
 }

@@ -21,6 +21,7 @@ export function toDriver(row: Selectable<DriversTable>): Driver {
     vehiclePlate: row.vehicle_plate,
     seats: row.seats,
     online: row.online_since !== null,
+    offlineForSilence: row.offline_for_silence,
     island: row.island,
     lastLat: row.last_lat,
     lastLon: row.last_lon,
@@ -30,9 +31,17 @@ export function toDriver(row: Selectable<DriversTable>): Driver {
   };
 }
 
-export async function readDriver(db: Db, userId: string): Promise<Driver> {
+/** Null for someone who has never applied. */
+export async function findDriver(db: Db, userId: string): Promise<Driver | null> {
   const query = db.selectFrom('drivers').selectAll().where('user_id', '=', userId);
-  return toDriver(await query.executeTakeFirstOrThrow(notFound));
+  const row = await query.executeTakeFirst();
+  return row ? toDriver(row) : null;
+}
+
+export async function readDriver(db: Db, userId: string): Promise<Driver> {
+  const driver = await findDriver(db, userId);
+  if (!driver) throw notFound();
+  return driver;
 }
 
 export async function lockDriver(tx: Change, userId: string): Promise<Driver> {

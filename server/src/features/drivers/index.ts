@@ -1,3 +1,4 @@
 export { setDriverStatus } from './applications';
-export { availabilityChanged, lockDriver, readDriver, toDriver } from './drivers';
+export { goOnline, setSilentDriversOffline } from './availability';
+export { availabilityChanged, findDriver, lockDriver, readDriver, toDriver } from './drivers';
 export { startDrivers } from './routes';

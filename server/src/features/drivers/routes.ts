@@ -3,10 +3,10 @@ import type { Driver, DriverAtWork } from '@island-ride/core/drivers';
 import { MINUTE } from '@island-ride/core/time';
 import { change } from '../../change';
 import type { Handlers } from '../../http';
+import { accountChanged } from '../../realtime';
 import type { Services } from '../../services';
-import { signedOut } from '../accounts';
 import { applyToDrive, type ReadWork } from './applications';
-import { setOnline, setSignedOutOffline } from './availability';
+import { setLockedOutDriversOffline, setOnline } from './availability';
 import { readDriver } from './drivers';
 
 export function startDrivers(
@@ -15,9 +15,9 @@ export function startDrivers(
 ): Handlers<Contract['drivers']> {
   const { db, bus, clock, jobs } = services;
   bus.on(
-    signedOut,
-    jobs.repeat('set signed-out drivers offline', MINUTE, () =>
-      change(services, setSignedOutOffline),
+    accountChanged,
+    jobs.repeat('set locked-out drivers offline', MINUTE, () =>
+      change(services, setLockedOutDriversOffline),
     ),
   );
 

@@ -11,6 +11,7 @@ export interface DriversTable {
   seats: number;
   /** Null while offline. */
   online_since: Date | null;
+  offline_for_silence: Generated<boolean>;
   island: Island | null;
   last_lat: number | null;
   last_lon: number | null;

@@ -1,24 +1,18 @@
 import type { Notification } from '@island-ride/core/notifications';
 import type { Page, PageRequest } from '@island-ride/core/protocol';
 import { iso } from '@island-ride/core/time';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Change } from '../../change';
-import { type Db, newestFirst, notFound } from '../../db';
+import { type Db, newestFirst, notFound, type Tables } from '../../db';
 import { changed } from '../../realtime';
 
 /** A badge shows "99+" from here on, so counting further would be wasted. */
 const MAX_COUNTED = 100;
 
-export function listNotifications(
-  db: Db,
-  userId: string,
-  page: PageRequest,
-): Promise<Page<Notification>> {
-  const query = db
-    .selectFrom('notifications')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .where('expires_at', 'is', null);
-  return newestFirst(query, 'seq', page, (row) => ({
+type Row = Selectable<Tables['notifications']>;
+
+function toNotification(row: Row): Notification {
+  return {
     id: row.id,
     title: row.title,
     body: row.body,
@@ -27,16 +21,32 @@ export function listNotifications(
     prospective: row.prospective,
     readAt: iso(row.read_at),
     createdAt: iso(row.created_at),
-  }));
+  };
+}
+
+function inboxOf(db: Db, userId: string): SelectQueryBuilder<Tables, 'notifications', object> {
+  return db
+    .selectFrom('notifications')
+    .where('user_id', '=', userId)
+    .where('expires_at', 'is', null);
+}
+
+export function listNotifications(
+  db: Db,
+  userId: string,
+  page: PageRequest,
+): Promise<Page<Notification>> {
+  return newestFirst(inboxOf(db, userId).selectAll(), 'seq', page, toNotification);
+}
+
+export async function exportNotifications(db: Db, userId: string): Promise<Notification[]> {
+  return (await inboxOf(db, userId).selectAll().orderBy('seq').execute()).map(toNotification);
 }
 
 export async function countUnread(db: Db, userId: string): Promise<number> {
-  const unread = await db
-    .selectFrom('notifications')
+  const unread = await inboxOf(db, userId)
     .select('seq')
-    .where('user_id', '=', userId)
     .where('read_at', 'is', null)
-    .where('expires_at', 'is', null)
     .limit(MAX_COUNTED)
     .execute();
   return unread.length;
@@ -59,6 +69,7 @@ export async function markAllRead(tx: Change, userId: string, targetId?: string)
     .set({ read_at: tx.now })
     .where((eb) => eb.and({ user_id: userId, target_id: targetId }))
     .where('read_at', 'is', null)
+    .where('expires_at', 'is', null)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0) tx.publish(`user:${userId}`, changed('notifications'));
 }

@@ -1,2 +1,9 @@
-export { type Notice, notify, type Wording, withdrawExpiring } from './notify';
+export { exportNotifications } from './inbox';
+export {
+  deleteQuotingNotifications,
+  type Notice,
+  notify,
+  type Wording,
+  withdrawExpiring,
+} from './notify';
 export { startNotifications } from './routes';

@@ -29,16 +29,18 @@ export async function notify(tx: Change, ...notices: Notice[]): Promise<void> {
 
   const { rows: deliveries } = await sql<{ step: string }>`
     with notice as (
-      select gen_random_uuid() as id, given.*, given.wording -> users.language as words
+      select gen_random_uuid() as id, given.*, given.wording -> users.language as words,
+        exists (select from sessions where user_id = users.id and push_token is not null) as has_push
       from jsonb_to_recordset(${json(addressed)}) as given(
         "userId" uuid, wording jsonb, about uuid, "targetType" text, "targetId" uuid,
         prospective boolean, channel text, important boolean, "expiresAt" timestamptz)
       join users on users.id = given."userId"
     ), stored as (
       insert into notifications (id, user_id, about_user_id, title, body, target_type, target_id,
-        prospective, channel, expires_at, created_at)
+        prospective, channel, mail_if_unpushed, expires_at, created_at)
       select id, "userId", about, words ->> 'title', words ->> 'body', "targetType", "targetId",
-        prospective is true, coalesce(channel, 'bookings'), "expiresAt", ${tx.now}
+        prospective is true, coalesce(channel, 'bookings'), important is true and has_push,
+        "expiresAt", ${tx.now}
       from notice
     )
     insert into deliveries (notification_id, step, session_id, due_at)
@@ -59,8 +61,34 @@ export async function notify(tx: Change, ...notices: Notice[]): Promise<void> {
 /** Stops the expiring pushes about these bookings that have not left yet. */
 export async function withdrawExpiring(tx: Change, targetIds: string[]): Promise<void> {
   await tx.db
-    .deleteFrom('notifications')
+    .updateTable('notifications')
+    .set({ expires_at: tx.now })
     .where('target_id', 'in', targetIds)
-    .where('expires_at', 'is not', null)
+    .where('expires_at', '>', tx.now)
     .execute();
+}
+
+/** Each stays until its receipt is read, which is how a dead token is found. */
+export async function purgeExpired(tx: Change): Promise<void> {
+  await tx.db
+    .deleteFrom('notifications')
+    .where('expires_at', '<=', tx.now)
+    .where(
+      sql<boolean>`not exists (select from deliveries where notification_id = notifications.id)`,
+    )
+    .execute();
+}
+
+/** Those about these bookings that quote them: chat holds words, and an offer addresses. */
+export async function deleteQuotingNotifications(tx: Change, targetIds: string[]): Promise<void> {
+  const deleted = await tx.db
+    .deleteFrom('notifications')
+    .where(
+      sql<boolean>`target_id = any(${targetIds}) and (channel = 'chat' or expires_at is not null)`,
+    )
+    .returning('user_id')
+    .execute();
+  for (const userId of new Set(deleted.map((row) => row.user_id))) {
+    tx.publish(`user:${userId}`, changed('notifications'));
+  }
 }

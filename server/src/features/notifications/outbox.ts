@@ -14,9 +14,17 @@ const MAX_ATTEMPTS = 18;
 
 export interface Delivery extends Pick<
   Selectable<Tables['notifications']>,
-  'title' | 'body' | 'target_type' | 'target_id' | 'prospective' | 'channel' | 'expires_at'
+  | 'title'
+  | 'body'
+  | 'target_type'
+  | 'target_id'
+  | 'prospective'
+  | 'channel'
+  | 'expires_at'
+  | 'created_at'
 > {
   seq: number;
+  notification_id: string;
   step: DeliveryStep;
   attempts: number;
   ticket: string | null;
@@ -40,7 +48,8 @@ export async function claimDue(
       returning deliveries.*
     )
     select n.title, n.body, n.target_type, n.target_id, n.prospective, n.channel, n.expires_at,
-      claimed.seq, claimed.step, claimed.attempts, claimed.ticket, sessions.push_token, users.email
+      n.created_at, claimed.seq, claimed.notification_id, claimed.step, claimed.attempts,
+      claimed.ticket, sessions.push_token, users.email
     from claimed
     join notifications n on n.id = claimed.notification_id
     join users on users.id = n.user_id
@@ -70,32 +79,50 @@ export interface Result {
   outcome: PushOutcome;
 }
 
+/** Drops dead tokens. What mattered goes by e-mail, once, to an account left with no device. */
+async function giveUpDevices({ db, clock }: Services, undelivered: Delivery[]): Promise<void> {
+  if (undelivered.length === 0) return;
+  const tokens = undelivered.map((delivery) => delivery.push_token);
+  const ids = undelivered.map((delivery) => delivery.notification_id);
+  await sql`update sessions set push_token = null where push_token = any(${tokens})`.execute(db);
+  await sql`
+    with unpushed as (
+      update notifications n set mail_if_unpushed = false
+      where id = any(${ids}) and mail_if_unpushed
+        and not exists (select from sessions where user_id = n.user_id and push_token is not null)
+      returning id
+    )
+    insert into deliveries (notification_id, step, due_at)
+    select id, 'mail', ${clock.now()} from unpushed`.execute(db);
+}
+
 /** Moves each claimed delivery on to its receipt or its retry, or removes it. */
-export async function settle({ db, clock, log }: Services, results: Result[]): Promise<void> {
+export async function settle(services: Services, results: Result[]): Promise<void> {
   if (results.length === 0) return;
+  const { db, clock, log } = services;
   const next: NextStep[] = [];
   const finished: number[] = [];
-  const deadTokens: (string | null)[] = [];
+  const undelivered: Delivery[] = [];
   for (const { delivery, outcome } of results) {
     const { seq, step, attempts } = delivery;
     if (outcome.status === 'failed')
       log.warn({ step, attempts, reason: outcome.reason }, 'A delivery failed');
-    if (outcome.status === 'unregistered') deadTokens.push(delivery.push_token);
+    if (outcome.status === 'unregistered') undelivered.push(delivery);
     const following = nextStep(delivery, outcome, clock.now());
     if (following) next.push(following);
     else finished.push(seq);
   }
 
-  if (deadTokens.length > 0) {
-    await db
-      .updateTable('sessions')
-      .set({ push_token: null })
-      .where('push_token', 'in', deadTokens)
-      .execute();
-  }
+  await giveUpDevices(services, undelivered);
+  // A locked row is being deleted with its session or account, and waiting for it could deadlock.
   await sql`
-    with finished as (delete from deliveries where seq = any(${finished}))
+    with free as materialized (
+      select seq from deliveries where seq = any(${results.map(({ delivery }) => delivery.seq)})
+      for update skip locked
+    ), finished as (
+      delete from deliveries where seq = any(${finished}) and seq in (table free)
+    )
     update deliveries set step = next.step, ticket = next.ticket, due_at = next.due_at
     from jsonb_to_recordset(${json(next)}) as next(seq bigint, step text, ticket text, due_at timestamptz)
-    where deliveries.seq = next.seq`.execute(db);
+    where deliveries.seq = next.seq and next.seq in (table free)`.execute(db);
 }

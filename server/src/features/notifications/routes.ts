@@ -1,10 +1,10 @@
 import type { Contract } from '@island-ride/core/api';
-import { SECOND } from '@island-ride/core/time';
+import { MINUTE, SECOND } from '@island-ride/core/time';
 import { change } from '../../change';
 import type { Handlers } from '../../http';
 import type { Services } from '../../services';
 import { countUnread, listNotifications, markAllRead, markRead } from './inbox';
-import { pushesDue } from './notify';
+import { purgeExpired, pushesDue } from './notify';
 import { readReceipts, sendMails, sendPushes } from './senders';
 
 export function startNotifications(services: Services): Handlers<Contract['notifications']> {
@@ -14,7 +14,10 @@ export function startNotifications(services: Services): Handlers<Contract['notif
   });
   bus.on(pushesDue, pushNow);
   jobs.repeat('read push receipts', 5 * SECOND, () => readReceipts(services));
-  jobs.repeat('send e-mails', SECOND, () => sendMails(services));
+  const mailNow = jobs.repeat('send e-mails', SECOND, async () => {
+    if (await sendMails(services)) mailNow();
+  });
+  jobs.repeat('purge expired notifications', MINUTE, () => change(services, purgeExpired));
 
   return {
     list: ({ caller, input }) => listNotifications(db, caller.id, input),

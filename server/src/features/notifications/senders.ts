@@ -1,3 +1,4 @@
+import { isReviewerEmail } from '@island-ride/core/accounts';
 import { SECOND } from '@island-ride/core/time';
 import type { Push, PushOutcome } from '../../ports';
 import type { Services } from '../../services';
@@ -8,6 +9,7 @@ const PUSH_BATCH = 100;
 const MAIL_BATCH = 10;
 
 const DONE: PushOutcome = { status: 'delivered' };
+const NO_DEVICE: PushOutcome = { status: 'unregistered' };
 
 /** Only the error's code is kept: its message can quote an address or a token. */
 function failure(error: unknown): PushOutcome {
@@ -17,8 +19,10 @@ function failure(error: unknown): PushOutcome {
 
 /** Null where the device has given up its token, or the push has outlived its use. */
 function toPush(delivery: Delivery, now: Date): Push | null {
-  const { push_token, expires_at } = delivery;
-  const ttlSeconds = expires_at ? Math.floor((+expires_at - +now) / SECOND) : undefined;
+  const { push_token, expires_at, created_at } = delivery;
+  // A clock that lags the one that made the push must not lengthen its life.
+  const from = Math.max(+now, +created_at);
+  const ttlSeconds = expires_at ? Math.floor((+expires_at - from) / SECOND) : undefined;
   if (!push_token || (ttlSeconds ?? 1) <= 0) return null;
   return {
     token: push_token,
@@ -44,7 +48,7 @@ export async function sendPushes(services: Services): Promise<boolean> {
     services,
     batch.map(({ delivery, push }) => ({
       delivery,
-      outcome: (push && outcomes[pushes.indexOf(push)]) ?? DONE,
+      outcome: (push && outcomes[pushes.indexOf(push)]) ?? (delivery.push_token ? DONE : NO_DEVICE),
     })),
   );
   return due.length === PUSH_BATCH;
@@ -61,12 +65,15 @@ export async function readReceipts(services: Services): Promise<void> {
   );
 }
 
-export async function sendMails(services: Services): Promise<void> {
+/** Sends one batch, and says whether more may be waiting. */
+export async function sendMails(services: Services): Promise<boolean> {
   async function send(delivery: Delivery): Promise<Result> {
+    if (isReviewerEmail(delivery.email)) return { delivery, outcome: DONE };
     const text = `${delivery.body}\n\n${services.settings.publicUrl}/app/bookings`;
     const sending = services.mail.send({ to: delivery.email, subject: delivery.title, text });
     return { delivery, outcome: await sending.then(() => DONE, failure) };
   }
   const due = await claimDue(services, 'mail', MAIL_BATCH);
   await settle(services, await Promise.all(due.map(send)));
+  return due.length === MAIL_BATCH;
 }

@@ -16,6 +16,8 @@ declare module '../../db/tables' {
       target_id: string;
       prospective: boolean;
       channel: PushChannel;
+      /** It goes by e-mail after all if the account's devices all turn out to be gone. */
+      mail_if_unpushed: Generated<boolean>;
       expires_at: Date | null;
       read_at: Date | null;
       created_at: Date;

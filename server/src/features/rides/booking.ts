@@ -1,68 +1,22 @@
-import type { QuoteRequest } from '@island-ride/core/fares';
-import { type Money, toCents } from '@island-ride/core/money';
-import { Refusal, refusals } from '@island-ride/core/protocol';
+import { Refusal } from '@island-ride/core/protocol';
 import {
-  checkPickupTime,
   earliestReturn,
-  matchingEnds,
   MAX_LIVE_RIDES,
   MAX_SCHEDULED_RIDES,
   type NewRide,
   rideRefusals,
-  SET_OFF_LEAD,
 } from '@island-ride/core/rides';
-import { earlier, millis } from '@island-ride/core/time';
-import type { InsertObject } from 'kysely';
+import { millis } from '@island-ride/core/time';
 import type { Change } from '../../change';
-import { json, notFound, type Tables } from '../../db';
+import { notFound } from '../../db';
 import type { Router } from '../../ports';
 import { lockUser } from '../accounts';
-import { quoteTrip } from '../fares';
 import { notify } from '../notifications';
 import { scheduleNotices } from './notices/schedule';
 import { dispatchDue } from './signals';
 import type { RideRow } from './tables';
-import { announceRide } from './writing';
-
-type Priced =
-  | 'island'
-  | 'distance_km'
-  | 'duration_min'
-  | 'approximate'
-  | 'meter'
-  | 'fare_lines'
-  | 'fare_estimate_cents';
-type Terms = Pick<
-  InsertObject<Tables, 'rides'>,
-  Priced | 'pickup_at' | 'remind_at' | 'match_until'
->;
-
-/** A ride's price and deadlines. Refuses a price that differs from the one its rider saw. */
-export async function agreeTerms(
-  tx: Change,
-  router: Router,
-  request: QuoteRequest & { fareEstimate: Money },
-): Promise<Terms> {
-  const { pickupAt } = request;
-  if (pickupAt) checkPickupTime(pickupAt, tx.now);
-  const quote = await quoteTrip(tx, router, request);
-  if (quote.fareEstimate !== request.fareEstimate)
-    throw refusals.PRICE_CHANGED({ price: quote.fareEstimate });
-
-  const remindAt = pickupAt ? earlier(pickupAt, SET_OFF_LEAD) : null;
-  return {
-    island: quote.island,
-    distance_km: quote.distanceKm,
-    duration_min: quote.durationMin,
-    approximate: quote.approximate,
-    meter: quote.meter,
-    fare_lines: json(quote.fareLines),
-    fare_estimate_cents: toCents(quote.fareEstimate),
-    pickup_at: pickupAt ? new Date(pickupAt) : null,
-    remind_at: remindAt && remindAt > tx.now ? remindAt : null,
-    match_until: matchingEnds(pickupAt, tx.now),
-  };
-}
+import { agreeTerms, type Wish } from './terms';
+import { announceRides } from './writing';
 
 async function checkRoomForRide(tx: Change, riderId: string, isScheduled: boolean): Promise<void> {
   await lockUser(tx, riderId);
@@ -94,7 +48,7 @@ async function driversToSkip(
   return driver_id ? [...skipped_drivers, driver_id] : skipped_drivers;
 }
 
-interface Booking extends NewRide {
+interface Booking extends NewRide, Wish {
   id?: string;
   /** Null for a caller who has no account. */
   riderId: string | null;
@@ -125,7 +79,7 @@ async function bookOneWay(tx: Change, router: Router, booking: Booking): Promise
     .returningAll()
     .executeTakeFirstOrThrow();
 
-  announceRide(tx, ride);
+  announceRides(tx, [ride]);
   if (isScheduled) await notify(tx, scheduleNotices.booked(ride));
   else tx.signal(dispatchDue, null);
   return ride;

@@ -1,48 +1,55 @@
 import { NO_SHOW, noShowAllowedFrom, type Party, rideRefusals } from '@island-ride/core/rides';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
-import { logChange } from '../audit';
 import { notify } from '../notifications';
-import { lockRideAs } from './members';
+import { lockRide, lockRideAs } from './members';
 import { tripNotices } from './notices/trip';
-import { rideReference } from './reading';
+import { logDeed } from './operatorLog';
 import type { RideRow } from './tables';
 import { checkMove, moveRide } from './writing';
+
+interface Cancellation {
+  id: string;
+  reason?: string;
+}
 
 /** Cancels a locked ride, and tells each member but the one who did it. */
 export async function endAsCancelled(
   tx: Change,
   ride: RideRow,
   by: Party,
-  reason = '',
+  reason: string | null,
 ): Promise<void> {
   const moving = { move: by === 'operator' ? 'callOff' : 'cancel', by } as const;
-  checkMove(ride, moving);
-  if (!reason && (ride.accepted_at || by === 'operator')) throw rideRefusals.REASON_REQUIRED();
-  const hasWaited = ride.arrived_at !== null && tx.now >= noShowAllowedFrom(ride.arrived_at);
-  if (by === 'driver' && reason === NO_SHOW && !hasWaited) throw rideRefusals.NO_SHOW_TOO_EARLY();
-
-  await moveRide(tx, ride, moving, {
-    ended_at: tx.now,
-    ended_by: by,
-    cancel_reason: reason || null,
-  });
+  await moveRide(tx, ride, moving, { ended_at: tx.now, ended_by: by, cancel_reason: reason });
   await notify(tx, ...tripNotices.cancelled(ride, by));
+}
+
+/** The office may cancel at any stage. The check of role is left to the route. */
+export async function callOffRide(
+  tx: Change,
+  operator: Pick<Caller, 'id'>,
+  { id, reason }: Cancellation,
+): Promise<void> {
+  const ride = await lockRide(tx, id);
+  if (ride.status === 'cancelled' && ride.ended_by === 'operator') return;
+  if (!reason) throw rideRefusals.REASON_REQUIRED();
+  await endAsCancelled(tx, ride, 'operator', reason);
+  await logDeed(tx, operator, ride, 'cancelled');
 }
 
 export async function cancelRide(
   tx: Change,
   caller: Caller,
-  { id, reason }: { id: string; reason?: string },
+  { id, reason = '' }: Cancellation,
 ): Promise<void> {
-  const { ride, party } = await lockRideAs(tx, caller, id, ['rider', 'driver', 'operator']);
-  if (ride.status === 'cancelled' && ride.ended_by === party) return;
-  await endAsCancelled(tx, ride, party, reason);
-  if (party === 'operator') {
-    const reference = rideReference(ride);
-    await logChange(tx, caller, {
-      summary: { en: `Cancelled ride ${reference}`, es: `Canceló el viaje ${reference}` },
-      personId: ride.rider_id,
-    });
-  }
+  const { ride, party: by } = await lockRideAs(tx, caller, id, ['rider', 'driver', 'operator']);
+  if (by === 'operator') return callOffRide(tx, caller, { id, reason });
+  if (ride.status === 'cancelled' && ride.ended_by === by) return;
+
+  checkMove(ride, { move: 'cancel', by });
+  if (!reason && ride.accepted_at) throw rideRefusals.REASON_REQUIRED();
+  const hasWaited = ride.arrived_at && tx.now >= noShowAllowedFrom(ride.arrived_at, ride.pickup_at);
+  if (by === 'driver' && reason === NO_SHOW && !hasWaited) throw rideRefusals.NO_SHOW_TOO_EARLY();
+  await endAsCancelled(tx, ride, by, reason || null);
 }

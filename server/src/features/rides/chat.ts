@@ -16,7 +16,7 @@ import { notify } from '../notifications';
 import { isRideMember, lockRideAs, otherSide } from './members';
 import { rideNotice } from './notices/rideNotice';
 
-function toMessage(row: Selectable<Tables['chat_messages']>): ChatMessage {
+export function toMessage(row: Selectable<Tables['chat_messages']>): ChatMessage {
   return {
     id: row.id,
     rideId: row.ride_id,

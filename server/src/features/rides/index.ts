@@ -1,6 +1,13 @@
+export { blockPair } from './blocking';
+export { bookRide } from './booking';
+export { callOffRide, endAsCancelled } from './cancelling';
 export { isOpenTo, readCommitments, toCommitment } from './dispatch/candidates';
 export { readWork } from './dispatch/offers';
-export { isRideMember } from './members';
+export { dismissDispute, offerRideTo, settleRide } from './interventions';
+export { isRideMember, lockRide, lockRideAs } from './members';
+export { eraseRidesOf, eraseRidesOfCaller, liveRidesOf } from './personalData/erasing';
+export { exportRides } from './personalData/exporting';
 export { readRide, rideReference, selectRides, toRide } from './reading';
+export { rescheduleRide } from './rescheduling';
 export { startRides } from './routes';
 export type { OpenRideRow, RideRow } from './tables';

@@ -1,11 +1,10 @@
 import { rideRefusals } from '@island-ride/core/rides';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
-import { logChange } from '../audit';
 import { notify } from '../notifications';
 import { lockRideAs } from './members';
 import { paymentNotices } from './notices/payment';
-import { rideReference } from './reading';
+import { logDeed } from './operatorLog';
 import { updateRide } from './writing';
 
 export async function recordPayment(
@@ -22,16 +21,7 @@ export async function recordPayment(
 
   await updateRide(tx, ride, { payment_state: paymentState });
   await notify(tx, paymentNotices[paymentState](ride));
-  if (party === 'operator') {
-    const reference = rideReference(ride);
-    await logChange(tx, caller, {
-      summary: {
-        en: `Recorded the payment for ride ${reference}`,
-        es: `Registró el pago del viaje ${reference}`,
-      },
-      personId: ride.rider_id,
-    });
-  }
+  if (party === 'operator') await logDeed(tx, caller, ride, paymentState);
 }
 
 /** The driver may do this too, since a rider whose card failed may have no signal, or no app. */

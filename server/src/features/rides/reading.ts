@@ -9,6 +9,8 @@ import { type Db, newestFirst, type Tables } from '../../db';
 import { partyOf } from './members';
 import type { RideRow } from './tables';
 
+type Reader = Pick<Caller, 'id' | 'role'>;
+
 interface RideWithPeople extends RideRow {
   rider: { fullName: string; phone: string } | null;
   driver: (RideDriver & { position: Position | null }) | null;
@@ -22,7 +24,7 @@ export function rideReference(ride: Pick<RideRow, 'seq'>): string {
 /** Subqueries and not joins, so that people are looked up only for the rows of the page. */
 export function selectRides(
   db: Db,
-  reader: Caller,
+  reader: Reader,
 ): SelectQueryBuilder<Tables, 'rides', RideWithPeople> {
   return db
     .selectFrom('rides')
@@ -46,7 +48,7 @@ export function selectRides(
 }
 
 /** A ride as one of its members may see it. */
-export function toRide(row: RideWithPeople, reader: Caller): Ride {
+export function toRide(row: RideWithPeople, reader: Reader): Ride {
   const isUnderWay = UNDER_WAY.includes(row.status);
   const mayPhone = isUnderWay || reader.role === 'operator';
   const traveller = row.passenger ?? row.rider;

@@ -1,27 +1,24 @@
 import { type Contract, isRefusal } from '@island-ride/core/api';
 import type { Ride } from '@island-ride/core/rides';
-import { HOUR, SECOND } from '@island-ride/core/time';
 import type { Caller } from '../../caller';
 import { type Change, change } from '../../change';
 import { wholeList } from '../../db';
 import type { Call, Handlers } from '../../http';
 import type { Services } from '../../services';
 import { once } from '../accounts';
-import { availabilityChanged } from '../drivers';
 import { bookRide } from './booking';
 import { cancelRide } from './cancelling';
 import { listMessages, sendMessage } from './chat';
 import { acceptRide, declineOffer } from './dispatch/answers';
-import { dispatch } from './dispatch/step';
+import { startRideJobs } from './jobs';
 import { currentLeg } from './leg';
 import { recordPayment, switchToCash } from './payment';
 import { rateRide } from './ratings';
 import { listOpenRides, listRides, readRide } from './reading';
-import { emailReceipt, purgeReceiptCounts } from './receipts';
-import { giveBackRide, rescheduleRide, reserveRide, tendScheduledRides } from './reservations';
-import { dispatchDue } from './signals';
+import { emailReceipt } from './receipts';
+import { rescheduleRide } from './rescheduling';
+import { giveBackRide, reserveRide } from './reservations';
 import { arrive, completeTrip, flagIfStartedBeforeCancel, startTrip } from './steps';
-import { purgeTracks } from './tracking/fixes';
 import { startTracker, type Tracker } from './tracking/tracker';
 
 interface Rides {
@@ -68,7 +65,10 @@ function rideRoutes(services: Services, tracker: Tracker): Rides['routes'] {
       }),
     async complete(call) {
       await tracker.flush();
-      return changing(completeTrip)(call);
+      const ride = await changing(completeTrip)(call);
+      // Back from a dead spot, the last fix also says where the driver is now free.
+      tracker.record(call.caller.id, call.input.fixes?.slice(-1) ?? []);
+      return ride;
     },
     cancel: changing(cancelRide),
     recordPayment: changing(recordPayment),
@@ -88,14 +88,7 @@ function rideRoutes(services: Services, tracker: Tracker): Rides['routes'] {
 }
 
 export async function startRides(services: Services): Promise<Rides> {
-  const { bus, jobs } = services;
   const tracker = await startTracker(services);
-  jobs.repeat('store fixes', SECOND / 2, tracker.flush);
-  jobs.repeat('tend scheduled rides', 5 * SECOND, () => change(services, tendScheduledRides));
-  jobs.repeat('purge tracks', HOUR, () => change(services, purgeTracks));
-  jobs.repeat('purge receipt counts', HOUR, () => change(services, purgeReceiptCounts));
-  const dispatchNow = jobs.repeat('dispatch', SECOND, () => change(services, dispatch));
-  bus.on(dispatchDue, dispatchNow);
-  bus.on(availabilityChanged, dispatchNow);
+  startRideJobs(services, tracker);
   return { routes: rideRoutes(services, tracker), recordFixes: tracker.record };
 }

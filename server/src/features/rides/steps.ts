@@ -59,11 +59,18 @@ export async function flagIfStartedBeforeCancel(
   }
 }
 
-/** With no tracked distance, the estimate stands. */
+interface Ending {
+  by: 'driver' | 'operator';
+  endedAt: Date;
+  /** With no tracked distance, the estimate stands. */
+  km: number | null;
+  reason?: string;
+}
+
 export async function chargeRide(
   tx: Change,
   ride: RideRow,
-  { by, endedAt, km }: { by: 'driver' | 'operator'; endedAt: Date; km: number | null },
+  { by, endedAt, km, reason }: Ending,
 ): Promise<void> {
   const quoted = {
     fareEstimate: fromCents(ride.fare_estimate_cents),
@@ -78,6 +85,7 @@ export async function chargeRide(
     {
       ended_at: endedAt,
       ended_by: by,
+      cancel_reason: reason,
       tracked_km: km,
       fare_final_cents: toCents(fareFinal),
       fare_basis: fareBasis,

@@ -16,16 +16,17 @@ import type { RideRow } from './tables';
 
 type RideFields = UpdateObject<Tables, 'rides'>;
 
-export function announceRide(tx: Change, ride: RideRow): void {
-  const { id, status, version } = ride;
-  tx.publish(`ride:${id}`, { type: 'status', status, version, at: iso(tx.now) });
+export function announceRides(tx: Change, rides: RideRow[]): void {
   tx.publish('operator', changed('rides'));
-  for (const member of [ride.rider_id, ride.driver_id]) {
-    if (member) tx.publish(`user:${member}`, changed('rides'));
+  for (const { id, status, version, rider_id, driver_id } of rides) {
+    tx.publish(`ride:${id}`, { type: 'status', status, version, at: iso(tx.now) });
+    for (const member of [rider_id, driver_id]) {
+      if (member) tx.publish(`user:${member}`, changed('rides'));
+    }
   }
 }
 
-/** Every write to a ride goes through here, which gives it a new version and tells its members. */
+/** Gives each ride a new version, and tells its members. */
 async function updateRides<Row extends RideRow>(
   tx: Change,
   locked: Row[],
@@ -42,7 +43,7 @@ async function updateRides<Row extends RideRow>(
     )
     .returningAll()
     .execute();
-  for (const ride of rides) announceRide(tx, ride);
+  announceRides(tx, rides);
   for (const { reserved_by } of [...locked, ...rides]) {
     if (reserved_by) tx.publish(`user:${reserved_by}`, changed('rides'));
   }
@@ -77,10 +78,10 @@ export async function moveRides<Row extends RideRow>(
   for (const ride of locked) checkMove(ride, moving);
   const status = RIDE_MOVES[moving.move].to;
   const rides = await updateRides(tx, locked, {
-    ...fields,
-    status,
     reserved_by: null,
     remind_at: null,
+    ...fields,
+    status,
   });
 
   const ended = rides.filter((ride) => ride.ended_at);

@@ -5,7 +5,7 @@ import type { Caller } from '../../../caller';
 import type { Change } from '../../../change';
 import { notFound } from '../../../db';
 import { changed } from '../../../realtime';
-import { lockDriver } from '../../drivers';
+import { goOnline, lockDriver } from '../../drivers';
 import { notify, withdrawExpiring } from '../../notifications';
 import { lockRide } from '../members';
 import { tripNotices } from '../notices/trip';
@@ -66,6 +66,8 @@ export async function acceptRide(
   const driver = await lockDriver(tx, caller.id);
   await (ride.reserved_by === caller.id ? takeReservation : takeOffer)(tx, ride, caller.id);
   if (!driver.approved || caller.suspended) throw driverRefusals.DRIVER_NOT_APPROVED();
+  // Setting off for a reserved ride starts the day, or the rider would have no car to follow.
+  if (!driver.online) await goOnline(tx, caller.id);
 
   await moveRide(
     tx,

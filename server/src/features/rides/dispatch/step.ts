@@ -5,6 +5,7 @@ import type { Change } from '../../../change';
 import { notify } from '../../notifications';
 import { scheduleNotices } from '../notices/schedule';
 import { tripNotices } from '../notices/trip';
+import { sendReminders } from '../reminders';
 import type { OpenRideRow } from '../tables';
 import { moveRides } from '../writing';
 import { readFreeDrivers, readUnwanted, toWaitingRide } from './candidates';
@@ -40,13 +41,16 @@ async function releaseScheduled(tx: Change, rides: OpenRideRow[]): Promise<OpenR
   const released = await moveRides(tx, due, { move: 'release', by: 'dispatch' });
   await notify(
     tx,
-    ...due.map(scheduleNotices.matching),
+    ...due.filter((ride) => ride.match_until > tx.now).map(scheduleNotices.matching),
     ...due.map(scheduleNotices.reservationLost),
   );
   return [...rides.filter((ride) => ride.status === 'requested'), ...released];
 }
 
-/** Steps take turns across processes, so that two do not choose the same nearest driver. */
+/**
+ * Steps take turns across processes, so that two do not choose the same nearest driver. The turn
+ * is taken after a user's lock and before a ride's.
+ */
 export async function takeDispatchTurn(tx: Change): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended('dispatch', 0))`.execute(tx.db);
 }
@@ -54,6 +58,8 @@ export async function takeDispatchTurn(tx: Change): Promise<void> {
 /** The whole of matching. It can run at any time and any number of times. */
 export async function dispatch(tx: Change): Promise<void> {
   await takeDispatchTurn(tx);
+  // First, so that after an outage a ride is not released with its reminder unsent.
+  await sendReminders(tx);
   const rides = await releaseScheduled(tx, await lockRidesNeedingDriver(tx));
   await closeAssignments(
     tx,

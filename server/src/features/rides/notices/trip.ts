@@ -24,6 +24,7 @@ export const tripNotices = {
         en: { title: `New ride: ${formatXcd(fare)}`, body },
         es: { title: `Nuevo viaje: ${formatXcd(fare)}`, body },
       }),
+      about: ride.rider_id,
       prospective: true,
       channel: 'offers',
       expiresAt: new Date(expiresAt),

@@ -9,13 +9,17 @@ export async function followTrips({ db, bus, jobs }: Services): Promise<Readonly
   const trips = new Map<string, Trip>();
   /** Drivers heard of since the database was last asked. Its answer is older than that news. */
   const fresher = new Set<string>();
+  /** By driver. News from another process that a ride began can come after it has ended here. */
+  const lastEnded = new Map<string, string>();
 
   bus.on(tripBegan, (trip) => {
+    if (lastEnded.get(trip.driverId) === trip.rideId) return;
     fresher.add(trip.driverId);
     trips.set(trip.driverId, trip);
   });
   bus.on(tripEnded, ({ rideId, driverId }) => {
     fresher.add(driverId);
+    lastEnded.set(driverId, rideId);
     if (trips.get(driverId)?.rideId === rideId) trips.delete(driverId);
   });
 
