@@ -1,3 +1,18 @@
 import type { Feature } from '../../navigation';
+import { DrivingSection } from './DrivingSection';
+import { VehicleScreen } from './VehicleScreen';
 
-export const drivers: Feature = {};
+export { ApplicationStatus } from './ApplicationStatus';
+export { DrivingSection } from './DrivingSection';
+export { amendDriver, useDriver } from './useDriver';
+
+declare module '../../navigation/feature' {
+  interface Screens {
+    Vehicle: undefined;
+  }
+}
+
+export const drivers: Feature = {
+  screens: { Vehicle: { component: VehicleScreen, path: 'profile/vehicle', audience: 'account' } },
+  fills: { profile: DrivingSection },
+};
