@@ -30,11 +30,14 @@ function toReadings(locations: ExpoLocation.LocationObject[]): Reading[] {
 }
 
 // At module level, because the system can start the app for this task alone, with no screen.
-TaskManager.defineTask<{ locations: ExpoLocation.LocationObject[] }>(TASK, async ({ data, error }) => {
-  const readings = error ? [] : toReadings(data.locations);
-  if (listeners.size === 0 && readings.length > 0) await takeUnwatched?.(readings);
-  else for (const listener of listeners) readings.forEach(listener);
-});
+TaskManager.defineTask<{ locations: ExpoLocation.LocationObject[] }>(
+  TASK,
+  async ({ data, error }) => {
+    const readings = error ? [] : toReadings(data.locations);
+    if (listeners.size === 0 && readings.length > 0) await takeUnwatched?.(readings);
+    else for (const listener of listeners) readings.forEach(listener);
+  },
+);
 
 const service: LocationService = {
   start: ({ title, body }) =>
@@ -82,3 +85,5 @@ export const dutyLocation: DutyLocation = {
   },
   service,
 };
+
+export const createDutyLocation = (_serverUrl: string): DutyLocation => dutyLocation;

@@ -31,3 +31,5 @@ export const dutyLocation: DutyLocation = {
     };
   },
 };
+
+export const createDutyLocation = (_serverUrl: string): DutyLocation => dutyLocation;

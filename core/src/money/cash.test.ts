@@ -28,7 +28,9 @@ test('every likely tender covers the fare', () => {
   expect(likelyTenders('41.00', 'EC$')).toEqual([45, 50, 60, 100]);
   fc.assert(
     fc.property(fares, fc.constantFrom('EC$', 'US$'), (fare, dollar) =>
-      likelyTenders(fare, dollar).every((each) => Number(changeDue(fare, money(each), dollar)) >= 0),
+      likelyTenders(fare, dollar).every(
+        (each) => Number(changeDue(fare, money(each), dollar)) >= 0,
+      ),
     ),
     { seed: 1 },
   );

@@ -1,6 +1,7 @@
 import { exceeds, minus, type Money, money, times, toCents, XCD_PER_USD } from './amounts';
 
-export type Dollar = 'EC$' | 'US$';
+export const DOLLARS = ['EC$', 'US$'] as const;
+export type Dollar = (typeof DOLLARS)[number];
 
 const NOTES = [5, 10, 20, 50, 100];
 

@@ -3,7 +3,18 @@ import type { ReactNode } from 'react';
 import { putAnswer, useClient } from '../../api';
 import { useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
-import { Banner, Loaded, Screen, Stack, Stepper, SubmitButton, TextField, UnsavedGuard, useField, useForm } from '../../ui';
+import {
+  Banner,
+  Loaded,
+  Screen,
+  Stack,
+  Stepper,
+  SubmitButton,
+  TextField,
+  UnsavedGuard,
+  useField,
+  useForm,
+} from '../../ui';
 import { driversText } from './text';
 import { useDriver } from './useDriver';
 
@@ -17,7 +28,12 @@ function VehicleForm({ driver }: { driver: Driver | null }): ReactNode {
   async function send(vehicle: Vehicle): Promise<void> {
     const applicant = await client.api.drivers.register(vehicle);
     putAnswer(client, ['drivers.me', undefined], applicant, { keep: true });
-    putAnswer(client, ['drivers.application', undefined], { status: applicant.status }, { keep: true });
+    putAnswer(
+      client,
+      ['drivers.application', undefined],
+      { status: applicant.status },
+      { keep: true },
+    );
     navigator.goBack();
   }
 
@@ -32,8 +48,21 @@ function VehicleForm({ driver }: { driver: Driver | null }): ReactNode {
         <Banner message={text.howItWorks} />
       )}
       <Stack>
-        <TextField form={form} name="vehicleMake" label={text.make} hint={text.makeHint} autoCapitalize="words" />
-        <TextField form={form} name="vehiclePlate" label={text.plate} hint={text.plateHint} autoCapitalize="characters" autoCorrect={false} />
+        <TextField
+          form={form}
+          name="vehicleMake"
+          label={text.make}
+          hint={text.makeHint}
+          autoCapitalize="words"
+        />
+        <TextField
+          form={form}
+          name="vehiclePlate"
+          label={text.plate}
+          hint={text.plateHint}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
         <Stepper label={text.seats} max={MAX_SEATS} {...useField(form, 'seats')} />
       </Stack>
       <UnsavedGuard form={form} />

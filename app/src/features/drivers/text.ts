@@ -8,7 +8,8 @@ export const driversText = translated({
     applyAgain: 'Apply again',
     changeVehicle: 'Change vehicle',
     yourVehicle: 'Your vehicle',
-    howItWorks: 'The office checks every driver and vehicle. Once you are approved, the Drive tab appears.',
+    howItWorks:
+      'The office checks every driver and vehicle. Once you are approved, the Drive tab appears.',
     needsApprovalAgain: 'A changed vehicle needs approval again. You cannot go online until then.',
     make: 'Vehicle',
     makeHint: 'Colour, make and model, so that riders can spot you',
@@ -17,7 +18,12 @@ export const driversText = translated({
     seats: 'Passenger seats',
     seatCount: (seats: number): string => (seats === 1 ? '1 seat' : `${seats} seats`),
     send: 'Send for approval',
-    status: { pending: 'Waiting for approval', approved: 'Approved', rejected: 'Not approved', suspended: 'Suspended' },
+    status: {
+      pending: 'Waiting for approval',
+      approved: 'Approved',
+      rejected: 'Not approved',
+      suspended: 'Suspended',
+    },
     statusHint: {
       pending: 'The office is checking your application.',
       approved: 'Go online from the Drive tab to get rides.',
@@ -32,8 +38,10 @@ export const driversText = translated({
     applyAgain: 'Volver a solicitar',
     changeVehicle: 'Cambiar de vehículo',
     yourVehicle: 'Tu vehículo',
-    howItWorks: 'La oficina revisa cada conductor y vehículo. Cuando te apruebe, aparecerá la pestaña Conducir.',
-    needsApprovalAgain: 'Un cambio de vehículo debe aprobarse de nuevo. Hasta entonces no podrás conectarte.',
+    howItWorks:
+      'La oficina revisa cada conductor y vehículo. Cuando te apruebe, aparecerá la pestaña Conducir.',
+    needsApprovalAgain:
+      'Un cambio de vehículo debe aprobarse de nuevo. Hasta entonces no podrás conectarte.',
     make: 'Vehículo',
     makeHint: 'Color, marca y modelo, para que te reconozcan',
     plate: 'Placa',
@@ -41,7 +49,12 @@ export const driversText = translated({
     seats: 'Asientos para pasajeros',
     seatCount: (seats) => (seats === 1 ? '1 asiento' : `${seats} asientos`),
     send: 'Enviar para aprobación',
-    status: { pending: 'Pendiente de aprobación', approved: 'Aprobado', rejected: 'No aprobado', suspended: 'Suspendido' },
+    status: {
+      pending: 'Pendiente de aprobación',
+      approved: 'Aprobado',
+      rejected: 'No aprobado',
+      suspended: 'Suspendido',
+    },
     statusHint: {
       pending: 'La oficina está revisando tu solicitud.',
       approved: 'Conéctate desde la pestaña Conducir para recibir viajes.',

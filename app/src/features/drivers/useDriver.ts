@@ -12,7 +12,10 @@ interface DriverRead {
 export function useDriver(): DriverRead {
   const user = useUser();
   const options = { keep: true, steady: true };
-  const application = useRead('drivers.application', undefined, { ...options, enabled: user !== null });
+  const application = useRead('drivers.application', undefined, {
+    ...options,
+    enabled: user !== null,
+  });
   const hasApplied = user?.role === 'driver' || Boolean(application.data?.status);
   const driver = useRead('drivers.me', undefined, { ...options, enabled: hasApplied });
   if (hasApplied) return driver;

@@ -48,7 +48,11 @@ async function soonestFirst(
   };
 }
 
-export async function listComingRides(db: Db, caller: Caller, page: PageRequest): Promise<Page<ComingRide>> {
+export async function listComingRides(
+  db: Db,
+  caller: Caller,
+  page: PageRequest,
+): Promise<Page<ComingRide>> {
   const { approved, island, seats } = await readDriver(db, caller.id);
   if (!approved || caller.suspended) throw driverRefusals.DRIVER_NOT_APPROVED();
   const suitable = sql<SqlBool>`reserved_by is null and island = ${island}
@@ -56,6 +60,10 @@ export async function listComingRides(db: Db, caller: Caller, page: PageRequest)
   return soonestFirst(db, suitable, page);
 }
 
-export function listReservations(db: Db, caller: Caller, page: PageRequest): Promise<Page<ComingRide>> {
+export function listReservations(
+  db: Db,
+  caller: Caller,
+  page: PageRequest,
+): Promise<Page<ComingRide>> {
   return soonestFirst(db, sql`reserved_by = ${caller.id}`, page);
 }

@@ -38,12 +38,22 @@ export async function readTakings(db: Db, driver: Caller, since: Date): Promise<
   };
 }
 
-function listCompleted(db: Db, driver: Caller, only: Condition, page: PageRequest): Promise<Page<Ride>> {
+function listCompleted(
+  db: Db,
+  driver: Caller,
+  only: Condition,
+  page: PageRequest,
+): Promise<Page<Ride>> {
   const trips = selectRides(db, driver).where(completedBy(driver)).where(only);
   return newestFirst(trips, 'rides.seq', page, (row) => toRide(row, driver));
 }
 
-export function listTrips(db: Db, driver: Caller, since: Date, page: PageRequest): Promise<Page<Ride>> {
+export function listTrips(
+  db: Db,
+  driver: Caller,
+  since: Date,
+  page: PageRequest,
+): Promise<Page<Ride>> {
   return listCompleted(db, driver, sql`ended_at >= ${since}`, page);
 }
 

@@ -1,6 +1,9 @@
 import { makeAutoObservable, runInAction } from 'mobx';
-import { type Client, defineStore } from '../../../api';
+import { type Client, defineStore, useClient } from '../../../api';
+import { useText } from '../../../i18n';
 import type { Permission } from '../../../ports';
+import type { ActionButtonProps } from '../../../ui';
+import { reportingText } from './text';
 
 const AGREED_KEY = 'agreedToDutyLocation';
 
@@ -18,7 +21,9 @@ class LocationAccess {
     const permission = await ports.dutyLocation.permission();
     // Allowing location to book a ride is not agreeing to be followed with the app closed.
     const mustAgree =
-      permission === 'granted' && ports.dutyLocation.service && !(await storage.getItem(AGREED_KEY));
+      permission === 'granted' &&
+      ports.dutyLocation.service &&
+      !(await storage.getItem(AGREED_KEY));
     runInAction(() => (this.permission = mustAgree ? 'undetermined' : permission));
   }
 
@@ -33,3 +38,15 @@ class LocationAccess {
 }
 
 export const useLocationAccess = defineStore((client) => new LocationAccess(client));
+
+/** What the driver reads, and must accept, before the system asks for their location. */
+export function useDisclosure(): ActionButtonProps['confirm'] {
+  const { service } = useClient().ports.dutyLocation;
+  const { title, onPhone, inBrowser, ends, agree } = useText(reportingText).disclosure;
+  return {
+    title,
+    message: `${service ? onPhone : inBrowser}\n\n${ends}`,
+    label: agree,
+    kind: 'primary',
+  };
+}

@@ -40,7 +40,9 @@ export function followTrip(rideId: string | null): Edit {
 }
 
 export function isTracking({ rideId, steps }: Logbook): boolean {
-  return rideId !== null && !steps.some((step) => step.rideId === rideId && step.kind === 'complete');
+  return (
+    rideId !== null && !steps.some((step) => step.rideId === rideId && step.kind === 'complete')
+  );
 }
 
 export function addFixes(fixes: Fix[]): Edit {
@@ -84,3 +86,5 @@ export function refuseStep(step: QueuedStep, { status, code, message, data }: Re
     refused: book.refused ?? { kind: step.kind, status, code, message, data },
   });
 }
+
+export const forgetRefusal: Edit = (book) => ({ ...book, refused: null });

@@ -5,7 +5,14 @@ import type { Ride } from '@island-ride/core/rides';
 import { coalesce } from '@island-ride/core/tasks';
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import type { Storage } from '../../../ports';
-import { type Edit, editLogbook, type Logbook, markStored, refuseStep, removeStep } from './logbook';
+import {
+  type Edit,
+  editLogbook,
+  type Logbook,
+  markStored,
+  refuseStep,
+  removeStep,
+} from './logbook';
 
 function post({ rides }: ApiClient, { kind, rideId: id, at, track }: QueuedStep): Promise<Ride> {
   switch (kind) {

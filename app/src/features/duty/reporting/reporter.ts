@@ -4,8 +4,9 @@ import type { Ride } from '@island-ride/core/rides';
 import { iso, MINUTE } from '@island-ride/core/time';
 import { makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import { AppState } from 'react-native';
-import { type Client, defineStore, every, putAnswer } from '../../../api';
+import { type Client, defineStore, every } from '../../../api';
 import type { Reading, Stop } from '../../../ports';
+import { putRide } from '../../rides';
 import { addFixes, addStep } from './logbook';
 import { Outbox } from './outbox';
 import { toFix } from './toFix';
@@ -73,7 +74,7 @@ class Reporter {
   private async show(ride: Ride | null): Promise<void> {
     const { cache } = this.client;
     if (!ride) return cache.refresh();
-    putAnswer(this.client, ['rides.get', { id: ride.id }], ride, { keep: true });
+    putRide(this.client, ride);
     if (ride.endedAt) void Promise.all([cache.refresh('drivers'), cache.refresh('duty')]);
   }
 }

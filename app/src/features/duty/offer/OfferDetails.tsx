@@ -1,0 +1,28 @@
+import type { Offer } from '@island-ride/core/drivers';
+import type { ReactNode } from 'react';
+import { useText } from '../../../i18n';
+import { Inline, Price, Stack, Text } from '../../../ui';
+import { TripEnds } from '../../rides';
+import { TripFacts } from '../TripFacts';
+import { CountdownRing } from './CountdownRing';
+import { offerText } from './text';
+
+export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
+  const text = useText(offerText);
+  return (
+    <Stack gap="md">
+      <Inline spread>
+        <Stack gap="none" grow>
+          <Price amount={offer.fare} size="display" />
+          <Text bold>{text.away(offer.pickupDistanceKm.toFixed(1))}</Text>
+          <Text size="small" tone="muted">
+            {text.length(offer.distanceKm.toFixed(1))}
+          </Text>
+        </Stack>
+        <CountdownRing until={offer.expiresAt} />
+      </Inline>
+      <TripEnds pickup={offer.pickup} dropoff={offer.dropoff} />
+      <TripFacts {...offer} />
+    </Stack>
+  );
+}

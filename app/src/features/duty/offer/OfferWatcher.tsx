@@ -1,0 +1,58 @@
+import type { DriverAtWork, Offer } from '@island-ride/core/drivers';
+import { millis } from '@island-ride/core/time';
+import { observer } from 'mobx-react-lite';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useClient, useRoom } from '../../../api';
+import { useText } from '../../../i18n';
+import { Dialog, toast } from '../../../ui';
+import { amendDriver } from '../../drivers';
+import { OfferAnswers } from './OfferAnswers';
+import { OfferDetails } from './OfferDetails';
+import { useOffers } from './offers';
+import { offerText } from './text';
+
+const OpenOffer = observer(function OpenOffer({ offer }: { offer: Offer }): ReactNode {
+  const { ports, serverClock } = useClient();
+  const offers = useOffers();
+  const text = useText(offerText);
+  const [isPutAside, setPutAside] = useState(false);
+
+  useEffect(() => (isPutAside ? undefined : ports.alarm.ring()), [ports, isPutAside]);
+  useEffect(
+    () => ports.clock.after(millis(offer.expiresAt) - serverClock.now(), () => offers.lapse(offer)),
+    [ports, serverClock, offers, offer],
+  );
+
+  if (offers.isHomeInFront || isPutAside) return null;
+  return (
+    <Dialog title={text.newRide} onClose={() => setPutAside(true)}>
+      <OfferDetails offer={offer} />
+      <OfferAnswers offer={offer} />
+    </Dialog>
+  );
+});
+
+export const OfferWatcher = observer(function OfferWatcher({
+  driver,
+}: {
+  driver: DriverAtWork;
+}): ReactNode {
+  const client = useClient();
+  const offers = useOffers();
+  const text = useText(offerText);
+  const offer = offers.ifOpen(driver.offer);
+
+  useRoom(`driver:${driver.userId}`, (message) => {
+    if (message.type === 'offer') {
+      const { type: _type, room: _room, ...offered } = message;
+      amendDriver(client, { offer: offered });
+    } else if (message.type === 'offer_withdrawn') {
+      amendDriver(client, { offer: null });
+      if (message.rideId !== offers.declinedRideId) toast(text.gone, { id: message.rideId });
+    } else if (message.type === 'joined') {
+      void client.cache.refresh('drivers');
+    }
+  });
+
+  return offer && <OpenOffer key={offer.expiresAt} offer={offer} />;
+});

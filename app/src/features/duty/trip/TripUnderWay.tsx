@@ -1,0 +1,81 @@
+import { type DriverStep, minutesLeft, type Ride } from '@island-ride/core/rides';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { observer } from 'mobx-react-lite';
+import type { ReactNode } from 'react';
+import { useRead } from '../../../api';
+import { useDates, useText } from '../../../i18n';
+import { Slot } from '../../../navigation';
+import { Banner, Fact, Inline, MapScreen, Price, Stack, Text } from '../../../ui';
+import { Car, DropoffMarker, PickupMarker } from '../../places';
+import { CallButton, CancelRideButton, ChatButton, rideText } from '../../rides';
+import { OutboxBanners } from '../reporting/OutboxBanners';
+import { PositionBanner } from '../reporting/PositionBanner';
+import { useReporter } from '../reporting/reporter';
+import { dutyText } from '../text';
+import { TripFacts } from '../TripFacts';
+import { useMyPosition } from '../useMyPosition';
+import { NavigateButton } from './NavigateButton';
+import { StepButton } from './StepButton';
+import { tripText } from './text';
+
+export const TripUnderWay = observer(function TripUnderWay({
+  ride,
+  step,
+}: {
+  ride: Ride;
+  step: DriverStep;
+}): ReactNode {
+  const text = useText(tripText);
+  const words = useText(rideText);
+  const { map: label } = useText(dutyText);
+  const dates = useDates();
+  const car = useMyPosition();
+  const { id, pickup, dropoff, rider } = ride;
+  const stop = step === 'complete' ? dropoff : pickup;
+
+  // The server's leg leads to the wrong stop until it has heard every step.
+  const serversLeg = useRead('rides.leg', { id }).data;
+  const isAheadOfServer = Boolean(useReporter().outbox.book?.steps.length);
+  const leg = isAheadOfServer || step === 'start' ? undefined : serversLeg;
+  const timing =
+    step === 'start'
+      ? ride.arrivedAt && text.since(dates.time(ride.arrivedAt))
+      : leg && car && text.minutes(minutesLeft(leg, car));
+
+  return (
+    <MapScreen
+      title={text.title[step](stop?.address ?? '')}
+      map={{ label, line: leg?.line, focus: [car, stop].flatMap((point) => point ?? []) }}
+      markers={
+        <>
+          {pickup && <PickupMarker point={pickup} />}
+          {dropoff && <DropoffMarker point={dropoff} />}
+          {car && <Car point={car} />}
+        </>
+      }
+      actions={<Slot name="driverTripActions" with={{ ride }} />}
+      footer={<StepButton rideId={id} steps={[step]} label={text.step[step]} />}
+    >
+      <PositionBanner isOnDuty />
+      <OutboxBanners />
+      <Inline spread wrap>
+        <Stack gap="none" style={{ flexShrink: 1 }}>
+          <Text bold>{rider?.fullName}</Text>
+          <Text tone="muted">{timing}</Text>
+        </Stack>
+        {stop && step !== 'start' && <NavigateButton to={stop} />}
+      </Inline>
+      {ride.note !== '' && <Banner icon={StickyNote} message={`${text.note}\n${ride.note}`} />}
+      <TripFacts {...ride} />
+      <Inline wrap>
+        <CallButton phone={rider?.phone} />
+        <ChatButton ride={ride} />
+      </Inline>
+      {step !== 'complete' && <Fact label={words.dropoff}>{dropoff?.address}</Fact>}
+      <Fact label={ride.meter ? text.estimate : text.fixedFare}>
+        <Price amount={ride.fareEstimate} size="small" />
+      </Fact>
+      <CancelRideButton ride={ride} />
+    </MapScreen>
+  );
+});
