@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Ports } from '../ports';
 import { alarm } from './alarm';
 import { clock } from './clock';
-import { createDutyLocation } from './dutyLocation';
+import { dutyLocation } from './dutyLocation';
 import { files } from './files';
 import { createGeocoder } from './geocoder';
 import { location } from './location';
@@ -22,7 +22,7 @@ export function devicePorts(serverUrl: string): Ports {
     tokenStore,
     network: createNetwork(serverUrl),
     location,
-    dutyLocation: createDutyLocation(serverUrl),
+    dutyLocation,
     push,
     alarm,
     files,
