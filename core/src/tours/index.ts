@@ -1,2 +1,5 @@
+export * from './bookings';
 export * from './contract';
 export * from './refusals';
+export * from './schemas';
+export * from './series';

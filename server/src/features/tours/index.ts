@@ -1,1 +1,6 @@
+export { countTourRefundsDue } from './guests';
+export { eraseTourBookings, exportTourBookings, tourBookingsBlockingDeletion } from './privacy';
+export { readBooking as readTourBooking } from './reading';
 export { startTours } from './routes';
+export { cancelSlotsIn, listSlotsIn } from './storms';
+export type { TourHooks } from './writing';

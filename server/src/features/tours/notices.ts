@@ -1,0 +1,78 @@
+import { formatDayAndTime, type Language } from '@island-ride/core/language';
+import { formatXcd } from '@island-ride/core/money';
+import type { TourBooking } from '@island-ride/core/tours';
+import type { Notice, Wording } from '../notifications';
+
+function notice(booking: TourBooking, wording: Wording, important = true): Notice {
+  return { userId: booking.userId, targetType: 'tour', targetId: booking.id, wording, important };
+}
+
+function outing({ tour, startsAt }: TourBooking, language: Language): string {
+  return `${tour.title}, ${formatDayAndTime(startsAt, language)}`;
+}
+
+/** Enough to turn up by, since for a visitor with no app this e-mail is the ticket. */
+function ticket(booking: TourBooking, title: Record<Language, string>): Notice {
+  const { tour, reference, people } = booking;
+  return notice(booking, {
+    en: {
+      title: title.en,
+      body: `${outing(booking, 'en')}. Meet at: ${tour.meetAddress}. Booking ${reference}, for ${people}.`,
+    },
+    es: {
+      title: title.es,
+      body: `${outing(booking, 'es')}. Punto de encuentro: ${tour.meetAddress}. Reserva ${reference}, para ${people}.`,
+    },
+  });
+}
+
+function cancellation(booking: TourBooking, language: Language): string {
+  const amount = formatXcd(booking.total);
+  const refund = { en: `We owe you ${amount}.`, es: `Te debemos ${amount}.` }[language];
+  return [
+    `${outing(booking, language)} (${booking.reference}).`,
+    booking.paymentState === 'refund_due' && refund,
+    booking.cancelReason,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export const tourNotices = {
+  confirmed: (booking: TourBooking): Notice =>
+    ticket(booking, { en: 'Your tour is booked', es: 'Tu excursión está reservada' }),
+
+  moved: (booking: TourBooking): Notice =>
+    ticket(booking, { en: 'Your tour has a new time', es: 'Tu excursión cambió de horario' }),
+
+  relocated: (booking: TourBooking): Notice =>
+    ticket(booking, {
+      en: 'Your tour has a new meeting point',
+      es: 'Tu excursión cambió de punto de encuentro',
+    }),
+
+  reminder: (booking: TourBooking): Notice =>
+    ticket(booking, { en: 'Your tour is coming up', es: 'Tu excursión se acerca' }),
+
+  cancelled: (booking: TourBooking): Notice =>
+    notice(booking, {
+      en: { title: 'Your tour is cancelled', body: cancellation(booking, 'en') },
+      es: { title: 'Tu excursión se canceló', body: cancellation(booking, 'es') },
+    }),
+
+  completed: (booking: TourBooking): Notice =>
+    notice(
+      booking,
+      {
+        en: {
+          title: 'Your tour is complete',
+          body: `${booking.tour.title}. Here is your receipt.`,
+        },
+        es: {
+          title: 'Tu excursión terminó',
+          body: `${booking.tour.title}. Aquí tienes tu recibo.`,
+        },
+      },
+      false,
+    ),
+};

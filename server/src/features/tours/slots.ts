@@ -1,0 +1,77 @@
+import { type Page, PAGE_SIZE, refusals } from '@island-ride/core/protocol';
+import { atIslandTime, islandDay, iso } from '@island-ride/core/time';
+import {
+  slotEnds,
+  type SlotsRequest,
+  type TitledSlot,
+  type TourSlot,
+} from '@island-ride/core/tours';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
+import { type Db, mentions, notFound, type Tables } from '../../db';
+
+export type SlotRow = Selectable<Tables['tour_slots']>;
+export type TitledSlotRow = SlotRow & Pick<Tables['tours'], 'title' | 'island' | 'duration_min'>;
+
+/** For a query that joins a slot to its tour. */
+export const SLOT_ENDS = sql<Date>`starts_at + duration_min * interval '1 minute'`;
+
+export function toSlot(row: SlotRow): TourSlot {
+  return {
+    id: row.id,
+    tourId: row.tour_id,
+    startsAt: iso(row.starts_at),
+    capacity: row.capacity,
+    seatsTaken: row.seats_taken,
+    seatsLeft: row.capacity - row.seats_taken,
+    cancelled: row.cancelled,
+  };
+}
+
+export function toTitledSlot(row: TitledSlotRow): TitledSlot {
+  return {
+    ...toSlot(row),
+    title: row.title,
+    endsAt: iso(slotEnds(row.starts_at, row.duration_min)),
+  };
+}
+
+export function titledSlots(
+  db: Db,
+): SelectQueryBuilder<Tables, 'tour_slots' | 'tours', TitledSlotRow> {
+  return db
+    .selectFrom('tour_slots')
+    .innerJoin('tours', 'tours.id', 'tour_id')
+    .selectAll('tour_slots')
+    .select(['title', 'island', 'duration_min']);
+}
+
+export async function readSlot(db: Db, id: string): Promise<TitledSlot> {
+  return toTitledSlot(
+    await titledSlots(db).where('tour_slots.id', '=', id).executeTakeFirstOrThrow(notFound),
+  );
+}
+
+/** Soonest first. The cursor is the last slot's start and its counter. */
+export async function listSlots(
+  db: Db,
+  now: Date,
+  { id, search, from = islandDay(now), cursor, limit = PAGE_SIZE }: SlotsRequest & { id?: string },
+): Promise<Page<TitledSlot>> {
+  if (cursor && !/^\d{1,14}-\d{1,15}$/.test(cursor)) {
+    throw refusals.INVALID_INPUT({ cause: 'cursor must come from the previous page' });
+  }
+  const [start = atIslandTime(from), seq = 0] = cursor ? cursor.split('-').map(Number) : [];
+  const rows = await titledSlots(db)
+    .where((eb) => eb.and({ tour_id: id }))
+    .where(sql<boolean>`(starts_at, tour_slots.seq) > (${new Date(start)}, ${seq})`)
+    .where(mentions(['title', 'island'], search))
+    .orderBy('starts_at')
+    .orderBy('tour_slots.seq')
+    .limit(limit + 1)
+    .execute();
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(toTitledSlot),
+    nextCursor: last ? `${last.starts_at.getTime()}-${last.seq}` : null,
+  };
+}
