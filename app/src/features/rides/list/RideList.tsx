@@ -7,20 +7,24 @@ import { useStartTrip } from '../home/useStartTrip';
 import { useMyRides } from '../ride/useMyRides';
 import { RideCard } from './RideCard';
 
-/** The account's rides, newest first. */
-export function RideList(): ReactNode {
+function NoRides(): ReactNode {
   const text = useText(homeText);
   const { askWhereTo, isLocating } = useStartTrip();
+  return (
+    <EmptyState icon={CarTaxiFront} title={text.noBookings} hint={text.noRides}>
+      <Button label={text.bookRide} busy={isLocating} onPress={askWhereTo} />
+    </EmptyState>
+  );
+}
+
+/** The account's rides, newest first. */
+export function RideList(): ReactNode {
   return (
     <PagedList
       pages={useMyRides()}
       keyOf={({ id }) => id}
       skeleton={<Skeleton rows={3} height={176} />}
-      empty={
-        <EmptyState icon={CarTaxiFront} title={text.noBookings} hint={text.noRides}>
-          <Button label={text.bookRide} busy={isLocating} onPress={askWhereTo} />
-        </EmptyState>
-      }
+      empty={<NoRides />}
     >
       {(ride) => <RideCard ride={ride} />}
     </PagedList>

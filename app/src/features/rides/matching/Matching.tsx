@@ -8,6 +8,7 @@ import { EndMarkers } from '../ride/EndMarkers';
 import type { RideWithEnds } from '../ride/hasEnds';
 import { RideFacts } from '../ride/RideFacts';
 import { rideText } from '../ride/text';
+import { MoveRideButton } from '../scheduled/MoveRideButton';
 import { matchingText } from './text';
 
 export function Matching({ ride }: { ride: RideWithEnds }): ReactNode {
@@ -36,6 +37,7 @@ export function Matching({ ride }: { ride: RideWithEnds }): ReactNode {
       <Card>
         <RideFacts ride={ride} />
       </Card>
+      <MoveRideButton ride={ride} />
     </MapScreen>
   );
 }

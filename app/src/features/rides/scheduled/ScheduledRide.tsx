@@ -1,14 +1,14 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useDates, useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
-import { Button, Card, IconDisc, Inline, Screen, Stack, Text } from '../../../ui';
+import { Card, IconDisc, Inline, Screen, Stack, Text } from '../../../ui';
 import { PushBanner } from '../../notifications';
 import { CancelRideButton } from '../cancel/CancelRideButton';
 import type { RideWithEnds } from '../ride/hasEnds';
 import { RideFacts } from '../ride/RideFacts';
 import { rideText } from '../ride/text';
-import { MoveDialog } from './MoveDialog';
+import { MoveRideButton } from './MoveRideButton';
 import { Reservation } from './Reservation';
 import { scheduledText } from './text';
 
@@ -16,20 +16,9 @@ export function ScheduledRide({ ride }: { ride: RideWithEnds }): ReactNode {
   const text = useText(scheduledText);
   const { status } = useText(rideText);
   const dates = useDates();
-  const [isMoving, setMoving] = useState(false);
   const pickupAt = ride.pickupAt ?? ride.requestedAt;
   return (
-    <Screen
-      title={status.scheduled}
-      footer={
-        <Button
-          kind="secondary"
-          icon={CalendarClock}
-          label={text.move}
-          onPress={() => setMoving(true)}
-        />
-      }
-    >
+    <Screen title={status.scheduled} footer={<MoveRideButton ride={ride} />}>
       <Inline gap="lg">
         <IconDisc glyph={CalendarClock} size={72} />
         <Stack gap="none" grow>
@@ -49,7 +38,6 @@ export function ScheduledRide({ ride }: { ride: RideWithEnds }): ReactNode {
         <PushBanner />
         <CancelRideButton ride={ride} />
       </Stack>
-      {isMoving && <MoveDialog ride={ride} onClose={() => setMoving(false)} />}
     </Screen>
   );
 }
