@@ -9,8 +9,8 @@ export interface Change extends Announcer {
 }
 
 /**
- * Rows are locked with `forNoKeyUpdate`, in this order: user, booking, then the driver, slot or
- * products that it takes. Inside `work`, use only `tx.db`: a second connection can exhaust the pool.
+ * Locks are taken in one order: the user first, then ride and driver; tour, slot and booking; or
+ * order and products. Inside `work`, use only `tx.db`: a second connection can exhaust the pool.
  */
 export async function change<Result>(
   { db, bus, clock }: Pick<Services, 'db' | 'bus' | 'clock'>,

@@ -25,7 +25,7 @@ export { SubmitButton } from './forms/SubmitButton';
 export { TextField } from './forms/TextField';
 export { Toggle } from './forms/Toggle';
 export { UnsavedGuard } from './forms/UnsavedGuard';
-export { type Form, useField, useForm } from './forms/useForm';
+export { editsIn, type Form, useField, useForm } from './forms/useForm';
 export { WhenPicker } from './forms/WhenPicker';
 export { Card } from './layout/Card';
 export { BannersContext, TabActionsContext } from './layout/chrome';

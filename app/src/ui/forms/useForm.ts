@@ -64,3 +64,16 @@ export function useField<Typed extends FieldValues, Parsed, Name extends FieldPa
   const { field, fieldState } = useController({ control: form.control, name });
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
+
+/** What the person changed since the form opened. Sending the rest would undo others' edits. */
+export function editsIn<Typed extends FieldValues, Parsed extends object>(
+  form: Form<Typed, Parsed>,
+  values: Parsed,
+): Partial<Parsed> {
+  const opened: FieldValues = form.formState.defaultValues ?? {};
+  const typed = form.getValues();
+  const edits = Object.entries(values).filter(
+    ([name]) => JSON.stringify(typed[name]) !== JSON.stringify(opened[name]),
+  );
+  return Object.fromEntries(edits) as Partial<Parsed>;
+}
