@@ -1,3 +1,1 @@
-import type { MapKit } from '../../ports';
-
-export const createMap = (_serverUrl: string): MapKit => ({ View: () => null, Marker: () => null });
+export { createMap } from './createMap';

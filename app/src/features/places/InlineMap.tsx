@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MapContent } from '../../ports';
-import { radius } from '../../ui';
-import { MapView } from '../../ui/layout/MapView';
+import { MapView, radius } from '../../ui';
 
 interface Props extends Pick<MapContent, 'label' | 'focus' | 'line' | 'areas'> {
   height?: number;

@@ -5,7 +5,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient, useRead } from '../../api';
 import { useText } from '../../i18n';
-import type { MapContent, MapViewProps } from '../../ports';
+import type { MapArea, MapContent, MapViewProps } from '../../ports';
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../content/Text';
 import { makeStyles, radius, space } from '../theme';
@@ -18,6 +18,25 @@ const mapText = translated({
   en: { recentre: 'Recentre the map' },
   es: { recentre: 'Volver a centrar el mapa' },
 });
+
+/** A marker and not a map label, since an outside tile source may not have our typeface. */
+function AreaName({ name, ring }: MapArea): ReactNode {
+  const styles = useStyles();
+  const { Marker } = useClient().ports.map;
+  if (!name || ring.length < 3) return null;
+  const middleOf = (values: number[]): number => (Math.min(...values) + Math.max(...values)) / 2;
+  const lon = middleOf(ring.map((corner) => corner[0]));
+  const lat = middleOf(ring.map((corner) => corner[1]));
+  return (
+    <Marker point={{ lat, lon }}>
+      <View aria-hidden style={styles.tag}>
+        <Text bold numberOfLines={1} style={styles.smallPrint}>
+          {name}
+        </Text>
+      </View>
+    </Marker>
+  );
+}
 
 type Props = MapContent & Partial<Pick<MapViewProps, 'inset' | 'isInteractive' | 'children'>>;
 
@@ -47,9 +66,14 @@ export function MapView({ inset = NO_INSET, isInteractive = true, ...content }: 
         isFollowing={isFollowing}
         onPan={() => setFollowing(false)}
         onCredit={setCredit}
-      />
+      >
+        {content.areas?.map((area) => (
+          <AreaName key={area.id} {...area} />
+        ))}
+        {content.children}
+      </Drawing>
       <View style={[styles.foot, { bottom: inset.bottom, left: inset.left, right: inset.right }]}>
-        <View style={styles.credit}>
+        <View style={styles.tag}>
           <Text tone="muted" maxFontSizeMultiplier={1.3} style={styles.smallPrint}>
             {credit || DATA_CREDIT}
           </Text>
@@ -73,7 +97,7 @@ const useStyles = makeStyles((colors) => ({
     paddingBottom: space.sm,
     pointerEvents: 'box-none',
   },
-  credit: {
+  tag: {
     flexShrink: 1,
     paddingHorizontal: space.sm,
     borderRadius: radius.sm,

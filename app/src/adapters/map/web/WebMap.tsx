@@ -1,0 +1,102 @@
+import type { Map as GlMap, MapMouseEvent, PointLike } from 'maplibre-gl';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { MapViewProps } from '../../../ports';
+import { MOVE_DURATION, useFrame } from '../useFrame';
+import { useMapStyle } from '../useMapStyle';
+import { DOTS, useOverlays } from '../useOverlays';
+import { KeyboardSight } from './KeyboardSight';
+import { MarkerContext } from './MarkerContext';
+import { creditOf, openMap } from './openMap';
+import { MapContext, WebMarker, WebOverlay } from './parts';
+
+/** How many pixels a tap may miss a dot by. */
+const REACH = 10;
+
+function dotAt({ target: map, point: { x, y } }: MapMouseEvent): string | undefined {
+  if (!map.getLayer(DOTS)) return undefined;
+  const around: [PointLike, PointLike] = [
+    [x - REACH, y - REACH],
+    [x + REACH, y + REACH],
+  ];
+  const [dot] = map.queryRenderedFeatures(around, { layers: [DOTS] });
+  return dot && String(dot.properties.id);
+}
+
+export default function WebMap(props: MapViewProps & { serverUrl: string }): ReactNode {
+  const { serverUrl, label, size, inset, isInteractive, isFollowing, onPress, onDotPress } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<GlMap | null>(null);
+  const { style, onFailure } = useMapStyle(serverUrl, props.source);
+  const [loadedStyle, setLoadedStyle] = useState<typeof style>();
+  const [isDrawn, setDrawn] = useState(false);
+  const [hasKeyboard, setHasKeyboard] = useState(false);
+  const overlays = useOverlays(props);
+  const frame = useFrame(props);
+
+  const middle: [number, number] = [
+    (inset.left + size.width - inset.right) / 2,
+    (inset.top + size.height - inset.bottom) / 2,
+  ];
+
+  function press(pixel: PointLike): void {
+    const position = map?.unproject(pixel).wrap();
+    if (position) onPress?.({ lat: position.lat, lon: position.lng });
+  }
+
+  const onClick = useEffectEvent((event: MapMouseEvent) => {
+    const dot = onDotPress && dotAt(event);
+    if (dot) onDotPress(dot);
+    else press(event.point);
+  });
+  const onIdle = useEffectEvent((drawn: GlMap) => {
+    setDrawn(loadedStyle !== undefined);
+    props.onCredit(typeof style === 'string' ? creditOf(drawn) : '');
+  });
+  const onStyleLoad = useEffectEvent(() => setLoadedStyle(style));
+  const onError = useEffectEvent(onFailure);
+  const onPan = useEffectEvent(props.onPan);
+  const moveDuration = useEffectEvent(() => (isDrawn ? MOVE_DURATION : 0));
+
+  useEffect(() => {
+    if (!container.current) return;
+    const opened = openMap(container.current, serverUrl, isInteractive);
+    opened.on('click', (event) => onClick(event));
+    opened.on('idle', () => onIdle(opened));
+    opened.on('style.load', () => onStyleLoad());
+    opened.on('error', () => onError());
+    opened.on('move', ({ originalEvent }) => originalEvent && onPan());
+    setMap(opened);
+    return () => opened.remove();
+  }, [serverUrl, isInteractive]);
+
+  useEffect(() => {
+    map?.setStyle(style, { diff: false });
+    return () => setLoadedStyle(undefined);
+  }, [map, style]);
+
+  useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+  useEffect(() => void map?.resize(), [map, size.width, size.height]);
+
+  useEffect(() => {
+    if (!isFollowing) return;
+    const { bounds, padding } = frame;
+    map?.fitBounds(bounds, { padding, linear: true, duration: moveDuration() });
+  }, [map, frame, isFollowing]);
+
+  return (
+    <MapContext value={map}>
+      <div
+        ref={container}
+        aria-busy={!isDrawn}
+        style={{ width: size.width, height: size.height }}
+        onFocus={({ target }) => setHasKeyboard(target.matches(':focus-visible'))}
+        onBlur={() => setHasKeyboard(false)}
+        onKeyDown={({ key }) => key === 'Enter' && press(middle)}
+      />
+      {loadedStyle === style &&
+        overlays.map((overlay) => <WebOverlay key={overlay.id} {...overlay} />)}
+      <MarkerContext value={WebMarker}>{props.children}</MarkerContext>
+      {hasKeyboard && onPress && <KeyboardSight at={middle} />}
+    </MapContext>
+  );
+}
