@@ -1,9 +1,62 @@
-import type { Feature } from '../../navigation';
+import type { Tour, TourBooking, TourSlot } from '@island-ride/core/tours';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { type Feature, lazyScreen } from '../../navigation';
+import { TourBookingScreen } from './TourBookingScreen';
+import { TourBookingsWatcher } from './tourBookings';
+import { TourScreen } from './TourScreen';
+import { ToursScreen } from './ToursScreen';
+
+export { TourBookingList } from './TourBookingList';
 
 declare module '../../navigation/feature' {
   interface Screens {
+    Tour: { id: string };
     TourBooking: { id: string };
+    ConsoleTours: { view?: 'tours' | 'slots' | 'bookings' | 'refunds' } | undefined;
+    ConsoleNewTour: undefined;
+    ConsoleTour: { id: string };
+    ConsoleEditTour: { id: string };
+    ConsoleNewSlots: { id: string };
+    ConsoleSlot: { id: string };
+    ConsoleTourBooking: { id: string };
+  }
+  interface Slots {
+    /** A line under each time that a tour can be booked for. */
+    tourSlot: { tour: Tour; slot: TourSlot };
+    /** Under a booking's summary, whatever its status. */
+    tourBooking: { booking: TourBooking };
   }
 }
 
-export const tours: Feature = {};
+type ConsoleScreens = typeof import('./console');
+
+function consolePage<Name extends keyof ConsoleScreens>(
+  name: Name,
+  path: string,
+): { component: ConsoleScreens[Name]; path: string; audience: 'operator' } {
+  const component = lazyScreen<Name, ConsoleScreens>(() => import('./console'), name);
+  return { component, path: `console/${path}`, audience: 'operator' };
+}
+
+export const tours: Feature = {
+  tab: {
+    name: 'Tours',
+    path: 'tours',
+    audience: 'visitor',
+    icon: TreePalm,
+    label: { en: 'Tours', es: 'Tours' },
+    component: ToursScreen,
+  },
+  screens: {
+    Tour: { component: TourScreen, path: 'tours/:id', audience: 'visitor' },
+    TourBooking: { component: TourBookingScreen, path: 'tour-bookings/:id', audience: 'account' },
+    ConsoleTours: consolePage('ConsoleToursScreen', 'tours'),
+    ConsoleNewTour: consolePage('NewTourScreen', 'tours/new'),
+    ConsoleTour: consolePage('ConsoleTourScreen', 'tours/:id'),
+    ConsoleEditTour: consolePage('EditTourScreen', 'tours/:id/edit'),
+    ConsoleNewSlots: consolePage('NewSlotsScreen', 'tours/:id/new-slots'),
+    ConsoleSlot: consolePage('GuestListScreen', 'slots/:id'),
+    ConsoleTourBooking: consolePage('GuestScreen', 'tour-bookings/:id'),
+  },
+  Watcher: TourBookingsWatcher,
+};

@@ -1,0 +1,64 @@
+import type { TourBooking } from '@island-ride/core/tours';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDates, useText } from '../../i18n';
+import { useNavigator } from '../../navigation';
+import { Button, Card, EmptyState, Inline, PagedList, Price, Stack, Text } from '../../ui';
+import { PaymentStatus } from '../payments';
+import { Photo } from '../photos';
+import { BookingStatus, TOUR_PHOTO } from './looks';
+import { toursText } from './text';
+import { useTourBookings } from './tourBookings';
+
+function BookingCard({ booking }: { booking: TourBooking }): ReactNode {
+  const { id, tour, status, reference } = booking;
+  const navigator = useNavigator();
+  const text = useText(toursText);
+  const when = useDates().dayAndTime(booking.startsAt);
+  return (
+    <Card
+      label={[tour.title, when, text.status[status], reference].join(', ')}
+      onPress={() => navigator.navigate('TourBooking', { id })}
+    >
+      <Inline gap="md" align="flex-start">
+        <View style={{ width: 72 }}>
+          <Photo {...TOUR_PHOTO} url={tour.photoUrl} ratio={1} rounded />
+        </View>
+        <Stack gap="none" grow>
+          <Text bold>{tour.title}</Text>
+          <Text size="small">{when}</Text>
+          <Text size="small" tone="muted">
+            {text.party(booking.people)} · {reference}
+          </Text>
+        </Stack>
+      </Inline>
+      <Inline spread wrap>
+        <BookingStatus status={status} />
+        {booking.paymentState === 'refund_due' && <PaymentStatus booking={booking} />}
+        <Price amount={booking.total} bold />
+      </Inline>
+    </Card>
+  );
+}
+
+export function TourBookingList(): ReactNode {
+  const navigator = useNavigator();
+  const text = useText(toursText);
+  return (
+    <PagedList
+      pages={useTourBookings()}
+      keyOf={({ id }) => id}
+      empty={
+        <EmptyState icon={TOUR_PHOTO.icon} title={text.noBookings} hint={text.noBookingsHint}>
+          <Button
+            kind="secondary"
+            label={text.browse}
+            onPress={() => navigator.navigate('Tabs', { screen: 'Tours' })}
+          />
+        </EmptyState>
+      }
+    >
+      {(booking) => <BookingCard booking={booking} />}
+    </PagedList>
+  );
+}

@@ -1,0 +1,113 @@
+import { type PaymentMethod, times } from '@island-ride/core/money';
+import type { TourWithSlots } from '@island-ride/core/tours';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { type Attempt, POLL_INTERVAL, useClient, useRead, useUser } from '../../api';
+import { commonText, useText } from '../../i18n';
+import { type ScreenProps, useNavigator, useRequireAccount } from '../../navigation';
+import {
+  ActionButton,
+  Fact,
+  Inline,
+  Loaded,
+  Price,
+  Screen,
+  Skeleton,
+  Stack,
+  toast,
+  useIsWide,
+} from '../../ui';
+import { MeetingPoint } from './MeetingPoint';
+import { PartyFields } from './PartyFields';
+import { type FirstDay, SlotChoice } from './SlotChoice';
+import { toursText } from './text';
+import { keepBooking } from './tourBookings';
+import { TourStory } from './TourStory';
+
+const SIDE_PANEL = { width: '42%', marginLeft: 'auto' } as const;
+
+function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstDay }): ReactNode {
+  const client = useClient();
+  const navigator = useNavigator();
+  const signIn = useRequireAccount();
+  const isWide = useIsWide();
+  const text = useText(toursText);
+  const common = useText(commonText);
+  const [slotId, setSlotId] = useState('');
+  const [people, setPeople] = useState(1);
+  const [chosenPayment, setPayment] = useState<PaymentMethod>();
+  const usualPayment = useUser()?.defaultPayment ?? 'cash';
+
+  const paymentMethod = chosenPayment ?? usualPayment;
+  const slot = tour.slots.find(({ id, seatsLeft }) => id === slotId && seatsLeft > 0);
+  const total = times(tour.pricePerPerson, people);
+
+  async function book(attempt: Attempt): Promise<void> {
+    const wanted = { slotId, startsAt: slot?.startsAt, people, paymentMethod, total };
+    // A refusal means that the seats, the time or the price on screen are out of date.
+    const booking = await client.api.tours.bookings
+      .create(wanted, attempt)
+      .finally(() => void client.cache.refresh('tours'));
+    keepBooking(client, booking);
+    toast.success(text.booked);
+    navigator.replace('TourBooking', { id: booking.id });
+  }
+
+  const dates = (
+    <SlotChoice tour={tour} firstDay={firstDay} value={slot} onChange={({ id }) => setSlotId(id)}>
+      {slot && (
+        <PartyFields
+          slot={slot}
+          people={{ value: people, onChange: setPeople }}
+          payment={{ value: paymentMethod, onChange: setPayment }}
+        />
+      )}
+    </SlotChoice>
+  );
+  const footer = (
+    <Stack gap="sm" style={isWide && SIDE_PANEL}>
+      {slot && (
+        <Fact strong label={text.party(people)}>
+          <Price amount={total} bold inBoth />
+        </Fact>
+      )}
+      <ActionButton
+        label={common.confirm}
+        blockedBy={slot ? people > slot.seatsLeft && text.tooMany : text.chooseSlot}
+        action={signIn ?? book}
+      />
+    </Stack>
+  );
+
+  return (
+    <Screen title={text.tour} footer={footer} wide={isWide}>
+      <Inline gap="xxl" align="flex-start">
+        <Stack gap="xl" grow>
+          <TourStory tour={tour} />
+          {!isWide && dates}
+          <MeetingPoint tour={tour} />
+        </Stack>
+        {isWide && <Stack style={SIDE_PANEL}>{dates}</Stack>}
+      </Inline>
+    </Screen>
+  );
+}
+
+export function TourScreen({ route }: ScreenProps<'Tour'>): ReactNode {
+  const text = useText(toursText);
+  const [from, setFrom] = useState<string>();
+  // Bookings are not announced to everyone, so the seats left are read again while they are in view.
+  const refetchInterval = useIsFocused() ? 2 * POLL_INTERVAL : undefined;
+  const tour = useRead(
+    'tours.get',
+    { id: route.params.id, from },
+    { smooth: true, refetchInterval },
+  );
+  if (tour.data)
+    return <TourOnOffer tour={tour.data} firstDay={{ value: from, onChange: setFrom }} />;
+  return (
+    <Screen title={text.tour}>
+      <Loaded read={tour} skeleton={<Skeleton rows={3} height={200} />} />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Guest } from '@island-ride/core/tours';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { useText } from '../../../i18n';
+import { ActionButton, Inline } from '../../../ui';
+import { PaymentActions } from '../../payments';
+import { toursText } from '../text';
+import { consoleText } from './text';
+import { useSave } from './useSave';
+
+/** Check-in, which a second tap undoes, and the payment or refund that is outstanding. */
+export function GuestActions({ guest }: { guest: Guest }): ReactNode {
+  const { id, checkedIn } = guest;
+  const save = useSave();
+  const text = useText(consoleText);
+  const words = useText(toursText);
+  return (
+    <Inline wrap align="flex-end">
+      {guest.status !== 'cancelled' && (
+        <ActionButton
+          grow
+          size="compact"
+          kind={checkedIn ? 'secondary' : 'primary'}
+          icon={checkedIn ? SquareCheck : Square}
+          label={checkedIn ? words.checkedIn : text.checkIn}
+          action={() => save((tours) => tours.guests.checkIn({ id, checkedIn: !checkedIn }))}
+        />
+      )}
+      <PaymentActions
+        grow
+        size="compact"
+        booking={guest}
+        record={(payment) => save((tours) => tours.guests.recordPayment({ id, ...payment }))}
+      />
+    </Inline>
+  );
+}

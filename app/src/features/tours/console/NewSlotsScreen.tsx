@@ -1,0 +1,149 @@
+import { CALENDAR } from '@island-ride/core/language';
+import { Refusal } from '@island-ride/core/protocol';
+import { DAY, islandDay, later, MINUTE } from '@island-ride/core/time';
+import { Series, seriesStarts } from '@island-ride/core/tours';
+import { type ReactNode, useState } from 'react';
+import { useNow } from '../../../api';
+import { useDates, useText } from '../../../i18n';
+import { type ScreenProps, useNavigator } from '../../../navigation';
+import {
+  Card,
+  Chip,
+  Choice,
+  Field,
+  Inline,
+  Screen,
+  Section,
+  Stack,
+  SubmitButton,
+  Text,
+  TextField,
+  toast,
+  UnsavedGuard,
+  useErrorText,
+  useField,
+  useForm,
+  WhenPicker,
+} from '../../../ui';
+import { consoleText } from './text';
+import { useSave } from './useSave';
+
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+const PREVIEWED = 5;
+
+function Weekdays({
+  value,
+  onChange,
+}: {
+  value: number[];
+  onChange: (days: number[]) => void;
+}): ReactNode {
+  const label = useText(consoleText).weekdays;
+  const toggle = (day: number): void =>
+    onChange(value.includes(day) ? value.filter((other) => other !== day) : [...value, day]);
+  return (
+    <Field label={label}>
+      <Inline wrap role="group" aria-label={label}>
+        {useText(CALENDAR).weekdays.map((name, index) => (
+          <Chip
+            key={name}
+            role="checkbox"
+            label={name}
+            checked={value.includes(index + 1)}
+            onPress={() => toggle(index + 1)}
+          />
+        ))}
+      </Inline>
+    </Field>
+  );
+}
+
+function Preview({ starts }: { starts: Date[] }): ReactNode {
+  const text = useText(consoleText);
+  const dates = useDates();
+  const last = starts.slice(PREVIEWED).at(-1);
+  return (
+    <Section title={text.preview}>
+      <Card>
+        <Text>{starts.slice(0, PREVIEWED).map(dates.dayAndTime).join('\n')}</Text>
+        {last && (
+          <Text tone="muted">{text.andMore(starts.length - PREVIEWED, dates.date(last))}</Text>
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export function NewSlotsScreen({ route }: ScreenProps<'ConsoleNewSlots'>): ReactNode {
+  const navigator = useNavigator();
+  const save = useSave();
+  const text = useText(consoleText);
+  const wordError = useErrorText();
+  const now = useNow(MINUTE);
+  const [isWeekly, setWeekly] = useState(false);
+  const form = useForm(Series, {
+    weekdays: [],
+    time: '09:00',
+    firstDay: islandDay(later(now, DAY)),
+    lastDay: islandDay(later(now, 28 * DAY)),
+    capacity: 12,
+  });
+  const weekdays = useField(form, 'weekdays');
+  const time = useField(form, 'time');
+  const firstDay = useField(form, 'firstDay');
+  const lastDay = useField(form, 'lastDay');
+
+  const when = {
+    weekdays: isWeekly ? weekdays.value : EVERY_DAY,
+    time: time.value,
+    firstDay: firstDay.value,
+    lastDay: isWeekly ? lastDay.value : firstDay.value,
+  };
+  const starts = seriesStarts(when, now);
+  const button =
+    starts instanceof Refusal
+      ? { label: text.addSlots, blockedBy: wordError(starts) }
+      : { label: text.add(starts.length) };
+
+  async function add({ capacity }: Series): Promise<void> {
+    const { added, skipped } = await save((tours) =>
+      tours.slots.addSeries({ id: route.params.id, capacity, ...when }),
+    );
+    toast.success(
+      skipped > 0 ? `${text.added(added)} ${text.skipped(skipped)}` : text.added(added),
+    );
+    navigator.goBack();
+  }
+
+  return (
+    <Screen title={text.addSlots} footer={<SubmitButton form={form} action={add} {...button} />}>
+      <Stack>
+        <Choice
+          fill
+          hideLabel
+          label={text.repeats}
+          options={[
+            { value: false, label: text.once },
+            { value: true, label: text.weekly },
+          ]}
+          value={isWeekly}
+          onChange={setWeekly}
+        />
+        {isWeekly && <Weekdays {...weekdays} />}
+        <WhenPicker
+          mode="date"
+          label={isWeekly ? text.firstDay : text.day}
+          min={islandDay(now)}
+          {...firstDay}
+        />
+        {isWeekly && (
+          <WhenPicker mode="date" label={text.lastDay} min={firstDay.value} {...lastDay} />
+        )}
+        <WhenPicker mode="time" label={text.time} {...time} />
+        <TextField form={form} name="capacity" kind="count" label={text.seats} />
+      </Stack>
+      {Array.isArray(starts) && <Preview starts={starts} />}
+      <UnsavedGuard form={form} />
+    </Screen>
+  );
+}

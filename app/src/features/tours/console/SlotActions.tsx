@@ -1,0 +1,97 @@
+import { atIslandTime, islandDay, islandTime, iso } from '@island-ride/core/time';
+import { NewSlot, type TourSlot } from '@island-ride/core/tours';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { commonText, useText } from '../../../i18n';
+import { useNavigator } from '../../../navigation';
+import {
+  ActionButton,
+  Banner,
+  Button,
+  editsIn,
+  Dialog,
+  SubmitButton,
+  TextField,
+  useField,
+  useForm,
+  WhenPicker,
+} from '../../../ui';
+import { CancelButton } from './CancelButton';
+import { consoleText } from './text';
+import { useSave } from './useSave';
+
+function SlotEditor({ slot, onClose }: { slot: TourSlot; onClose: () => void }): ReactNode {
+  const save = useSave();
+  const text = useText(consoleText);
+  const common = useText(commonText);
+  const form = useForm(NewSlot, { startsAt: slot.startsAt, capacity: slot.capacity });
+  const start = useField(form, 'startsAt');
+  const [day, time] = [islandDay(start.value), islandTime(start.value)];
+  const moveTo = (...when: [day: string, time: string]): void =>
+    start.onChange(iso(atIslandTime(...when)));
+
+  async function edit(values: NewSlot): Promise<void> {
+    await save((tours) =>
+      tours.slots.edit({ id: slot.tourId, slotId: slot.id, ...editsIn(form, values) }),
+    );
+    onClose();
+  }
+
+  return (
+    <Dialog title={text.editSlot} onClose={onClose}>
+      <WhenPicker
+        mode="date"
+        label={text.day}
+        value={day}
+        onChange={(picked) => moveTo(picked, time)}
+      />
+      <WhenPicker
+        mode="time"
+        label={text.time}
+        value={time}
+        onChange={(picked) => moveTo(day, picked)}
+      />
+      <TextField form={form} name="capacity" kind="count" label={text.seats} />
+      {slot.seatsTaken > 0 && start.value !== slot.startsAt && (
+        <Banner message={text.movingTells} />
+      )}
+      <SubmitButton form={form} label={common.save} action={edit} />
+    </Dialog>
+  );
+}
+
+export function SlotActions({ slot }: { slot: TourSlot }): ReactNode {
+  const navigator = useNavigator();
+  const save = useSave();
+  const text = useText(consoleText);
+  const [isEditing, setEditing] = useState(false);
+  const remove = (reason?: string): Promise<void> =>
+    save((tours) => tours.slots.delete({ id: slot.tourId, slotId: slot.id, reason }));
+  return (
+    <>
+      <Button
+        kind="secondary"
+        size="compact"
+        icon={Pencil}
+        label={text.editSlot}
+        onPress={() => setEditing(true)}
+      />
+      {isEditing && <SlotEditor slot={slot} onClose={() => setEditing(false)} />}
+      {slot.seatsTaken > 0 ? (
+        <CancelButton
+          label={text.cancelSlot}
+          consequence={text.cancelSlotHint}
+          cancel={({ reason }) => remove(reason)}
+        />
+      ) : (
+        <ActionButton
+          kind="danger"
+          size="compact"
+          label={text.deleteSlot}
+          confirm={text.deleteSlotQuestion}
+          action={() => remove().then(() => navigator.goBack())}
+        />
+      )}
+    </>
+  );
+}
