@@ -1,0 +1,90 @@
+import { MINUTE, SECOND } from '@island-ride/core/time';
+import { rideAt } from '../../support/rides';
+import { launch, newPhone, startWorld } from '../support/phone';
+import { drive, ROAD, ROAD_END, serverSays } from './driving';
+
+async function driveTheRoad({ losesSignal }) {
+  const world = await startWorld();
+  const { rider, driver, id } = await rideAt(world, 'arrived', { dropoff: ROAD_END });
+  const read = () => rider.api.rides.get({ id });
+  const phone = newPhone(world, { person: driver, clockFastBy: 10 * MINUTE });
+  await launch(phone);
+
+  await phone.tap('Start');
+  const startedAt = world.clock.now();
+  await serverSays(read, { status: 'in_progress' });
+  await drive(world, phone, ROAD.slice(0, 12));
+  if (losesSignal) phone.line.cut();
+  await drive(world, phone, ROAD.slice(12));
+  await phone.tap('Complete');
+  const endedAt = world.clock.now();
+  await phone.sees('Collect cash');
+
+  if (losesSignal) {
+    await launch(phone);
+    await phone.sees('Collect cash');
+    await phone.sees(/Saved on this phone/);
+    expect((await read()).status).toBe('in_progress');
+  }
+  const shownFare = (await phone.sees(/^EC\$\d+\.\d\d$/)).props.children;
+  await phone.tap('Cash received');
+  await phone.sees('Paid in cash');
+  if (losesSignal) {
+    await world.clock.advance(10 * MINUTE);
+    phone.line.restore();
+  }
+
+  const ride = await serverSays(read, { paymentState: 'paid', fareBasis: 'tracked' });
+  expect(shownFare).toBe(`EC$${ride.fareFinal}`);
+  expect(Math.abs(Date.parse(ride.startedAt) - startedAt)).toBeLessThan(3 * SECOND);
+  expect(Math.abs(Date.parse(ride.endedAt) - endedAt)).toBeLessThan(3 * SECOND);
+  return ride;
+}
+
+test('a 4-minute dead spot, with Complete and a restart in it, changes neither fare nor times', async () => {
+  const withSignal = await driveTheRoad({ losesSignal: false });
+  const without = await driveTheRoad({ losesSignal: true });
+
+  expect([withSignal.trackedKm, without.trackedKm]).toEqual([3.04, 3.04]);
+  // 12.00 + 4.50 × 3.04 km + 0.50 × 5 min
+  expect([withSignal.fareFinal, without.fareFinal]).toEqual(['28.18', '28.18']);
+});
+
+test("a rider's cancellation reaches a driver whose socket was down", async () => {
+  const world = await startWorld();
+  const { rider, driver, id } = await rideAt(world, 'accepted');
+  const phone = newPhone(world, { person: driver });
+  await launch(phone);
+  await phone.sees('Pick up at Port Zante');
+
+  phone.line.cut();
+  await rider.api.rides.cancel({ id, reason: 'My plans changed' });
+  phone.line.restore();
+
+  await phone.sees('Trip cancelled');
+  await phone.sees('My plans changed');
+  await phone.tap('Done');
+  expect(await phone.sees('You are online')).toBeOnTheScreen();
+});
+
+test('queued steps that the server refuses are dropped and explained, and the office is shown', async () => {
+  const world = await startWorld();
+  const { rider, driver, id } = await rideAt(world, 'accepted');
+  const phone = newPhone(world, { person: driver });
+  await launch(phone);
+  await phone.sees('Pick up at Port Zante');
+
+  phone.line.cut();
+  await phone.tap('Arrived');
+  await phone.tap('Start');
+  await phone.sees('Drive to Frigate Bay');
+  await world.clock.advance(MINUTE);
+  await rider.api.rides.cancel({ id, reason: 'My plans changed' });
+  phone.line.restore();
+
+  await phone.sees('Your arrival was not recorded');
+  await phone.sees(/The office has been shown/);
+  await phone.tap('Got it');
+  await phone.stopsSeeing(/was not recorded/);
+  expect(JSON.parse(phone.ports.storage.items.get('logbook')).steps).toEqual([]);
+});

@@ -1,0 +1,152 @@
+import { FIX_INTERVAL } from '@island-ride/core/drivers';
+import { MINUTE, SECOND } from '@island-ride/core/time';
+import { cleanup, waitFor } from '@testing-library/react-native';
+import { bookRide, rideAt } from '../../support/rides';
+import { fakeBackgroundLocation } from '../support/fakeDuty';
+import { launch, newPhone, startWorld } from '../support/phone';
+import { drive, ROAD, serverSays } from './driving';
+
+function newDriverPhone(world, { permission, ...options }) {
+  const phone = newPhone(world, options);
+  phone.ports.dutyLocation = fakeBackgroundLocation(phone.ports, permission);
+  return { phone, ...phone.ports.dutyLocation };
+}
+
+const isAt = ({ lat }) => ({ lastLat: expect.closeTo(lat, 5) });
+
+test('a rider applies to drive, is approved, and needs approval again for another vehicle', async () => {
+  const world = await startWorld();
+  const person = await world.rider();
+  const phone = newPhone(world, { person });
+  await launch(phone);
+  await phone.sees('Ride');
+  expect(phone.screen.queryByText('Drive')).toBeNull();
+
+  await phone.tap('Profile');
+  await phone.tap(/^Apply to drive/);
+  await phone.tap('Send for approval');
+  await phone.sees('This is required');
+  await phone.type('Vehicle', 'White Toyota HiAce');
+  await phone.type('Plate', 'ta 482');
+  await phone.tap('Passenger seats: more');
+  await phone.tap('Send for approval');
+  await phone.sees('Waiting for approval');
+  expect(await person.api.drivers.me()).toMatchObject({ vehiclePlate: 'TA 482', seats: 5 });
+
+  await (await world.operator()).api.operator.drivers.approve({ userId: person.id });
+  await phone.sees('Approved');
+  await phone.tap('Back');
+  await phone.tap('Drive');
+  await phone.sees('You are off duty');
+
+  await phone.tap('Profile');
+  await phone.tap('Change vehicle');
+  await phone.type('Plate', 'T 77');
+  await phone.tap('Send for approval');
+  await phone.sees('Waiting for approval');
+});
+
+test('with a clock 10 minutes fast a driver is matched, and the offer counts down from 20 over any screen', async () => {
+  const world = await startWorld();
+  const person = await world.driver({ online: false });
+  const { phone, requestPermission, service } = newDriverPhone(world, { person, clockFastBy: 10 * MINUTE, push: 'undetermined' });
+  const rider = await world.rider();
+  await launch(phone);
+
+  await phone.tap('Go online');
+  await phone.sees(/even when the app is closed or not in use/);
+  expect(requestPermission).not.toHaveBeenCalled();
+  await phone.tap('Continue');
+  await serverSays(() => person.api.drivers.me(), { online: true, island: 'St Kitts' });
+  expect(phone.ports.push.requestPermission).toHaveBeenCalled();
+
+  await phone.tap('Profile');
+  await bookRide(rider);
+  expect(await phone.screen.findByRole('timer')).toHaveTextContent(/^(20|19)$/);
+  expect(phone.ports.alarm.isRinging).toBe(true);
+  await world.clock.advance(21 * SECOND);
+  await phone.stopsSeeing('New ride');
+  expect(phone.ports.alarm.isRinging).toBe(false);
+
+  await bookRide(rider);
+  await phone.tap('Decline');
+  await phone.stopsSeeing('New ride');
+
+  await phone.tap('Sign out');
+  await phone.tap('Yes, sign out');
+  await phone.sees('Send code');
+  expect(service.isRunning).toBe(false);
+});
+
+test('a driver who loses the race for an offer is told, and is free again', async () => {
+  const world = await startWorld();
+  const [person, rider] = [await world.driver(), await world.rider()];
+  const phone = newPhone(world, { person });
+  await launch(phone);
+  await phone.sees('You are online');
+  const { id } = await bookRide(rider);
+  await phone.sees('New ride');
+
+  for (const socket of phone.line.sockets) socket.pause();
+  await rider.api.rides.cancel({ id });
+  await phone.tap('Accept');
+
+  await phone.sees(/That offer is no longer open/);
+  expect(await phone.sees('You are online')).toBeOnTheScreen();
+  phone.line.cut();
+});
+
+test('refusing location keeps a driver offline, and links to Settings', async () => {
+  const world = await startWorld();
+  const person = await world.driver({ online: false });
+  const { phone, openSettings } = newDriverPhone(world, { person, permission: 'denied' });
+  await launch(phone);
+
+  await phone.tap('Go online');
+  await phone.tap('Continue');
+  await phone.tap('Open Settings');
+
+  expect(openSettings).toHaveBeenCalled();
+  expect((await person.api.drivers.me()).online).toBe(false);
+});
+
+test('a driver whose fixes stop is told, and is set offline after 10 minutes', async () => {
+  const world = await startWorld();
+  const phone = newPhone(world, { person: await world.driver() });
+  phone.ports.dutyLocation.watch = jest.fn(() => () => undefined);
+  await launch(phone);
+  await phone.sees('You are online');
+  await waitFor(() => expect(phone.ports.dutyLocation.watch).toHaveBeenCalled());
+
+  await world.clock.advance(35 * SECOND);
+  await phone.sees('Your location has stopped updating');
+  await world.clock.advance(10 * MINUTE);
+
+  await phone.sees('You were set offline');
+});
+
+test('location goes on through a trip after going offline, and with no screen, and then stops', async () => {
+  const world = await startWorld();
+  const { driver: person, id } = await rideAt(world, 'in_progress');
+  const me = () => person.api.drivers.me();
+  const { phone, service } = newDriverPhone(world, { person });
+  await launch(phone);
+  await phone.sees('Drive to Frigate Bay');
+  await phone.tap('Share my location');
+  await phone.tap('Continue');
+
+  await phone.tap('Back');
+  await phone.tap('Go offline');
+  await phone.sees('This is your last trip');
+  await drive(world, phone, [ROAD[0]]);
+  await serverSays(me, isAt(ROAD[0]));
+
+  await cleanup();
+  await drive(world, phone, [ROAD[1]]);
+  await serverSays(me, isAt(ROAD[1]));
+  expect(service.isRunning).toBe(true);
+
+  await person.api.rides.complete({ id });
+  await world.clock.advance(2 * MINUTE + FIX_INTERVAL);
+  await waitFor(() => expect(service.isRunning).toBe(false));
+});
