@@ -16,7 +16,9 @@ async function completeTrip(world, driver, paymentMethod, paymentState) {
   return ride;
 }
 
-test("earnings follow the islands' day and week, and an unpaid trip outlasts both", async ({ world }) => {
+test("earnings follow the islands' day and week, and an unpaid trip outlasts both", async ({
+  world,
+}) => {
   const driver = await world.driver();
   const { duty } = driver.api;
   // 23:00 on Monday and 01:00 on Tuesday are the same day in UTC.
@@ -47,7 +49,9 @@ test("earnings follow the islands' day and week, and an unpaid trip outlasts bot
   expect(idsOf(await duty.unpaid({}))).toEqual([]);
 });
 
-test('a coming ride gives its localities, time, party and fare, and no more, reserved or not', async ({ world }) => {
+test('a coming ride gives its localities, time, party and fare, and no more, reserved or not', async ({
+  world,
+}) => {
   const [driver, other] = [await world.driver(), await world.driver()];
   const { id, pickupAt, fareEstimate } = await bookRide(await world.rider(), {
     ...ahead(world, 3),
@@ -55,7 +59,14 @@ test('a coming ride gives its localities, time, party and fare, and no more, res
     note: 'Knock twice',
     passengers: 2,
   });
-  const shown = { id, pickupLocality: 'Basseterre', dropoffLocality: 'Frigate Bay', pickupAt, passengers: 2, fare: fareEstimate };
+  const shown = {
+    id,
+    pickupLocality: 'Basseterre',
+    dropoffLocality: 'Frigate Bay',
+    pickupAt,
+    passengers: 2,
+    fare: fareEstimate,
+  };
   expect((await driver.api.duty.coming({})).items).toEqual([shown]);
 
   await driver.api.rides.reserve({ id });
@@ -67,7 +78,9 @@ test('a coming ride gives its localities, time, party and fare, and no more, res
   expect(idsOf(await other.api.duty.coming({}))).toEqual([id]);
 });
 
-test('coming rides are those that the driver could take, soonest first across pages', async ({ world }) => {
+test('coming rides are those that the driver could take, soonest first across pages', async ({
+  world,
+}) => {
   const [driver, rider] = [await world.driver({ seats: 4 }), await world.rider()];
   const last = await bookRide(rider, ahead(world, 5));
   const first = await bookRide(rider, ahead(world, 2));
@@ -79,7 +92,11 @@ test('coming rides are those that the driver could take, soonest first across pa
   const page = await driver.api.duty.coming({ limit: 1 });
   const rest = await driver.api.duty.coming({ cursor: page.nextCursor });
 
-  expect([idsOf(page), idsOf(rest), rest.nextCursor]).toEqual([[first.id], [sameTime.id, last.id], null]);
+  expect([idsOf(page), idsOf(rest), rest.nextCursor]).toEqual([
+    [first.id],
+    [sameTime.id, last.id],
+    null,
+  ]);
   expect(await outcome(driver.api.duty.coming({ cursor: 'soon' }))).toBe('INVALID_INPUT');
 });
 

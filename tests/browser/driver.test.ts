@@ -4,7 +4,10 @@ import { AIRPORT, BRIMSTONE_HILL } from '../support/places';
 import { bookRide } from '../support/rides';
 import { test } from './support/test';
 
-test("a driver's first day, from applying to earnings and a ride booked ahead", async ({ world, open }) => {
+test("a driver's first day, from applying to earnings and a ride booked ahead", async ({
+  world,
+  open,
+}) => {
   const person = await world.rider({ fullName: 'Calvin Browne' });
   const rider = await world.rider({ fullName: 'Ann Liburd' });
   const tab = await open({ person, path: '/app/profile' });

@@ -85,5 +85,3 @@ export const dutyLocation: DutyLocation = {
   },
   service,
 };
-
-export const createDutyLocation = (_serverUrl: string): DutyLocation => dutyLocation;

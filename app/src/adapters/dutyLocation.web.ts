@@ -31,5 +31,3 @@ export const dutyLocation: DutyLocation = {
     };
   },
 };
-
-export const createDutyLocation = (_serverUrl: string): DutyLocation => dutyLocation;

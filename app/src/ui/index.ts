@@ -5,6 +5,7 @@ export { dial } from './actions/dial';
 export { IconButton } from './actions/IconButton';
 export { Touchable } from './actions/Touchable';
 export { useShare } from './actions/useShare';
+export { useDirections } from './actions/useDirections';
 export { Avatar } from './content/Avatar';
 export { Banner } from './content/Banner';
 export { CountBadge } from './content/CountBadge';

@@ -49,7 +49,11 @@ test('a rider applies to drive, is approved, and needs approval again for anothe
 test('with a clock 10 minutes fast a driver is matched, and the offer counts down from 20 over any screen', async () => {
   const world = await startWorld();
   const person = await world.driver({ online: false });
-  const { phone, requestPermission, service } = newDriverPhone(world, { person, clockFastBy: 10 * MINUTE, push: 'undetermined' });
+  const { phone, requestPermission, service } = newDriverPhone(world, {
+    person,
+    clockFastBy: 10 * MINUTE,
+    push: 'undetermined',
+  });
   const rider = await world.rider();
   await launch(phone);
 

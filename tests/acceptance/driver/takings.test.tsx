@@ -42,5 +42,8 @@ test('a failed card is settled in cash, with no signal', async () => {
   await phone.sees('Paid in cash');
   phone.line.restore();
 
-  await serverSays(() => rider.api.rides.get({ id }), { paymentMethod: 'cash', paymentState: 'paid' });
+  await serverSays(() => rider.api.rides.get({ id }), {
+    paymentMethod: 'cash',
+    paymentState: 'paid',
+  });
 });

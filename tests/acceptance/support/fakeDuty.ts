@@ -9,7 +9,11 @@ afterEach(async () => {
   services.clear();
 });
 
-const readingOf = async ({ gps, clock }) => ({ ...(await gps.current()), time: clock.now(), accuracy: 5 });
+const readingOf = async ({ gps, clock }) => ({
+  ...(await gps.current()),
+  time: clock.now(),
+  accuracy: 5,
+});
 
 function fakeAlarm() {
   const alarm = {

@@ -4,7 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
-import { Row, Stack, Text, usePriceText } from '../../../ui';
+import { Banner, Row, Stack, Text, usePriceText } from '../../../ui';
 import { PushBanner } from '../../notifications';
 import { DueReservation, useReservations } from '../coming/Reservation';
 import { comingText } from '../coming/text';
@@ -36,6 +36,9 @@ export function TodaySummary({
   return (
     <>
       <Text tone="muted">{text.hint[state]}</Text>
+      {driver.offlineForSilence && !driver.online && (
+        <Banner tone="warning" message={text.setOffline} />
+      )}
       <PositionBanner isOnDuty={state !== 'offDuty'} />
       <OutboxBanners />
       {driver.online && <PushBanner />}

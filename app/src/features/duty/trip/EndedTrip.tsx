@@ -14,8 +14,9 @@ import {
   Section,
   Stack,
   Text,
+  useField,
 } from '../../../ui';
-import { CancelledBanner, RatingForm, Stars } from '../../rides';
+import { CancelledBanner, RatingFields, Stars, SubmitRating, useRatingForm } from '../../rides';
 import { OutboxBanners } from '../reporting/OutboxBanners';
 import { tripText } from './text';
 import { TripRecord } from './TripRecord';
@@ -25,12 +26,24 @@ export function EndedTrip({ ride }: { ride: Ride }): ReactNode {
   const navigator = useNavigator();
   const text = useText(tripText);
   const common = useText(commonText);
+  const form = useRatingForm();
+  const isRating = useField(form, 'stars').value > 0 && ride.myStars === null;
   const leave = (): void => navigator.popTo('Tabs', { screen: 'Drive' });
   return (
     <Screen
       title={ride.fareFinal ? text.completed : text.cancelled}
       actions={<Slot name="driverTripActions" with={{ ride }} />}
-      footer={<Button size="large" label={common.done} onPress={leave} />}
+      footer={
+        <>
+          {isRating && <SubmitRating form={form} rideId={ride.id} />}
+          <Button
+            kind={isRating ? 'plain' : 'primary'}
+            size={isRating ? 'regular' : 'large'}
+            label={common.done}
+            onPress={leave}
+          />
+        </>
+      }
     >
       <Stack gap="md">
         <CancelledBanner ride={ride} />
@@ -51,7 +64,7 @@ export function EndedTrip({ ride }: { ride: Ride }): ReactNode {
       {ride.fareFinal !== null && ride.riderId !== null && (
         <Section title={ride.myStars ? text.yourRating : text.rateRider}>
           <Card>
-            {ride.myStars ? <Stars count={ride.myStars} /> : <RatingForm rideId={ride.id} />}
+            {ride.myStars ? <Stars count={ride.myStars} /> : <RatingFields form={form} />}
           </Card>
         </Section>
       )}

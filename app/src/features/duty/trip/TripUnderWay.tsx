@@ -1,11 +1,22 @@
 import { type DriverStep, minutesLeft, type Ride } from '@island-ride/core/rides';
+import Navigation from 'lucide-react-native/icons/navigation';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useRead } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
-import { Banner, Fact, Inline, MapScreen, Price, Stack, Text } from '../../../ui';
+import {
+  Banner,
+  Button,
+  Fact,
+  Inline,
+  MapScreen,
+  Price,
+  Stack,
+  Text,
+  useDirections,
+} from '../../../ui';
 import { Car, DropoffMarker, PickupMarker } from '../../places';
 import { CallButton, CancelRideButton, ChatButton, rideText } from '../../rides';
 import { OutboxBanners } from '../reporting/OutboxBanners';
@@ -14,7 +25,6 @@ import { useReporter } from '../reporting/reporter';
 import { dutyText } from '../text';
 import { TripFacts } from '../TripFacts';
 import { useMyPosition } from '../useMyPosition';
-import { NavigateButton } from './NavigateButton';
 import { StepButton } from './StepButton';
 import { tripText } from './text';
 
@@ -29,6 +39,7 @@ export const TripUnderWay = observer(function TripUnderWay({
   const words = useText(rideText);
   const { map: label } = useText(dutyText);
   const dates = useDates();
+  const openDirections = useDirections();
   const car = useMyPosition();
   const { id, pickup, dropoff, rider } = ride;
   const stop = step === 'complete' ? dropoff : pickup;
@@ -63,7 +74,14 @@ export const TripUnderWay = observer(function TripUnderWay({
           <Text bold>{rider?.fullName}</Text>
           <Text tone="muted">{timing}</Text>
         </Stack>
-        {stop && step !== 'start' && <NavigateButton to={stop} />}
+        {stop && step !== 'start' && (
+          <Button
+            kind="secondary"
+            icon={Navigation}
+            label={text.navigate}
+            onPress={() => openDirections(stop)}
+          />
+        )}
       </Inline>
       {ride.note !== '' && <Banner icon={StickyNote} message={`${text.note}\n${ride.note}`} />}
       <TripFacts {...ride} />
