@@ -8,8 +8,13 @@ jest.mock(
 configure({ asyncUtilTimeout: 15_000 });
 
 // A real server answers when it is ready, so most updates come outside `act`, as they do on a phone.
+// Two phones in one tree also make the navigator think that linking is set up twice.
 const report = console.error;
 console.error = (message, ...rest) => {
-  if (!/not wrapped in act|not configured to support act/.test(String(message)))
+  if (
+    !/not wrapped in act|not configured to support act|linking in multiple places/.test(
+      String(message),
+    )
+  )
     report(message, ...rest);
 };

@@ -13,17 +13,24 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   label: string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+  pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything tappable: labelled, large enough for a thumb, and visibly pressed. */
-export function Touchable({ label, onPress, style, ...props }: Props): ReactNode {
+export function Touchable({
+  label,
+  onPress,
+  style,
+  pressedStyle = styles.pressed,
+  ...props
+}: Props): ReactNode {
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={() => onPress()}
       {...props}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
     />
   );
 }

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../actions/Touchable';
 import { Fact } from '../content/Fact';
 import { Icon } from '../content/Icon';
@@ -37,26 +37,39 @@ function Cell({ value, isName }: { value: ReactNode; isName?: boolean }): ReactN
   );
 }
 
+/** Lies over a record and not around it, so that screen readers still read each of its cells. */
+function Opener<Item>({ item, open }: Omit<RecordProps<Item>, 'columns'>): ReactNode {
+  const styles = useStyles();
+  return (
+    open && (
+      <Touchable
+        label={open.label(item)}
+        onPress={() => open.onPress(item)}
+        style={StyleSheet.absoluteFill}
+        pressedStyle={styles.pressed}
+      />
+    )
+  );
+}
+
 function RecordRow<Item>({ item, columns, open }: RecordProps<Item>): ReactNode {
   const styles = useStyles();
-  const cells = columns.map(({ title, cell, share = 1 }, index) => (
-    <View key={title} style={{ flex: share }}>
-      <Cell value={cell(item)} isName={index === 0} />
-    </View>
-  ));
-  if (!open) return <View style={styles.row}>{cells}</View>;
   return (
-    <Touchable label={open.label(item)} onPress={() => open.onPress(item)} style={styles.row}>
-      {cells}
-      <Icon glyph={ChevronRight} tone="muted" size={CHEVRON_SIZE} />
-    </Touchable>
+    <View style={styles.row}>
+      {columns.map(({ title, cell, share = 1 }, index) => (
+        <View key={title} style={{ flex: share }}>
+          <Cell value={cell(item)} isName={index === 0} />
+        </View>
+      ))}
+      {open && <Icon glyph={ChevronRight} tone="muted" size={CHEVRON_SIZE} />}
+      <Opener item={item} open={open} />
+    </View>
   );
 }
 
 function RecordCard<Item>({ item, columns: [name, ...facts], open }: RecordProps<Item>): ReactNode {
-  const press = open ? { label: open.label(item), onPress: () => open.onPress(item) } : {};
   return (
-    <Card {...press}>
+    <Card>
       <Cell value={name?.cell(item)} isName />
       <View style={{ gap: space.xs }}>
         {facts.map(({ title, cell }) => (
@@ -65,6 +78,7 @@ function RecordCard<Item>({ item, columns: [name, ...facts], open }: RecordProps
           </Fact>
         ))}
       </View>
+      <Opener item={item} open={open} />
     </Card>
   );
 }
@@ -112,6 +126,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  pressed: { borderRadius: radius.md, backgroundColor: colors.shadow },
   titles: {
     minHeight: 40,
     borderTopLeftRadius: radius.sm,
