@@ -15,8 +15,9 @@ const PlainEmail = type('string.email <= 254');
 export const Email = type('string <= 400').pipe((typed, ctx) => {
   const address = visible(typed)
     .toLowerCase()
+    .replace(/[.,;]$/, '')
     .replace(/^[^<]*<([^>]*)>$/, '$1')
-    .replace(/^mailto:|[.,;]$/g, '');
+    .replace(/^mailto:([^?]*).*$/, '$1');
   return PlainEmail.allows(address) ? address : ctx.error('an e-mail address');
 });
 

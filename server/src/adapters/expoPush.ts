@@ -28,16 +28,25 @@ function toFailure({ details }: ExpoPushErrorReceipt): PushOutcome {
 
 export function createExpoPush(): PushSender {
   const expo = new Expo();
-  return {
-    async send(pushes) {
-      const tickets = await pTimeout(
-        expo.sendPushNotificationsAsync(pushes.map(toMessage)),
-        TIMEOUT,
-      );
-      return tickets.map((ticket) =>
+
+  async function send(pushes: Push[]): Promise<PushOutcome[]> {
+    try {
+      const sending = expo.sendPushNotificationsAsync(pushes.map(toMessage));
+      return (await pTimeout(sending, TIMEOUT)).map((ticket) =>
         ticket.status === 'ok' ? { status: 'accepted', ticket: ticket.id } : toFailure(ticket),
       );
-    },
+    } catch (error) {
+      const { statusCode, code = 'BadRequest' } = error as { statusCode?: number; code?: string };
+      if (statusCode !== 400) throw error;
+      if (pushes.length === 1) return [{ status: 'failed', reason: code }];
+      // Expo refuses a whole batch for one bad token, such as another project's.
+      const half = Math.ceil(pushes.length / 2);
+      return (await Promise.all([send(pushes.slice(0, half)), send(pushes.slice(half))])).flat();
+    }
+  }
+
+  return {
+    send,
     async receipts(tickets) {
       const receipts = await pTimeout(expo.getPushNotificationReceiptsAsync(tickets), TIMEOUT);
       return tickets.map((ticket) => {
