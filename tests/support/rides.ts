@@ -1,3 +1,4 @@
+import { iso, later } from '@island-ride/core/time';
 import { FRIGATE_BAY, PORT_ZANTE } from './places';
 
 /** Books at the price of a fresh quote. */
@@ -11,6 +12,17 @@ export async function bookRide(rider, details, options) {
   };
   const { fareEstimate } = await rider.api.fares.quote(trip);
   return rider.api.rides.book({ fareEstimate, ...trip }, options);
+}
+
+export function bookAhead(world, rider, lead, details) {
+  return bookRide(rider, { pickupAt: iso(later(world.clock.now(), lead)), ...details });
+}
+
+/** The id of the ride that each driver is being offered, or null. */
+export async function offersTo(world, ...drivers) {
+  await world.settle();
+  const atWork = await Promise.all(drivers.map(({ api }) => api.drivers.me()));
+  return atWork.map(({ offer }) => offer?.rideId ?? null);
 }
 
 const STEPS = {

@@ -24,3 +24,14 @@ export function outcome(call) {
     (error) => error.code ?? Promise.reject(error),
   );
 }
+
+/** How many of the calls ended each way: `{ OK: 1, OFFER_GONE: 4 }`. */
+export async function tally(calls) {
+  const counts = {};
+  for (const code of await Promise.all(calls.map(outcome))) counts[code] = (counts[code] ?? 0) + 1;
+  return counts;
+}
+
+export function many(count, make) {
+  return Array.from({ length: count }, (_, index) => make(index));
+}

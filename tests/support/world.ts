@@ -3,6 +3,7 @@ import { apiAt, makeOperator, signUp } from '@island-ride/dev/server/people';
 import { createMailbox, createPushBox } from '@island-ride/dev/server/standIns';
 import { createLog } from '@island-ride/server/adapters/log';
 import { straightLineRouter } from '@island-ride/server/adapters/straightLineRouter';
+import { change } from '@island-ride/server/change';
 import { createServer } from '@island-ride/server/createServer';
 import { serveWebClient } from '@island-ride/server/http/index';
 import { createMovableClock } from './clock';
@@ -61,10 +62,26 @@ export async function startWorld({ ticking = false, webClient, ports, settings }
       for (const { services } of servers) await services.jobs.idle();
     },
 
-    async restart({ downFor = 0 } = {}) {
+    /** Moves the clock, and waits for all that it sets off. */
+    async pass(duration) {
+      await world.settle();
+      await clock.advance(duration);
+      await world.settle();
+    },
+
+    /** Runs one of the server's operations directly, and waits for all that it sets off. */
+    async change(work) {
+      const result = await change(first.services, work);
+      await world.settle();
+      return result;
+    },
+
+    /** Stops the first server, and then starts `servers` at once, one of them at its address. */
+    async restart({ downFor = 0, servers: count = 1 } = {}) {
       await first.http.close();
       await clock.advance(downFor);
-      first = await addServer(Number(new URL(world.url).port));
+      const listenOn = [Number(new URL(world.url).port), ...Array(count - 1).fill(0)];
+      [first] = await Promise.all(listenOn.map(addServer));
     },
 
     rider(profile) {
