@@ -20,14 +20,14 @@ export const FareAmount = Rate.narrow(
 
 const ZoneId = type(/^[\w-]{1,36}$/);
 
-export const ZoneName = requiredText(60);
-
 const Zone = type({
   id: ZoneId,
   name: 'string',
   corners: Point.array().atLeastLength(3).atMostLength(MAX_CORNERS),
 });
 export type Zone = typeof Zone.infer;
+
+export const GivenZone = Zone.merge({ name: requiredText(60) });
 
 /** The fare between two zones, or within one. It holds both ways unless it has an `amountBack`. */
 const ZoneFare = type({ from: ZoneId, to: ZoneId, amount: Money, 'amountBack?': Money });
@@ -50,13 +50,15 @@ export const Tariff = Surcharges.merge({
 });
 export type Tariff = typeof Tariff.infer;
 
-/** A tariff as an operator sends it. */
-export const GivenTariff = Tariff.merge(GivenSurcharges).merge({
-  zones: Zone.merge({ name: ZoneName }).array().atMostLength(MAX_ZONES),
-  fares: ZoneFare.merge({ amount: FareAmount, 'amountBack?': FareAmount })
-    .array()
-    .atMostLength(MAX_FARES),
-});
+/** A tariff as an operator sends it. It is stored whole, so nothing else may come along. */
+export const GivenTariff = Tariff.merge(GivenSurcharges)
+  .merge({
+    zones: GivenZone.array().atMostLength(MAX_ZONES),
+    fares: ZoneFare.merge({ amount: FareAmount, 'amountBack?': FareAmount })
+      .array()
+      .atMostLength(MAX_FARES),
+  })
+  .onDeepUndeclaredKey('delete');
 
 export const TariffVersion = type('0 <= number.integer < 2147483647');
 

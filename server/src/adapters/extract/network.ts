@@ -23,8 +23,11 @@ export interface Stretch {
   /** Indexes into the road's nodes. */
   first: number;
   last: number;
-  /** Its kilometres, with any penalty. */
-  cost: number;
+  km: number;
+}
+
+export function costOf({ km, road }: Stretch): number {
+  return road.forAccessOnly ? km * ACCESS_ONLY_PENALTY : km;
 }
 
 export function lineOf({ road, first, last }: Pick<Stretch, 'road' | 'first' | 'last'>): Line {
@@ -38,8 +41,7 @@ export function stretchBetween(
   [first, last] = [0, road.nodes.length - 1],
 ): Stretch {
   const km = ruler.lineDistance(lineOf({ road, first, last }));
-  const cost = km * (road.forAccessOnly ? ACCESS_ONLY_PENALTY : 1);
-  return { from, to, road, first, last, cost };
+  return { from, to, road, first, last, km };
 }
 
 export function otherEnd(stretch: Stretch, junction: Junction): Junction {
@@ -89,24 +91,30 @@ function reachable(start: Junction, among: Set<Junction>, leads: typeof leadsFro
   return reached;
 }
 
+/** Drops the stretches that lead out of a piece, and returns the length of those that are left. */
+function cutOff(piece: Set<Junction>): number {
+  const isInside = ({ from, to }: Stretch): boolean => piece.has(from) && piece.has(to);
+  let km = 0;
+  for (const junction of piece) {
+    if (!junction.stretches.every(isInside))
+      junction.stretches = junction.stretches.filter(isInside);
+    for (const stretch of junction.stretches) km += stretch.km / 2;
+  }
+  return km;
+}
+
 /**
  * The largest piece of the roads in which a car can drive from anywhere to anywhere, so that a
  * route always exists. Each junction's id is its index.
  */
 export function connectedNetwork(roads: Road[]): Junction[] {
   const unsorted = new Set(joinRoads(roads));
-  let largest = new Set<Junction>();
+  let [largest, mostKm] = [new Set<Junction>(), 0];
   for (const start of unsorted) {
     const piece = reachable(start, reachable(start, unsorted, leadsFrom), leadsTo);
     for (const junction of piece) unsorted.delete(junction);
-    if (piece.size > largest.size) largest = piece;
+    const km = cutOff(piece);
+    if (km > mostKm) [largest, mostKm] = [piece, km];
   }
-  const isInside = ({ from, to }: Stretch): boolean => largest.has(from) && largest.has(to);
-  const junctions = [...largest];
-  junctions.forEach((junction, id) => {
-    const { stretches } = junction;
-    junction.id = id;
-    if (!stretches.every(isInside)) junction.stretches = stretches.filter(isInside);
-  });
-  return junctions;
+  return [...largest].map((junction, id) => Object.assign(junction, { id }));
 }

@@ -50,7 +50,7 @@ export function createRoadRouter(ways: OsmWay[]): Router | null {
   const routers = new Map<Island | null, Router['route']>();
   for (const island of ISLANDS) {
     const junctions = connectedNetwork(roads.filter((_, index) => islands[index] === island));
-    if (junctions[0]?.stretches.length) routers.set(island, routeOn(junctions));
+    if (junctions.length > 0) routers.set(island, routeOn(junctions));
   }
   if (routers.size === 0) return null;
 

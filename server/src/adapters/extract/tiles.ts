@@ -51,7 +51,10 @@ function tileLayer<Shape extends { tags: Tags }>(
     const { name } = shape.tags;
     return [{ type: 'Feature', geometry, properties: { class: kind, ...(name && { name }) } }];
   });
-  return new GeoJSONVT({ type: 'FeatureCollection', features }, { maxZoom: MAX_ZOOM });
+  return new GeoJSONVT(
+    { type: 'FeatureCollection', features },
+    { maxZoom: MAX_ZOOM, indexMaxZoom: 0 },
+  );
 }
 
 export function createTiles({ ways, multipolygons }: OsmData): Omit<StreetMap, 'places'> {
