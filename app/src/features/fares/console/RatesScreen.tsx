@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { putAnswer, useClient, useRead } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import {
+  editsIn,
   Inline,
   Loaded,
   Screen,
@@ -37,12 +38,9 @@ function RatesForm({ saved }: { saved: FareConfig }): ReactNode {
   const text = useText(ratesText);
   const common = useText(commonText);
   const form = useForm(GivenFareConfig, saved);
-  const { dirtyFields } = form.formState;
 
   async function save(typed: FareConfig): Promise<void> {
-    // Only what was typed here, so that another operator's change to another rate stands.
-    const edited = FIELDS.filter((field) => dirtyFields[field]);
-    const edit = Object.fromEntries(edited.map((field) => [field, typed[field]]));
+    const edit = editsIn(form, typed);
     putAnswer(client, ['fares.rates.get', undefined], await client.api.fares.rates.edit(edit));
     toast.success(common.saved);
   }
