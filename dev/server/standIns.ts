@@ -6,6 +6,11 @@ export interface Mailbox extends MailSender {
   codeFor: (email: string) => string | undefined;
 }
 
+/** The sign-in code that a mail carries, if it is one of those. */
+export function codeIn({ subject }: Mail): string | undefined {
+  return /^\d{6}(?= )/.exec(subject)?.[0];
+}
+
 export function createMailbox(onMail?: (mail: Mail) => void): Mailbox {
   const sent: Mail[] = [];
   return {
@@ -17,8 +22,9 @@ export function createMailbox(onMail?: (mail: Mail) => void): Mailbox {
     },
     codeFor: (email) =>
       sent
-        .findLast(({ to, subject }) => to === email && /^\d{6} /.test(subject))
-        ?.subject.slice(0, 6),
+        .filter(({ to }) => to === email)
+        .map(codeIn)
+        .findLast(Boolean),
   };
 }
 
