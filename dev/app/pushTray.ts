@@ -1,0 +1,44 @@
+import type { Push } from '@island-ride/app/src/ports';
+import type { Target } from '@island-ride/core/notifications';
+import { action, makeObservable, observableRef } from 'mobx';
+import { nanoid } from 'nanoid/non-secure';
+import type { SentPush } from '../demo/panel';
+
+const MOST_KEPT = 5;
+
+/** Stands in for a phone's notification tray. */
+export class PushTray {
+  /** Newest first. */
+  pushes: SentPush[] = [];
+  private readonly token = `ExponentPushToken[${nanoid()}]`;
+  private readonly listeners = new Set<(target: Target) => void>();
+
+  readonly port: Push = {
+    permission: () => Promise.resolve('granted'),
+    requestPermission: () => Promise.resolve('granted'),
+    prepare: () => Promise.resolve(),
+    token: () => Promise.resolve(this.token),
+    onTap: (listener) => {
+      this.listeners.add(listener);
+      return () => this.listeners.delete(listener);
+    },
+    dismissAll: () => Promise.resolve(this.show([])),
+  };
+
+  constructor() {
+    makeObservable<this, 'show'>(this, { pushes: observableRef, show: action });
+  }
+
+  receive(push: SentPush): void {
+    if (push.token === this.token) this.show([push, ...this.pushes].slice(0, MOST_KEPT));
+  }
+
+  tap(push: SentPush): void {
+    this.show(this.pushes.filter((other) => other !== push));
+    for (const listener of this.listeners) listener(push);
+  }
+
+  private show(pushes: SentPush[]): void {
+    this.pushes = pushes;
+  }
+}
