@@ -8,6 +8,9 @@ import {
 import { type Query, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 import type { Stop, Storage } from '../ports';
 
+/** Nothing expires, but Android reads no stored value over 2 MB, and a ride is about 1.3 KB. */
+const MAX_KEPT_FOR_A_ROUTE = 200;
+
 export interface ReadMeta extends Record<string, unknown> {
   /** Saved on the phone, to be shown offline. */
   kept?: boolean;
@@ -77,6 +80,20 @@ export class Cache {
     };
     // A cache that cannot be read is dropped by the persister, and the server fills a new one.
     await persistQueryClientRestore(options).catch(() => undefined);
+    this.dropOldest();
     return persistQueryClientSubscribe(options);
+  }
+
+  private dropOldest(): void {
+    const all = this.queries.getQueryCache();
+    const counts = new Map<string, number>();
+    for (const query of all
+      .getAll()
+      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
+      const route = query.queryKey.filter((part) => typeof part === 'string').join();
+      const count = (counts.get(route) ?? 0) + 1;
+      counts.set(route, count);
+      if (count > MAX_KEPT_FOR_A_ROUTE) all.remove(query);
+    }
   }
 }

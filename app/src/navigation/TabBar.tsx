@@ -31,7 +31,7 @@ function TabButton({ tab, current, onOpen, isRail }: Props & { tab: Tab }): Reac
   return (
     <Touchable
       role="tab"
-      label={count > 0 ? `${label}, ${count}` : label}
+      label={count > 0 ? `${count} ${label}` : label}
       aria-selected={isCurrent}
       onPress={() => onOpen(tab.name)}
       style={[styles.tab, !isRail && styles.shared]}
