@@ -1,15 +1,14 @@
 import { BUNDLED_PLACES, indexPlaces } from '@island-ride/core/places';
+import { computed, observable, runInAction } from 'mobx';
 import type { Geocoder } from '../ports';
 
 /** Searches on the phone, so it needs no connection. The index is built when it is first needed. */
 export function createGeocoder(): Geocoder {
-  let places = BUNDLED_PLACES;
-  let search: Geocoder['search'] | undefined;
+  const places = observable.box(BUNDLED_PLACES, { deep: false });
+  const index = computed(() => indexPlaces(places.get()), { keepAlive: true });
   return {
-    search: (...request) => (search ??= indexPlaces(places))(...request),
-    load(newer) {
-      places = newer;
-      search = undefined;
-    },
+    search: (...request) => index.get()(...request),
+    places: () => places.get(),
+    load: (newer) => runInAction(() => places.set(newer)),
   };
 }

@@ -1,5 +1,5 @@
-import type { Line, MapSource, Point } from '@island-ride/core/places';
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { KnownPlace, Line, MapSource, Point } from '@island-ride/core/places';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 
 export interface MapArea {
   id: string;
@@ -28,8 +28,16 @@ export interface MapContent {
   onDotPress?: (id: string) => void;
 }
 
+export interface MapCamera {
+  zoomBy: (levels: number) => void;
+}
+
 export interface MapViewProps extends MapContent {
   source: MapSource;
+  /** What the built-in map names. */
+  places: readonly KnownPlace[];
+  /** Left unset by a map that cannot zoom. */
+  camera: Ref<MapCamera>;
   size: { width: number; height: number };
   /** The edges that something covers, and that the camera and the data credit keep clear of. */
   inset: { top: number; right: number; bottom: number; left: number };

@@ -8,14 +8,15 @@ import {
   type LayerSpecification,
   LogManager,
   Map as NativeMap,
+  type MapRef,
   Marker as NativeMarker,
   type StyleSpecification,
 } from '@maplibre/maplibre-react-native';
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { MapKit, MapMarkerProps, MapViewProps } from '../../ports';
 import { space } from '../../ui';
 import { ICONS } from './style/icons';
-import { MOVE_DURATION, useFrame, ZOOMS } from './useFrame';
+import { middleOf, MOVE_DURATION, useFrame, ZOOMS } from './useFrame';
 import { useGlide } from './useGlide';
 import { useMapStyle } from './useMapStyle';
 import { DOTS, useOverlays } from './useOverlays';
@@ -31,12 +32,30 @@ function reportTileFailure({ message }: { message: string }): boolean {
 
 function PhoneMap({ serverUrl, ...props }: MapViewProps & { serverUrl: string }): ReactNode {
   const { label, inset, isInteractive, isFollowing, onPress, onDotPress, onPan } = props;
-  const { style, onFailure } = useMapStyle(serverUrl, props.source);
+  const { style, onFailure } = useMapStyle(serverUrl, props);
   const overlays = useOverlays(props);
   const { bounds, padding } = useFrame(props);
   const [firstView] = useState({ bounds, padding });
   const [isReady, setReady] = useState(false);
   const camera = useRef<CameraRef>(null);
+  const map = useRef<MapRef>(null);
+  const [x, y] = middleOf(props);
+
+  useImperativeHandle(
+    props.camera,
+    () => {
+      async function zoomBy(levels: number): Promise<void> {
+        if (!map.current) return;
+        const [zoom, center] = await Promise.all([
+          map.current.getZoom(),
+          map.current.unproject([x, y]),
+        ]);
+        camera.current?.easeTo({ center, padding, zoom: zoom + levels });
+      }
+      return { zoomBy: (levels) => void zoomBy(levels) };
+    },
+    [x, y, padding],
+  );
 
   const mapStyle = useMemo(() => {
     const glyphs = `${serverUrl}/map/glyphs/{fontstack}/{range}`;
@@ -56,6 +75,7 @@ function PhoneMap({ serverUrl, ...props }: MapViewProps & { serverUrl: string })
 
   return (
     <NativeMap
+      ref={map}
       aria-label={label}
       mapStyle={mapStyle}
       // Only a texture can be clipped to round corners and scrolled.

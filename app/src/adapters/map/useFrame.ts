@@ -10,8 +10,10 @@ const BOTH_ISLANDS: Point[] = [
   { lat: 17.4, lon: -62.55 },
 ];
 
-/** In degrees. One point is shown with enough around it to tell where it is. */
-const LEAST_SPAN = { alone: 0.022, together: 0.005 };
+/** How close the camera comes by itself. One point is shown with enough around it to tell where it is. */
+const CLOSEST_ZOOM = { alone: 12.8, together: 15 };
+
+const degreesPerPixel = (zoom: number): number => 360 / (512 * 2 ** zoom);
 
 /** Room for a pin that stands on the edge of the bounds. */
 const MARGIN = { top: 56, right: 40, bottom: 44, left: 40 };
@@ -28,6 +30,14 @@ export interface Frame {
   size: MapViewProps['size'];
 }
 
+/** The pixel in the middle of the part of the map that nothing covers. */
+export function middleOf({ inset, size }: MapViewProps): [x: number, y: number] {
+  return [
+    (inset.left + size.width - inset.right) / 2,
+    (inset.top + size.height - inset.bottom) / 2,
+  ];
+}
+
 function rangeOf(values: number[], leastSpan: number): [low: number, high: number] {
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const lacking = Math.max(0, leastSpan - (high - low));
@@ -42,12 +52,14 @@ function fitted(before: number, after: number, length: number): [number, number]
 
 function frameOf({ focus, inset, size: { width, height } }: MapViewProps): Frame {
   const points = focus.length > 0 ? focus : BOTH_ISLANDS;
-  const leastSpan = points.length > 1 ? LEAST_SPAN.together : LEAST_SPAN.alone;
+  const [top, bottom] = fitted(inset.top + MARGIN.top, inset.bottom + MARGIN.bottom, height);
+  const [left, right] = fitted(inset.left + MARGIN.left, inset.right + MARGIN.right, width);
+  const closest = CLOSEST_ZOOM[points.length > 1 ? 'together' : 'alone'];
+  const leastSpan =
+    Math.min(width - left - right, height - top - bottom) * degreesPerPixel(closest);
   const [lons, lats] = [points.map(({ lon }) => lon), points.map(({ lat }) => lat)];
   const [west, east] = rangeOf(lons, leastSpan);
   const [south, north] = rangeOf(lats, leastSpan);
-  const [top, bottom] = fitted(inset.top + MARGIN.top, inset.bottom + MARGIN.bottom, height);
-  const [left, right] = fitted(inset.left + MARGIN.left, inset.right + MARGIN.right, width);
   return {
     bounds: [west, south, east, north],
     padding: { top, right, bottom, left },

@@ -1,7 +1,7 @@
-import type { MapSource } from '@island-ride/core/places';
 import { MINUTE } from '@island-ride/core/time';
 import type { StyleSpecification } from 'maplibre-gl';
 import { useEffect, useMemo, useState } from 'react';
+import type { MapViewProps } from '../../ports';
 import { islandStyle } from './style/islandStyle';
 import { inGrey, usePalette } from './style/palettes';
 
@@ -13,7 +13,8 @@ interface MapStyle {
   onFailure: () => void;
 }
 
-export function useMapStyle(serverUrl: string, { styleUrl, hasStreets }: MapSource): MapStyle {
+export function useMapStyle(serverUrl: string, { source, places }: MapViewProps): MapStyle {
+  const { styleUrl, hasStreets } = source;
   const palette = usePalette();
   const [hasFailed, setFailed] = useState(false);
 
@@ -25,8 +26,8 @@ export function useMapStyle(serverUrl: string, { styleUrl, hasStreets }: MapSour
 
   const style = useMemo(() => {
     if (styleUrl && !hasFailed) return styleUrl;
-    return islandStyle(styleUrl ? inGrey(palette) : palette, hasStreets ? serverUrl : null);
-  }, [styleUrl, hasFailed, palette, hasStreets, serverUrl]);
+    return islandStyle(styleUrl ? inGrey(palette) : palette, places, hasStreets ? serverUrl : null);
+  }, [styleUrl, hasFailed, palette, places, hasStreets, serverUrl]);
 
   return { style, onFailure: () => setFailed(styleUrl !== null) };
 }

@@ -8,9 +8,10 @@ import {
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
+import { useClient } from '../../api';
 import { useText } from '../../i18n';
 import { Button, MapScreen, Row, Stack, Text, useErrorText } from '../../ui';
-import { useGazetteer } from './gazetteer';
+import { placeAt } from './gazetteer';
 import { useHere } from './here';
 import { MeMarker, PlaceMarker } from './markers';
 import { type PickedPlace, type PlaceRequest, usePlaceRequest } from './picking';
@@ -32,7 +33,7 @@ const PinMap = observer(function PinMap({
 }: PlaceRequest): ReactNode {
   const text = useText(placesText);
   const wordError = useErrorText();
-  const gazetteer = useGazetteer();
+  const client = useClient();
   const recents = useRecents();
   const here = useHere();
   const [pin, setPin] = useState(original);
@@ -41,7 +42,7 @@ const PinMap = observer(function PinMap({
 
   function move(point: Point): void {
     const isCorrection = original && isStillAt(original, point);
-    setPin(isCorrection ? { ...original, ...point, approximate: false } : gazetteer.name(point));
+    setPin(isCorrection ? { ...original, ...point, approximate: false } : placeAt(client, point));
   }
 
   function confirm(): void {

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
 import { Button, EmptyState, Row, Screen, SearchInput, space, Stack } from '../../ui';
-import { useGazetteer } from './gazetteer';
+import { useGeocoder } from './gazetteer';
 import { useHere } from './here';
 import { KnownPlaceRow, usePickKnown } from './KnownPlaceRow';
 import { LocationBanner } from './LocationBanner';
@@ -18,8 +18,9 @@ import { placesText } from './text';
 const MAX_RESULTS = 12;
 
 const CurrentLocation = observer(function CurrentLocation({
+  purpose,
   onPicked,
-}: Pick<PlaceRequest, 'onPicked'>): ReactNode {
+}: PlaceRequest): ReactNode {
   const here = useHere();
   const navigator = useNavigator();
   const text = useText(placesText).location;
@@ -29,7 +30,9 @@ const CurrentLocation = observer(function CurrentLocation({
     if (place && navigator.isFocused()) onPicked(place);
   }
 
-  if (['denied', 'unavailable', 'away'].includes(here.status)) return <LocationBanner />;
+  if (['denied', 'unavailable', 'away'].includes(here.status)) {
+    return purpose === 'pickup' && <LocationBanner />;
+  }
   return (
     <Row
       icon={LocateFixed}
@@ -44,14 +47,14 @@ const CurrentLocation = observer(function CurrentLocation({
 const Search = observer(function Search({ purpose, near, onPicked }: PlaceRequest): ReactNode {
   const text = useText(placesText);
   const navigator = useNavigator();
-  const gazetteer = useGazetteer();
+  const geocoder = useGeocoder();
   const here = useHere();
   const pickKnown = usePickKnown(onPicked);
   const [typed, setTyped] = useState('');
 
   const from = near ?? here.point;
   const query = typed.trim();
-  const results = gazetteer.search(query, from, MAX_RESULTS);
+  const results = geocoder.search(query, from, MAX_RESULTS);
 
   return (
     <Screen
@@ -82,7 +85,7 @@ const Search = observer(function Search({ purpose, near, onPicked }: PlaceReques
       >
         {query === '' ? (
           <Stack gap="md">
-            {purpose !== 'dropoff' && <CurrentLocation onPicked={onPicked} />}
+            {purpose !== 'dropoff' && <CurrentLocation purpose={purpose} onPicked={onPicked} />}
             <Suggestions near={from} onPicked={onPicked} />
           </Stack>
         ) : results.length === 0 ? (

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useText } from '../../i18n';
 import { Choice, Row, Stack, Text } from '../../ui';
-import { useGazetteer } from './gazetteer';
+import { useGeocoder } from './gazetteer';
 import { savedPlaceIcon } from './icons';
 import { KnownPlaceRow } from './KnownPlaceRow';
 import type { PickedPlace } from './picking';
@@ -34,7 +34,7 @@ export const Suggestions = observer(function Suggestions({
   onPicked: (place: PickedPlace) => void;
 }): ReactNode {
   const text = useText(placesText);
-  const { places } = useGazetteer();
+  const places = useGeocoder().places();
   const [shelf, setShelf] = useState<Shelf>('popular');
 
   const saved = useSavedPlaces().map(({ id, label, ...place }) => (

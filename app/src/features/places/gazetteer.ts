@@ -1,43 +1,28 @@
 import {
-  BUNDLED_PLACES,
   nameOfPoint,
   type Place,
   type PlaceUpdates,
   type Point,
   updatedPlaces,
 } from '@island-ride/core/places';
-import { makeAutoObservable, observableRef } from 'mobx';
 import { useEffect } from 'react';
-import { type Client, defineStore, useRead } from '../../api';
+import { type Client, defineStore, useClient, useRead } from '../../api';
+import type { Geocoder } from '../../ports';
 
 const STORAGE_KEY = 'places';
 
-/** The bundled places with the server's additions, which are fetched only when they have changed. */
-class Gazetteer {
-  places = BUNDLED_PLACES;
+/** Keeps the server's additions to the bundled places on the phone, and fetches them only when they change. */
+class Updater {
   private revision = '';
   private work: Promise<unknown>;
 
   constructor(private readonly client: Client) {
-    makeAutoObservable(this, { places: observableRef });
-    this.work = this.restore();
-  }
-
-  search(query: string, near: Point | null, limit: number): typeof this.places {
-    // Reading `places` is what makes a screen search again when newer ones arrive.
-    return this.client.ports.geocoder.search(query, near, Math.min(limit, this.places.length));
-  }
-
-  name({ lat, lon }: Point): Place {
-    const address = nameOfPoint({ lat, lon }, this.client.session.language, this.places);
-    return { lat, lon, address };
+    this.work = Promise.allSettled([this.restore()]);
   }
 
   /** After a failure the places at hand still serve, and the next resync tries again. */
   catchUpWith(revision: string): void {
-    this.work = Promise.allSettled([this.work])
-      .then(() => this.download(revision))
-      .catch(() => undefined);
+    this.work = Promise.allSettled([this.work.then(() => this.download(revision))]);
   }
 
   private async restore(): Promise<void> {
@@ -53,30 +38,25 @@ class Gazetteer {
   }
 
   private take(updates: PlaceUpdates): void {
+    this.client.ports.geocoder.load(updatedPlaces(updates));
     this.revision = updates.revision;
-    this.places = updatedPlaces(updates);
-    this.client.ports.geocoder.load(this.places);
   }
 }
 
-export type { Gazetteer };
+const useUpdater = defineStore((client) => new Updater(client));
 
-const gazetteers = new WeakMap<Client, Gazetteer>();
-
-/** For another store. A screen uses `useGazetteer`. */
-export function gazetteerOf(client: Client): Gazetteer {
-  const gazetteer = gazetteers.get(client) ?? new Gazetteer(client);
-  gazetteers.set(client, gazetteer);
-  return gazetteer;
-}
-
-const useStore = defineStore(gazetteerOf);
-
-export function useGazetteer(): Gazetteer {
-  const gazetteer = useStore();
+/** The geocoder, kept up to date for as long as the caller is mounted. */
+export function useGeocoder(): Geocoder {
+  const updater = useUpdater();
   const { data, dataUpdatedAt } = useRead('places.map', undefined, { keep: true });
   useEffect(() => {
-    if (data) gazetteer.catchUpWith(data.placesRevision);
-  }, [gazetteer, data, dataUpdatedAt]);
-  return gazetteer;
+    if (data) updater.catchUpWith(data.placesRevision);
+  }, [updater, data, dataUpdatedAt]);
+  return useClient().ports.geocoder;
+}
+
+/** A point, named after the nearest place. */
+export function placeAt({ ports, session }: Client, { lat, lon }: Point): Place {
+  const address = nameOfPoint({ lat, lon }, session.language, ports.geocoder.places());
+  return { lat, lon, address };
 }

@@ -4,7 +4,7 @@ import { makeAutoObservable, observableRef } from 'mobx';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { type Client, defineStore } from '../../api';
-import { gazetteerOf } from './gazetteer';
+import { placeAt } from './gazetteer';
 
 /** `away` is abroad or at sea, and `unavailable` is a device that may tell its position but cannot. */
 type Status = 'locating' | 'unasked' | 'denied' | 'unavailable' | 'away' | 'found';
@@ -29,7 +29,7 @@ class Here {
   }
 
   get place(): Place | null {
-    return this.point && gazetteerOf(this.client).name(this.point);
+    return this.point && placeAt(this.client, this.point);
   }
 
   /** Reads the position afresh. Pass `mayAsk` when its use is plain, as it is for a pickup. */

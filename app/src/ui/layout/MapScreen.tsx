@@ -88,15 +88,16 @@ export function MapScreen({
 
 const useStyles = makeStyles((colors) => ({
   buttons: { position: 'absolute', zIndex: 2 },
-  surface: { zIndex: 1, backgroundColor: colors.surface, boxShadow: `0 0 24px ${colors.shadow}` },
+  surface: { zIndex: 1, backgroundColor: colors.surface },
   sheet: {
     marginTop: 'auto',
+    boxShadow: `0 0 24px ${colors.shadow}`,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
   most: { maxHeight: '68%' },
   half: { maxHeight: '52%' },
-  panel: { flex: 1, width: PANEL_WIDTH },
+  panel: { flex: 1, width: PANEL_WIDTH, boxShadow: `12px 0 16px -8px ${colors.shadow}` },
   content: { padding: space.lg, paddingTop: space.xl - space.xs, gap: space.md },
   footer: {
     paddingHorizontal: space.lg,

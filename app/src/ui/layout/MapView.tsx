@@ -1,11 +1,14 @@
 import { translated } from '@island-ride/core/language';
 import { useFocusEffect } from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { observer } from 'mobx-react-lite';
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient, useRead } from '../../api';
 import { useText } from '../../i18n';
-import type { MapArea, MapContent, MapViewProps } from '../../ports';
+import type { MapArea, MapCamera, MapContent, MapViewProps } from '../../ports';
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../content/Text';
 import { makeStyles, radius, space } from '../theme';
@@ -15,8 +18,8 @@ const BUILT_IN = { styleUrl: null, hasStreets: false };
 const NO_INSET = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const mapText = translated({
-  en: { recentre: 'Recentre the map' },
-  es: { recentre: 'Volver a centrar el mapa' },
+  en: { recentre: 'Recentre the map', zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
+  es: { recentre: 'Volver a centrar el mapa', zoomIn: 'Acercar', zoomOut: 'Alejar' },
 });
 
 /** A marker and not a map label, since an outside tile source may not have our typeface. */
@@ -41,15 +44,25 @@ function AreaName({ name, ring }: MapArea): ReactNode {
 type Props = MapContent & Partial<Pick<MapViewProps, 'inset' | 'isInteractive' | 'children'>>;
 
 /** A map that fills its parent. Once it is panned, it stays put until it is recentred or left. */
-export function MapView({ inset = NO_INSET, isInteractive = true, ...content }: Props): ReactNode {
+export const MapView = observer(function MapView({
+  inset = NO_INSET,
+  isInteractive = true,
+  ...content
+}: Props): ReactNode {
   const styles = useStyles();
   const text = useText(mapText);
-  const Drawing = useClient().ports.map.View;
+  const { map, geocoder } = useClient().ports;
   const source = useRead('places.map', undefined, { keep: true, steady: true }).data ?? BUILT_IN;
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [credit, setCredit] = useState('');
   const [isFollowing, setFollowing] = useState(true);
+  const [camera, setCamera] = useState<MapCamera | null>(null);
   useFocusEffect(useCallback(() => () => setFollowing(true), []));
+
+  function zoomBy(levels: number): void {
+    setFollowing(false);
+    camera?.zoomBy(levels);
+  }
 
   return (
     <View
@@ -57,9 +70,11 @@ export function MapView({ inset = NO_INSET, isInteractive = true, ...content }: 
       // A browser gives a screen that lies under another no size.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
-      <Drawing
+      <map.View
         {...content}
         source={source}
+        places={geocoder.places()}
+        camera={setCamera}
         size={size}
         inset={inset}
         isInteractive={isInteractive}
@@ -71,20 +86,32 @@ export function MapView({ inset = NO_INSET, isInteractive = true, ...content }: 
           <AreaName key={area.id} {...area} />
         ))}
         {content.children}
-      </Drawing>
+      </map.View>
       <View style={[styles.foot, { bottom: inset.bottom, left: inset.left, right: inset.right }]}>
         <View style={styles.tag}>
           <Text tone="muted" maxFontSizeMultiplier={1.3} style={styles.smallPrint}>
             {credit || DATA_CREDIT}
           </Text>
         </View>
-        {!isFollowing && (
-          <IconButton icon={LocateFixed} label={text.recentre} onPress={() => setFollowing(true)} />
-        )}
+        <View style={styles.buttons}>
+          {!isFollowing && (
+            <IconButton
+              icon={LocateFixed}
+              label={text.recentre}
+              onPress={() => setFollowing(true)}
+            />
+          )}
+          {camera && (content.onPress ?? content.onDotPress) && (
+            <>
+              <IconButton icon={Plus} label={text.zoomIn} onPress={() => zoomBy(1)} />
+              <IconButton icon={Minus} label={text.zoomOut} onPress={() => zoomBy(-1)} />
+            </>
+          )}
+        </View>
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   foot: {
@@ -97,6 +124,7 @@ const useStyles = makeStyles((colors) => ({
     paddingBottom: space.sm,
     pointerEvents: 'box-none',
   },
+  buttons: { gap: space.sm, pointerEvents: 'box-none' },
   tag: {
     flexShrink: 1,
     paddingHorizontal: space.sm,

@@ -7,7 +7,7 @@ const KINDS: [RegExp, PlaceKind][] = [
   [/^place=(suburb|quarter|neighbourhood|locality)$/, 'neighbourhood'],
   [/^highway=(?!bus_stop$)/, 'street'],
   [/^aeroway=(aerodrome|terminal)$/, 'airport'],
-  [/=(ferry_terminal|bus_station|marina)$/, 'port'],
+  [/=(ferry_terminal|marina)$/, 'port'],
   [/=(hotel|motel|guest_house|hostel|resort|apartment|chalet)$/, 'hotel'],
   [/^natural=(beach|bay)$/, 'beach'],
   [/^(tourism|historic)=|^natural=(peak|volcano)$|^leisure=(park|garden|golf_course)$/, 'sight'],

@@ -1,6 +1,7 @@
 import {
-  BUNDLED_PLACES,
+  AIRPORT_ZONES,
   ISLANDS_BOX,
+  type KnownPlace,
   LAND,
   STREET_ZOOMS,
   toPosition,
@@ -10,17 +11,10 @@ import { byZoom } from './expressions';
 import { collection, spot } from './features';
 import { labelLayers } from './labelLayers';
 import type { Palette } from './palettes';
+import { highlandShading, SHADING } from './shading';
 import { landUseLayers, roadLayers } from './streetLayers';
 
-/** Where the rainforest is shaded. `spread` is a radius in kilometres. */
-const HIGHLANDS = collection([
-  spot([-62.808, 17.37], { spread: 4.6 }),
-  spot([-62.785, 17.352], { spread: 3.8 }),
-  spot([-62.758, 17.332], { spread: 3.6 }),
-  spot([-62.586, 17.152], { spread: 4.6 }),
-]);
-
-const NAMES = collection([
+const NATURAL_NAMES = [
   spot([-62.79, 17.235], { kind: 'sea', name: 'Caribbean Sea' }),
   spot([-62.62, 17.345], { kind: 'sea', name: 'Atlantic Ocean' }),
   spot([-62.618, 17.214], { kind: 'strait', name: 'The Narrows' }),
@@ -28,8 +22,7 @@ const NAMES = collection([
   spot([-62.585, 17.16], { kind: 'island', name: 'Nevis' }),
   spot([-62.803, 17.369], { kind: 'peak', name: 'Mount Liamuiga' }),
   spot([-62.584, 17.15], { kind: 'peak', name: 'Nevis Peak' }),
-  ...BUNDLED_PLACES.map((place) => spot(toPosition(place), { kind: place.kind, name: place.name })),
-]);
+];
 
 function coastLayers(palette: Palette): LayerSpecification[] {
   const outline = { type: 'line', source: 'land', layout: { 'line-join': 'round' } } as const;
@@ -58,28 +51,8 @@ function coastLayers(palette: Palette): LayerSpecification[] {
   ];
 }
 
-function highlandLayer({ highland }: Palette): LayerSpecification {
-  const pixelsInKmAtZoom8 = 3.43;
-  return {
-    id: 'highlands',
-    type: 'circle',
-    source: 'highlands',
-    maxzoom: 14,
-    paint: {
-      'circle-color': highland,
-      'circle-blur': 1,
-      'circle-opacity': byZoom({ 12: 0.7, 14: 0 }),
-      'circle-radius': [
-        'interpolate',
-        ['exponential', 2],
-        ['zoom'],
-        8,
-        ['*', ['get', 'spread'], pixelsInKmAtZoom8],
-        14,
-        ['*', ['get', 'spread'], pixelsInKmAtZoom8 * 2 ** 6],
-      ],
-    },
-  };
+function airfields({ airport }: Palette): LayerSpecification {
+  return { id: 'airfields', type: 'fill', source: 'airports', paint: { 'fill-color': airport } };
 }
 
 function streetTiles(serverUrl: string): SourceSpecification {
@@ -94,22 +67,29 @@ function streetTiles(serverUrl: string): SourceSpecification {
 }
 
 /** The built-in map. All but its streets, which come from `streetsFrom`, is drawn from bundled data. */
-export function islandStyle(palette: Palette, streetsFrom: string | null): StyleSpecification {
+export function islandStyle(
+  palette: Palette,
+  places: readonly KnownPlace[],
+  streetsFrom: string | null,
+): StyleSpecification {
+  const names = places.map((place) =>
+    spot(toPosition(place), { kind: place.kind, name: place.name }),
+  );
   return {
     version: 8,
     transition: { duration: 0 },
     sources: {
       land: { type: 'geojson', data: LAND },
-      // A circle is drawn only while its centre's tile is in view, so these tiles are kept large.
-      highlands: { type: 'geojson', data: HIGHLANDS, maxzoom: 8 },
+      shading: SHADING,
+      airports: { type: 'geojson', data: AIRPORT_ZONES },
       // Apart from the shapes, since a phone draws nothing of a source whose letters it cannot fetch.
-      names: { type: 'geojson', data: NAMES },
+      names: { type: 'geojson', data: collection([...NATURAL_NAMES, ...names]) },
       ...(streetsFrom && { streets: streetTiles(streetsFrom) }),
     },
     layers: [
       ...coastLayers(palette),
-      ...(streetsFrom ? landUseLayers(palette) : []),
-      highlandLayer(palette),
+      ...(streetsFrom ? landUseLayers(palette) : [airfields(palette)]),
+      highlandShading(palette),
       ...(streetsFrom ? roadLayers(palette) : []),
       ...labelLayers(palette),
     ],

@@ -1,7 +1,14 @@
 import type { Map as GlMap, MapMouseEvent, PointLike } from 'maplibre-gl';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import type { MapViewProps } from '../../../ports';
-import { MOVE_DURATION, useFrame } from '../useFrame';
+import { middleOf, MOVE_DURATION, useFrame } from '../useFrame';
 import { useMapStyle } from '../useMapStyle';
 import { DOTS, useOverlays } from '../useOverlays';
 import { KeyboardSight } from './KeyboardSight';
@@ -23,20 +30,24 @@ function dotAt({ target: map, point: { x, y } }: MapMouseEvent): string | undefi
 }
 
 export default function WebMap(props: MapViewProps & { serverUrl: string }): ReactNode {
-  const { serverUrl, label, size, inset, isInteractive, isFollowing, onPress, onDotPress } = props;
+  const { serverUrl, label, size, isInteractive, isFollowing, onPress, onDotPress } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<GlMap | null>(null);
-  const { style, onFailure } = useMapStyle(serverUrl, props.source);
+  const { style, onFailure } = useMapStyle(serverUrl, props);
   const [loadedStyle, setLoadedStyle] = useState<typeof style>();
   const [isDrawn, setDrawn] = useState(false);
   const [hasKeyboard, setHasKeyboard] = useState(false);
   const overlays = useOverlays(props);
   const frame = useFrame(props);
+  const [x, y] = middleOf(props);
 
-  const middle: [number, number] = [
-    (inset.left + size.width - inset.right) / 2,
-    (inset.top + size.height - inset.bottom) / 2,
-  ];
+  useImperativeHandle(
+    props.camera,
+    () => ({
+      zoomBy: (levels) => map?.zoomTo(map.getZoom() + levels, { around: map.unproject([x, y]) }),
+    }),
+    [map, x, y],
+  );
 
   function press(pixel: PointLike): void {
     const position = map?.unproject(pixel).wrap();
@@ -91,12 +102,12 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
         style={{ width: size.width, height: size.height }}
         onFocus={({ target }) => setHasKeyboard(target.matches(':focus-visible'))}
         onBlur={() => setHasKeyboard(false)}
-        onKeyDown={({ key }) => key === 'Enter' && press(middle)}
+        onKeyDown={({ key }) => key === 'Enter' && press([x, y])}
       />
       {loadedStyle === style &&
         overlays.map((overlay) => <WebOverlay key={overlay.id} {...overlay} />)}
       <MarkerContext value={WebMarker}>{props.children}</MarkerContext>
-      {hasKeyboard && onPress && <KeyboardSight at={middle} />}
+      {hasKeyboard && onPress && <KeyboardSight at={[x, y]} />}
     </MapContext>
   );
 }

@@ -10,11 +10,12 @@ import {
 import { text as typedText } from '@island-ride/core/protocol';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { type Attempt, putAnswer, useClient, useRead } from '../../../api';
+import { type Attempt, useClient, useRead } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
 import {
   Choice,
+  editsIn,
   Loaded,
   MapScreen,
   Screen,
@@ -55,14 +56,13 @@ function PlaceEditor({ place }: { place?: ManagedPlace }): ReactNode {
   function movePin(point: Point): void {
     form.setValue('lat', point.lat, { shouldDirty: true });
     form.setValue('lon', point.lon, { shouldDirty: true });
-    form.setValue('approximate', false);
+    form.setValue('approximate', false, { shouldDirty: true });
   }
 
-  async function save(details: PlaceDetails, attempt: Attempt): Promise<void> {
+  async function save(details: typeof TypedPlace.infer, attempt: Attempt): Promise<void> {
     const saved = place
-      ? await client.api.places.edit({ ...details, id: place.id })
+      ? await client.api.places.edit({ ...editsIn(form, details), id: place.id })
       : await client.api.places.add(details, attempt);
-    putAnswer(client, ['places.get', { id: saved.id }], saved);
     void client.cache.refresh('places');
     toast.success(saved.hidden ? text.nowHidden(saved.name) : text.nowFound(saved.name));
     navigator.popTo('ConsolePlaces');
