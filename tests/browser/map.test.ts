@@ -95,7 +95,7 @@ test('a place that the operator adds is found by a rider whose app is already op
     viewport: { width: 320, height: 640 },
   });
   await rider.tap(/^Añadir un lugar/);
-  await rider.sees('Ahora no estás en St Kitts');
+  await rider.sees('Charlestown Ferry Pier');
   await rider.check('place-search-abroad');
   await rider.type('Buscar un lugar', 'cookshop');
   await rider.sees('No hay ningún lugar con ese nombre');
@@ -113,6 +113,8 @@ test('a place that the operator adds is found by a rider whose app is already op
   await map.click({ position: { x: 500, y: 600 } });
   await office.sees('Choose a point on St Kitts or Nevis');
   await map.click({ position: { x: 640, y: 260 } });
+  await office.tap('Zoom in');
+  await office.tap('Recentre the map');
   await office.check('console-place');
   await office.tap('Save');
   await office.sees('The office');

@@ -16,6 +16,7 @@ const KIND_WORDS: Partial<Record<PlaceKind, string[]>> = {
   church: ['church', 'iglesia'],
 };
 
+const FIELDS = ['names', 'kind', 'locality'];
 const MAX_QUERY_WORDS = 10;
 
 /** Tried in turn until one finds something: as typed, then misspelt, then with words to spare. */
@@ -46,7 +47,7 @@ interface Entry<Found> {
 function textOf({ id, place, names }: Entry<KnownPlace>, field: string): string {
   if (field === 'id') return String(id);
   if (field === 'kind') return KIND_WORDS[place.kind]?.join(' ') ?? '';
-  if (field === 'area') return wordsOf(`${place.locality} ${place.island}`).join(' ');
+  if (field === 'locality' || field === 'island') return wordsOf(place[field]).join(' ');
   const runTogether = names.filter((name) => name.length === 2).map((name) => name.join(''));
   return [...names.flat(), ...runTogether].join(' ');
 }
@@ -78,7 +79,7 @@ export function indexPlaces<Found extends KnownPlace>(
     return { id, place, names: names.map(wordsOf), keys: names.map(keyOf) };
   });
   const index = new MiniSearch<Entry<Found>>({
-    fields: ['names', 'kind', 'area'],
+    fields: [...FIELDS, 'island'],
     extractField: textOf,
     processTerm: spellingsOf,
     searchOptions: { processTerm: (word) => word },
@@ -86,8 +87,10 @@ export function indexPlaces<Found extends KnownPlace>(
   index.addAll(entries);
 
   function matchesOf(words: string[]): SearchResult[] {
+    // An island only narrows a search. By itself it would match half of all places.
+    const fields = words.length > 1 ? [...FIELDS, 'island'] : FIELDS;
     for (const optionsFor of ATTEMPTS) {
-      const matches = index.search(words.join(' '), optionsFor(words.length));
+      const matches = index.search(words.join(' '), { fields, ...optionsFor(words.length) });
       if (matches.length > 0) return matches;
     }
     return [];

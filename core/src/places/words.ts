@@ -1,9 +1,12 @@
-const ABBREVIATIONS = new Map([
-  ['saint', 'st'],
-  ['street', 'st'],
-  ['mount', 'mt'],
-  ['road', 'rd'],
-]);
+/** Each word that has two forms, with both of them, the short one first. */
+const SPELLINGS = new Map(
+  [
+    ['st', 'street'],
+    ['st', 'saint'],
+    ['mt', 'mount'],
+    ['rd', 'road'],
+  ].flatMap((forms) => forms.map((form) => [form, forms] as const)),
+);
 
 /** A name's words, without the letter case, accents and punctuation that people type differently. */
 export function wordsOf(name: string): string[] {
@@ -14,11 +17,11 @@ export function wordsOf(name: string): string[] {
 /** The same for every ordinary spelling of a name. */
 export function keyOf(name: string): string {
   return wordsOf(name)
-    .map((word) => ABBREVIATIONS.get(word) ?? word)
+    .map((word) => spellingsOf(word)[0])
     .join('-');
 }
 
 /** A word with its short or long forms: "st" is also "saint". */
 export function spellingsOf(word: string): string[] {
-  return [...ABBREVIATIONS].find((forms) => forms.includes(word)) ?? [word];
+  return SPELLINGS.get(word) ?? [word];
 }
