@@ -10,10 +10,10 @@ export const ROAD = Array.from({ length: 60 }, (_, index) => ({
 export const ROAD_END = { ...ROAD.at(-1), address: 'Monkey Hill' };
 
 /** Moves the phone through these points, one fix apart. */
-export async function drive(world, phone, points) {
+export async function drive(world, phone, points, interval = FIX_INTERVAL) {
   for (const point of points) {
     phone.ports.location.moveTo(point);
-    await world.clock.advance(FIX_INTERVAL);
+    await world.clock.advance(interval);
   }
 }
 

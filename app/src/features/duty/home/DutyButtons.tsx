@@ -49,6 +49,7 @@ export const DutyButtons = observer(function DutyButtons({
           {...(rideId ? { kind: 'secondary' } : { size: 'large' })}
           icon={Power}
           label={text.goOnline}
+          blockedBy={access.permission === null}
           confirm={access.permission === 'granted' ? undefined : disclosure}
           action={goOnline}
         />

@@ -9,12 +9,13 @@ import { offerText } from './text';
 
 export function OfferDetails({ offer }: { offer: Offer }): ReactNode {
   const text = useText(offerText);
+  const km = offer.pickupDistanceKm;
   return (
     <Stack gap="md">
       <Inline spread>
         <Stack gap="none" grow>
           <Price amount={offer.fare} size="display" />
-          <Text bold>{text.away(offer.pickupDistanceKm.toFixed(1))}</Text>
+          <Text bold>{km < 0.1 ? text.close : text.away(km.toFixed(1))}</Text>
           <Text size="small" tone="muted">
             {text.length(offer.distanceKm.toFixed(1))}
           </Text>

@@ -4,6 +4,7 @@ export const offerText = translated({
   en: {
     newRide: 'New ride',
     away: (km: string) => `Pickup ${km} km away`,
+    close: 'Pickup within 100 m',
     length: (km: string) => `${km} km trip`,
     secondsLeft: (seconds: number) => `Seconds left: ${seconds}`,
     accept: 'Accept',
@@ -13,6 +14,7 @@ export const offerText = translated({
   es: {
     newRide: 'Nuevo viaje',
     away: (km) => `Recogida a ${km} km`,
+    close: 'Recogida a menos de 100 m',
     length: (km) => `Viaje de ${km} km`,
     secondsLeft: (seconds) => `Segundos restantes: ${seconds}`,
     accept: 'Aceptar',

@@ -35,6 +35,7 @@ export const PositionWatcher = observer(function PositionWatcher({
     () => AppState.currentState !== 'background',
   );
   const isSharing = isOnDuty && access.permission === 'granted';
+  const mustStop = !isOnDuty || access.permission === 'denied';
 
   // The permission may have been changed in Settings.
   useEffect(() => {
@@ -44,10 +45,10 @@ export const PositionWatcher = observer(function PositionWatcher({
   useEffect(() => (isSharing ? reporter.watchPosition() : undefined), [reporter, isSharing]);
 
   useEffect(() => {
-    if (!isOnDuty) void service?.stop();
+    if (mustStop) void service?.stop();
     // It fails where location is switched off, and the driver is then told that no fix comes.
     else if (isSharing && isInFront) service?.start(serviceNotice).catch(() => undefined);
-  }, [service, serviceNotice, isOnDuty, isSharing, isInFront]);
+  }, [service, serviceNotice, mustStop, isSharing, isInFront]);
 
   // Android also unmounts an app that is swiped away, and the duty outlasts that.
   useEffect(

@@ -9,16 +9,15 @@ import { Slot } from '../../../navigation';
 import {
   Banner,
   Button,
-  Fact,
   Inline,
   MapScreen,
-  Price,
   Stack,
   Text,
   useDirections,
+  usePriceText,
 } from '../../../ui';
 import { Car, DropoffMarker, PickupMarker } from '../../places';
-import { CallButton, CancelRideButton, ChatButton, rideText } from '../../rides';
+import { CallButton, CancelRideButton, ChatButton } from '../../rides';
 import { OutboxBanners } from '../reporting/OutboxBanners';
 import { PositionBanner } from '../reporting/PositionBanner';
 import { useReporter } from '../reporting/reporter';
@@ -36,7 +35,7 @@ export const TripUnderWay = observer(function TripUnderWay({
   step: DriverStep;
 }): ReactNode {
   const text = useText(tripText);
-  const words = useText(rideText);
+  const priceText = usePriceText();
   const { map: label } = useText(dutyText);
   const dates = useDates();
   const openDirections = useDirections();
@@ -89,11 +88,19 @@ export const TripUnderWay = observer(function TripUnderWay({
         <CallButton phone={rider?.phone} />
         <ChatButton ride={ride} />
       </Inline>
-      {step !== 'complete' && <Fact label={words.dropoff}>{dropoff?.address}</Fact>}
-      <Fact label={ride.meter ? text.estimate : text.fixedFare}>
-        <Price amount={ride.fareEstimate} size="small" />
-      </Fact>
-      <CancelRideButton ride={ride} />
+      <Inline spread wrap>
+        <Stack gap="none" grow style={{ minWidth: '50%' }}>
+          {step !== 'complete' && dropoff && (
+            <Text size="small" bold>
+              {text.onTo(dropoff.address)}
+            </Text>
+          )}
+          <Text size="small" tone="muted">
+            {text[ride.meter ? 'estimate' : 'fixedFare'](priceText(ride.fareEstimate))}
+          </Text>
+        </Stack>
+        <CancelRideButton ride={ride} />
+      </Inline>
     </MapScreen>
   );
 });
