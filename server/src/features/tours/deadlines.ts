@@ -12,9 +12,7 @@ const BATCH = 2000;
 async function claim(due: Bookings): Promise<TourBooking[]> {
   const rows = await due
     .limit(BATCH)
-    .forKeyShare('tour_slots')
-    .skipLocked()
-    .forNoKeyUpdate('tour_bookings')
+    .forNoKeyUpdate(['tour_slots', 'tour_bookings'])
     .skipLocked()
     .execute();
   return rows.map(toBooking);

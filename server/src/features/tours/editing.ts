@@ -53,15 +53,17 @@ export async function editTour(
   { id, ...edit }: Partial<NewTour> & { id: string },
 ): Promise<Tour> {
   const before = toTour(await lockTour(tx, id));
+  const tour = { ...before, ...edit };
+  const isRelocated = tour.meetLat !== before.meetLat || tour.meetLon !== before.meetLon;
   const row = await tx.db
     .updateTable('tours')
-    .set(await columnsFor(tx, { ...before, ...edit }))
+    .set(await columnsFor(tx, isRelocated ? { ...tour, meetAddress: edit.meetAddress } : tour))
     .set({ retired: before.retired && !edit.active })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
 
-  if (row.meet_lat !== before.meetLat || row.meet_lon !== before.meetLon) {
+  if (isRelocated) {
     const booked = await lockBookings(
       openBookings(tx).where('tour_id', '=', id).where('starts_at', '>', tx.now),
     );

@@ -46,7 +46,10 @@ function TourEditor({ tour: { id, retired: _retired, ...fields } }: { tour: Tour
   const form = useForm(NewTour, fields);
 
   async function edit(values: NewTour): Promise<void> {
-    await save((tours) => tours.console.edit({ id, ...editsIn(form, values) }));
+    const edits = editsIn(form, values);
+    // The server renames a point that moves without its words.
+    if ('meetLat' in edits || 'meetLon' in edits) edits.meetAddress = values.meetAddress;
+    await save((tours) => tours.console.edit({ id, ...edits }));
     navigator.goBack();
   }
 
