@@ -1,1 +1,2 @@
 export * from './officePayment';
+export * from './words';

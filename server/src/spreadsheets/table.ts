@@ -28,6 +28,7 @@ export interface SheetRecord<Values> {
 export interface SheetTable<Values> {
   /** The rows above the headings, each as one text. */
   titles: string[];
+  headingsRow?: number;
   /** The heading of each column that was found, as the file spells it. */
   headings: Partial<Record<keyof Values, string>>;
   /** The headings that name no field. */
@@ -128,6 +129,7 @@ export function readTable<Values>(sheet: Sheet, columns: Columns<Values>): Sheet
   }
   if (sheet.problems.length > 0) return table;
 
+  table.headingsRow = row;
   table.titles = sheet.rows.slice(0, at).map(({ cells }) => cells.join(' ').trim());
   table.ignored = header.cells.filter(
     (heading, index) => heading && !found.some((column) => column.index === index),

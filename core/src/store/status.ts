@@ -1,0 +1,37 @@
+import { type } from 'arktype';
+
+export const Fulfilment = type("'delivery' | 'pickup'");
+export type Fulfilment = typeof Fulfilment.infer;
+
+export const OrderStatus = type(
+  "'placed' | 'preparing' | 'ready' | 'out_for_delivery' | 'completed' | 'cancelled'",
+);
+export type OrderStatus = typeof OrderStatus.infer;
+
+/** An operator moves an order along these, one at a time. The app draws its progress from them. */
+export const ORDER_STEPS: Record<Fulfilment, readonly OrderStatus[]> = {
+  delivery: ['placed', 'preparing', 'ready', 'out_for_delivery', 'completed'],
+  pickup: ['placed', 'preparing', 'ready', 'completed'],
+};
+
+/** The statuses in which each other thing can be done. */
+const ALLOWED_WHILE = {
+  cancelAsCustomer: ['placed'],
+  cancelAsOperator: ['placed', 'preparing', 'ready', 'out_for_delivery'],
+  edit: ['placed', 'preparing'],
+} satisfies Record<string, OrderStatus[]>;
+
+export function orderAllows(
+  { status }: { status: OrderStatus },
+  deed: keyof typeof ALLOWED_WHILE,
+): boolean {
+  return ALLOWED_WHILE[deed].some((allowed) => allowed === status);
+}
+
+export function nextOrderStatus(order: {
+  status: OrderStatus;
+  fulfilment: Fulfilment;
+}): OrderStatus | undefined {
+  const steps = ORDER_STEPS[order.fulfilment];
+  return steps.find((_, index) => steps[index - 1] === order.status);
+}

@@ -1,0 +1,16 @@
+import type { User } from '@island-ride/core/accounts';
+import type { Page, SearchRequest } from '@island-ride/core/protocol';
+import { type Db, mentions, newestFirst } from '../../../db';
+import { toUser } from '../../accounts';
+import { joinPhoneDigits } from '../searching';
+
+export function findCustomers(db: Db, { search, ...page }: SearchRequest): Promise<Page<User>> {
+  const accounts = db
+    .selectFrom('users')
+    .selectAll()
+    .where('suspended_at', 'is', null)
+    .where('full_name', '<>', '')
+    .where('phone', '<>', '')
+    .where(mentions(['full_name', 'email', 'phone'], joinPhoneDigits(search)));
+  return newestFirst(accounts, 'seq', page, toUser);
+}
