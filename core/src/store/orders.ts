@@ -10,7 +10,12 @@ export const MAX_OPEN_ORDERS = 10;
 export const MAX_ORDER_LINES = 100;
 export const MAX_QUANTITY = 9999;
 
-const OrderLine = type({ productId: 'string', name: 'string', qty: 'number', unitPrice: Money });
+export const OrderLine = type({
+  productId: 'string',
+  name: 'string',
+  qty: 'number',
+  unitPrice: Money,
+});
 export type OrderLine = typeof OrderLine.infer;
 
 export const Order = type({

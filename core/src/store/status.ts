@@ -8,8 +8,10 @@ export const OrderStatus = type(
 );
 export type OrderStatus = typeof OrderStatus.infer;
 
+export type OrderStep = Exclude<OrderStatus, 'placed' | 'cancelled'>;
+
 /** An operator moves an order along these, one at a time. The app draws its progress from them. */
-export const ORDER_STEPS: Record<Fulfilment, readonly OrderStatus[]> = {
+export const ORDER_STEPS: Record<Fulfilment, readonly ['placed', ...OrderStep[]]> = {
   delivery: ['placed', 'preparing', 'ready', 'out_for_delivery', 'completed'],
   pickup: ['placed', 'preparing', 'ready', 'completed'],
 };
@@ -31,7 +33,8 @@ export function orderAllows(
 export function nextOrderStatus(order: {
   status: OrderStatus;
   fulfilment: Fulfilment;
-}): OrderStatus | undefined {
+}): OrderStep | undefined {
   const steps = ORDER_STEPS[order.fulfilment];
-  return steps.find((_, index) => steps[index - 1] === order.status);
+  const [, ...following] = steps;
+  return following.find((_, index) => steps[index] === order.status);
 }

@@ -1,4 +1,9 @@
-import { type Payable, type PaymentStanding, paymentStanding, wordPayment } from '@island-ride/core/payments';
+import {
+  type Payable,
+  type PaymentStanding,
+  paymentStanding,
+  wordPayment,
+} from '@island-ride/core/payments';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import HandCoins from 'lucide-react-native/icons/hand-coins';

@@ -20,7 +20,10 @@ const WORDINGS: Record<OrderStatus, (order: Order) => Wording> = {
 
   preparing: ({ reference }) => ({
     en: { title: 'Your order is being prepared', body: `We are packing order ${reference}.` },
-    es: { title: 'Tu pedido se está preparando', body: `Estamos empacando el pedido ${reference}.` },
+    es: {
+      title: 'Tu pedido se está preparando',
+      body: `Estamos empacando el pedido ${reference}.`,
+    },
   }),
 
   ready: ({ reference, fulfilment }) => ({

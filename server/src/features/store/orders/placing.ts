@@ -36,7 +36,11 @@ interface Request extends Pick<NewOrder, 'lines' | 'fulfilment' | 'paymentMethod
   total?: Money;
 }
 
-type Terms = Omit<InsertObject<Tables, 'orders'>, 'id' | 'status' | 'history' | 'created_at'>;
+type Priced = 'lines' | 'delivery_fee_cents' | 'total_cents';
+type Terms = Pick<
+  InsertObject<Tables, 'orders'>,
+  Priced | 'fulfilment' | 'address' | 'payment_method' | 'search_words'
+>;
 
 /** Takes an order's stock and prices it. Refuses a total that differs from the one that was seen. */
 async function agreeTerms(tx: Change, request: Request, before?: Order): Promise<Terms> {
@@ -119,13 +123,17 @@ export async function editOrder(
   { id, caller, total, ...edit }: OrderEdit & { id: string },
 ): Promise<Order> {
   const before = await lockOrder(consoleOrders(tx.db), id);
-  if (!orderAllows(before, 'edit')) throw storeRefusals.WRONG_ORDER_STATUS({ status: before.status });
+  if (!orderAllows(before, 'edit'))
+    throw storeRefusals.WRONG_ORDER_STATUS({ status: before.status });
   if (caller && before.userId) {
     throw refusals.INVALID_INPUT({ cause: "an account's order has no caller" });
   }
 
   const request = { ...before, ...edit, total, customer: caller ?? before.customer };
-  const order = await updateOrder(tx, before, { ...(await agreeTerms(tx, request, before)), caller });
+  const order = await updateOrder(tx, before, {
+    ...(await agreeTerms(tx, request, before)),
+    caller,
+  });
   const paysAlike = order.total === before.total && order.paymentMethod === before.paymentMethod;
   if (before.paymentState === 'paid' && !paysAlike) throw storeRefusals.ORDER_ALREADY_PAID();
 

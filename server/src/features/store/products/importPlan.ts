@@ -64,7 +64,10 @@ function commonest(spellings: string[]): string | undefined {
 }
 
 /** Each category gets one spelling: that of the products outside the file, or the file's commonest. */
-function categorySpellings(matches: Match[], products: ProductRow[]): Map<string, string | undefined> {
+function categorySpellings(
+  matches: Match[],
+  products: ProductRow[],
+): Map<string, string | undefined> {
   const listed = new Set(matches.map(({ existing, values }) => values.category && existing));
   const outside = products.filter((row) => !listed.has(row)).map(({ category }) => category);
   const inside = matches.flatMap(({ values }) => values.category ?? []);

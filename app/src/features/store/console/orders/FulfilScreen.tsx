@@ -1,0 +1,87 @@
+import { formatPhone } from '@island-ride/core/accounts';
+import { nextPaymentState } from '@island-ride/core/payments';
+import { nextOrderStatus, type Order, ORDER_WORDS, type OrderStep } from '@island-ride/core/store';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { useRead } from '../../../../api';
+import { useText } from '../../../../i18n';
+import type { ScreenProps } from '../../../../navigation';
+import { ActionButton, Avatar, Card, dial, IconButton, Loaded, Row, Screen } from '../../../../ui';
+import { PaymentActions } from '../../../payments';
+import { FULFILMENT_ICONS } from '../../orders/FulfilmentFields';
+import { OrderProgress } from '../../orders/OrderProgress';
+import { OrderReceipt } from '../../orders/OrderReceipt';
+import { storeText } from '../../text';
+import { OrderActions } from './OrderActions';
+import { ordersText } from './text';
+import { useOrderSteps } from './useOrderSteps';
+
+function CustomerCard({ order: { customer, fulfilment, address } }: { order: Order }): ReactNode {
+  const text = useText(ordersText);
+  return (
+    <Card padding="rows">
+      <Row
+        leading={<Avatar name={customer.fullName} />}
+        title={customer.fullName}
+        detail={formatPhone(customer.phone)}
+        trailing={
+          <IconButton
+            icon={Phone}
+            label={text.call(customer.fullName)}
+            onPress={() => dial(customer.phone)}
+          />
+        }
+      />
+      <Row
+        icon={FULFILMENT_ICONS[fulfilment]}
+        tone="muted"
+        title={useText(ORDER_WORDS).fulfilments[fulfilment]}
+        detail={address ?? undefined}
+      />
+    </Card>
+  );
+}
+
+function NextStep({ order, step }: { order: Order; step: OrderStep }): ReactNode {
+  const text = useText(ordersText);
+  const { move } = useOrderSteps(order);
+  const endsUnpaid = step === 'completed' && order.paymentState === 'pending';
+  return (
+    <ActionButton
+      label={text.moves[step]}
+      confirm={endsUnpaid ? { ...text.unpaidQuestion, kind: 'primary' } : undefined}
+      action={() => move(step)}
+    />
+  );
+}
+
+function Fulfil({ order }: { order: Order }): ReactNode {
+  const { recordPayment } = useOrderSteps(order);
+  const step = nextOrderStatus(order);
+  const payment = nextPaymentState(order) && (
+    <PaymentActions booking={order} record={recordPayment} kind={step ? 'secondary' : 'primary'} />
+  );
+  return (
+    <Screen
+      title={useText(storeText).order(order.reference)}
+      // Keyed, so that "Try again" after a lost answer cannot take the step after the one it meant.
+      footer={step ? <NextStep key={step} order={order} step={step} /> : payment}
+    >
+      <OrderProgress order={order} />
+      <OrderReceipt order={order}>{step && payment}</OrderReceipt>
+      <CustomerCard order={order} />
+      <OrderActions order={order} />
+    </Screen>
+  );
+}
+
+export function FulfilScreen({ route }: ScreenProps<'ConsoleOrder'>): ReactNode {
+  const text = useText(ordersText);
+  const read = useRead('store.console.orders.get', { id: route.params.id });
+  if (read.data) return <Fulfil order={read.data} />;
+  return (
+    <Screen title={text.order}>
+      <Loaded read={read} />
+    </Screen>
+  );
+}

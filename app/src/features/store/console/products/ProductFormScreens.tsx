@@ -1,0 +1,97 @@
+import { isRefusal } from '@island-ride/core/api';
+import { NewProduct, type Product } from '@island-ride/core/store';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { type Attempt, useClient, useRead } from '../../../../api';
+import { commonText, useText } from '../../../../i18n';
+import type { ScreenProps } from '../../../../navigation';
+import { ActionButton, Screen, SubmitButton, UnsavedGuard, useForm } from '../../../../ui';
+import { changedFields } from '../changedFields';
+import { OnceFresh } from '../OnceFresh';
+import { useFinish } from '../useFinish';
+import { ProductFields } from './ProductFields';
+import { productsText } from './text';
+
+const BLANK = { name: '', category: '', description: '', price: '', photoUrl: '', active: true };
+
+export function NewProductScreen(): ReactNode {
+  const { products } = useClient().api.store.console;
+  const text = useText(productsText);
+  const common = useText(commonText);
+  const finish = useFinish();
+  const form = useForm(NewProduct, BLANK);
+
+  async function save(product: NewProduct, attempt: Attempt): Promise<void> {
+    await products.create(product, attempt);
+    finish();
+  }
+
+  return (
+    <Screen
+      title={text.add}
+      footer={<SubmitButton form={form} label={common.save} action={save} />}
+    >
+      <ProductFields form={form} />
+      <UnsavedGuard form={form} />
+    </Screen>
+  );
+}
+
+function EditProduct({ product: { id, ...current } }: { product: Product }): ReactNode {
+  const { products } = useClient().api.store.console;
+  const text = useText(productsText);
+  const common = useText(commonText);
+  const finish = useFinish();
+  const [opened] = useState<NewProduct>(current);
+  const [stockWas, setStockWas] = useState(opened.stock);
+  const [isDeleting, setDeleting] = useState(false);
+  const form = useForm(NewProduct, opened);
+
+  async function save(values: NewProduct): Promise<void> {
+    try {
+      await products.edit({ id, stockWas, ...changedFields(opened, values) });
+    } catch (error) {
+      // The refusal shows the operator the new stock, so saving again is a decision made on it.
+      if (isRefusal(error, 'STOCK_CHANGED')) setStockWas(Number(error.data?.stock));
+      throw error;
+    }
+    finish();
+  }
+
+  async function remove(): Promise<void> {
+    setDeleting(true);
+    try {
+      await products.delete({ id });
+      finish();
+    } finally {
+      setDeleting(false);
+    }
+  }
+
+  const hasSold = current.stock !== opened.stock;
+  return (
+    <Screen
+      title={text.edit}
+      footer={<SubmitButton form={form} label={common.save} action={save} />}
+    >
+      <ProductFields form={form} stockHint={hasSold ? text.stockNow(current.stock) : undefined} />
+      <ActionButton
+        kind="danger"
+        icon={Trash}
+        label={text.delete}
+        confirm={text.deleteQuestion}
+        action={remove}
+      />
+      {!isDeleting && <UnsavedGuard form={form} />}
+    </Screen>
+  );
+}
+
+export function EditProductScreen({ route }: ScreenProps<'ConsoleProduct'>): ReactNode {
+  const read = useRead('store.console.products.get', { id: route.params.id });
+  return (
+    <OnceFresh read={read} title={useText(productsText).edit}>
+      {(product) => <EditProduct key={product.id} product={product} />}
+    </OnceFresh>
+  );
+}

@@ -1,0 +1,108 @@
+import { translated } from '@island-ride/core/language';
+import type { ProductProblemCode } from '@island-ride/core/store';
+
+export const productsText = translated({
+  en: {
+    products: 'Products',
+    search: 'Search products',
+    emptyHint: 'Add your first product, or import a price list.',
+    add: 'Add product',
+    edit: 'Edit product',
+    fields: {
+      name: 'Name',
+      category: 'Category',
+      price: 'Price',
+      stock: 'Stock',
+      active: 'Status',
+      description: 'Description',
+    },
+    priceInXcd: 'Price (EC$)',
+    stockNow: (stock: number) => `Now ${stock} in stock`,
+    onSale: 'On sale',
+    onSaleHint: 'Switch off to hide it from the store.',
+    hidden: 'Hidden',
+    delete: 'Delete product',
+    deleteQuestion: {
+      title: 'Delete this product?',
+      message: 'It leaves the store and this list. Orders that have it are not changed.',
+      label: 'Yes, delete it',
+    },
+    import: 'Import CSV',
+    importTitle: 'Import products',
+    importIntro: 'Add and update products from a spreadsheet',
+    importTips: [
+      'Give it the headings Name, Category, Price and Stock, and if you like Active and Description. Save it as CSV, with up to 10,000 rows.',
+      'A row updates the product with its name, or adds a new one. An empty cell changes nothing.',
+      'To change many products, export them, edit that file and import it. Sales made meanwhile are allowed for.',
+      'You see every change before it is made.',
+    ],
+    anotherFile: 'Choose another file',
+    counts: { added: 'New', changed: 'Changed', unchanged: 'Unchanged' },
+    ignored: (columns: string) => `These columns are not used: ${columns}`,
+    nothingToImport: 'The store already matches this file.',
+    allowsForSales: (count: number) => `Allows for ${count} sold since the export.`,
+    allowsForReturns: (count: number) => `Allows for ${count} put back since the export.`,
+    andMore: (count: number) => `And ${count} more`,
+    confirmImport: (count: number): string =>
+      count === 1 ? 'Import 1 product' : `Import ${count} products`,
+    imported: 'Products imported',
+    problems: {
+      NEEDED_FOR_NEW_PRODUCT: '“{value}” is a new product, so it needs this column filled in.',
+      SHARED_NAME:
+        'Several products are called “{value}”. Start from an export, which has their IDs.',
+      SOLD_SINCE_EXPORT:
+        '{detail} were sold since the export, which is more than {value}. Export again, and edit that file.',
+    } satisfies Record<ProductProblemCode, string>,
+  },
+  es: {
+    products: 'Productos',
+    search: 'Buscar productos',
+    emptyHint: 'Añade tu primer producto o importa una lista de precios.',
+    add: 'Añadir producto',
+    edit: 'Editar producto',
+    fields: {
+      name: 'Nombre',
+      category: 'Categoría',
+      price: 'Precio',
+      stock: 'Existencias',
+      active: 'Estado',
+      description: 'Descripción',
+    },
+    priceInXcd: 'Precio (EC$)',
+    stockNow: (stock) => `Ahora hay ${stock}`,
+    onSale: 'A la venta',
+    onSaleHint: 'Desactívalo para ocultarlo de la tienda.',
+    hidden: 'Oculto',
+    delete: 'Eliminar producto',
+    deleteQuestion: {
+      title: '¿Eliminar este producto?',
+      message: 'Sale de la tienda y de esta lista. Los pedidos que lo incluyen no cambian.',
+      label: 'Sí, eliminarlo',
+    },
+    import: 'Importar CSV',
+    importTitle: 'Importar productos',
+    importIntro: 'Añade y actualiza productos desde una hoja de cálculo',
+    importTips: [
+      'Ponle los encabezados Nombre, Categoría, Precio y Existencias y, si quieres, Activo y Descripción. Guárdala como CSV, con hasta 10 000 filas.',
+      'Cada fila actualiza el producto de ese nombre o añade uno nuevo. Una celda vacía no cambia nada.',
+      'Para cambiar muchos productos, expórtalos, edita ese archivo e impórtalo. Se descuenta lo vendido entretanto.',
+      'Verás cada cambio antes de que se haga.',
+    ],
+    anotherFile: 'Elegir otro archivo',
+    counts: { added: 'Nuevo', changed: 'Con cambios', unchanged: 'Sin cambios' },
+    ignored: (columns) => `Estas columnas no se usan: ${columns}`,
+    nothingToImport: 'La tienda ya coincide con este archivo.',
+    allowsForSales: (count) => `Descuenta lo vendido desde la exportación: ${count}.`,
+    allowsForReturns: (count) => `Suma lo devuelto desde la exportación: ${count}.`,
+    andMore: (count) => `Y ${count} más`,
+    confirmImport: (count) => (count === 1 ? 'Importar 1 producto' : `Importar ${count} productos`),
+    imported: 'Productos importados',
+    problems: {
+      NEEDED_FOR_NEW_PRODUCT: '«{value}» es un producto nuevo, así que necesita esta columna.',
+      SHARED_NAME:
+        'Varios productos se llaman «{value}». Parte de una exportación, que lleva sus ID.',
+      SOLD_SINCE_EXPORT:
+        'Lo vendido desde la exportación ({detail}) supera {value}. Exporta de nuevo y edita ese archivo.',
+    },
+  },
+});

@@ -1,0 +1,68 @@
+import { times } from '@island-ride/core/money';
+import type { Fulfilment, Order, Totals } from '@island-ride/core/store';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { commonText, useDates, useText } from '../../../i18n';
+import { Card, Fact, Inline, makeStyles, Price, Section, Text } from '../../../ui';
+import { PaymentStatus } from '../../payments';
+import { storeText } from '../text';
+
+export function TotalsFacts(order: Totals & { fulfilment: Fulfilment }): ReactNode {
+  const text = useText(storeText);
+  const common = useText(commonText);
+  return (
+    <>
+      <Fact label={text.subtotal}>
+        <Price amount={order.subtotal} size="small" />
+      </Fact>
+      {order.fulfilment === 'delivery' && (
+        <Fact label={text.deliveryFee}>
+          <Price amount={order.deliveryFee} size="small" />
+        </Fact>
+      )}
+      <Fact label={common.total} strong>
+        <Price amount={order.total} bold />
+      </Fact>
+    </>
+  );
+}
+
+export function OrderReceipt({
+  order,
+  children,
+}: {
+  order: Order;
+  children?: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  const text = useText(storeText);
+  const common = useText(commonText);
+  const date = (
+    <Text size="small" tone="muted">
+      {useDates().date(order.createdAt)}
+    </Text>
+  );
+  return (
+    <Section title={text.receipt} action={date}>
+      <Card>
+        {order.lines.map(({ productId, qty, name, unitPrice }) => (
+          <Inline key={productId} gap="md" align="flex-start">
+            <Text size="small" style={styles.name}>{`${qty} × ${name}`}</Text>
+            <Price amount={times(unitPrice, qty)} size="small" />
+          </Inline>
+        ))}
+        <View style={styles.rule} />
+        <TotalsFacts {...order} />
+        <Fact label={common.paymentMethod[order.paymentMethod]}>
+          <PaymentStatus booking={order} />
+        </Fact>
+        {children}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  name: { flex: 1, minWidth: '50%' },
+  rule: { height: 1, backgroundColor: colors.divider },
+}));

@@ -1,0 +1,87 @@
+import { type Order, orderAllows } from '@island-ride/core/store';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useAccount, useClient, useRead } from '../../../api';
+import { useText } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation';
+import {
+  ActionButton,
+  Banner,
+  Card,
+  Loaded,
+  Row,
+  Screen,
+  Section,
+  Text,
+  usePriceText,
+} from '../../../ui';
+import { OfficeCard } from '../../office';
+import { storeText } from '../text';
+import { keepOrder } from './keeping';
+import { OrderProgress } from './OrderProgress';
+import { OrderReceipt } from './OrderReceipt';
+
+function OrderDetails({ order }: { order: Order }): ReactNode {
+  const text = useText(storeText);
+  const priceText = usePriceText();
+  const isOpen = orderAllows(order, 'cancelAsOperator');
+  const isUnderWay = isOpen && !orderAllows(order, 'cancelAsCustomer');
+  return (
+    <>
+      <OrderProgress order={order} />
+      {order.paymentState === 'refund_due' && (
+        <Banner message={text.refundComing(priceText(order.total))} />
+      )}
+      {order.address !== null && (
+        <Card padding="rows">
+          <Row icon={MapPin} title={text.address} detail={order.address} />
+        </Card>
+      )}
+      {isOpen && order.fulfilment === 'pickup' && (
+        <Section title={text.collectFrom}>
+          <OfficeCard />
+        </Section>
+      )}
+      <OrderReceipt order={order} />
+      {isUnderWay && (
+        <Text size="small" tone="muted">
+          {text.tooLateToCancel}
+        </Text>
+      )}
+      {isUnderWay && order.fulfilment === 'delivery' && <OfficeCard />}
+    </>
+  );
+}
+
+export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
+  const { id } = route.params;
+  const client = useClient();
+  const text = useText(storeText);
+  const account = useAccount();
+  const isOwn = ({ userId }: Order): boolean => userId === account.id;
+  const read = useRead('store.orders.get', { id }, { keep: isOwn });
+  const mayCancel = read.data && isOwn(read.data) && orderAllows(read.data, 'cancelAsCustomer');
+
+  async function cancel(): Promise<void> {
+    keepOrder(client, await client.api.store.orders.cancel({ id }));
+    void client.cache.refresh('store');
+  }
+
+  return (
+    <Screen
+      title={text.order(read.data?.reference)}
+      footer={
+        mayCancel && (
+          <ActionButton
+            kind="danger"
+            label={text.cancelOrder}
+            confirm={text.cancelQuestion}
+            action={cancel}
+          />
+        )
+      }
+    >
+      <Loaded read={read}>{(order) => <OrderDetails order={order} />}</Loaded>
+    </Screen>
+  );
+}
