@@ -23,6 +23,7 @@ import { LineEditor } from '../orders/LineEditor';
 import { TotalsFacts } from '../orders/OrderReceipt';
 import { storeText } from '../text';
 import { useCart } from './cart';
+import { SavedAddresses } from './SavedAddresses';
 import { type Checkout, useCheckout } from './useCheckout';
 
 function PlaceOrder({ choices, totals, fitToStock, place }: Checkout): ReactNode {
@@ -72,7 +73,7 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
     <Screen title={text.cart} footer={<PlaceOrder {...checkout} />}>
       <LineEditor lines={lines} onChange={(productId, qty) => cart.setQuantity(productId, qty)} />
       <FulfilmentFields {...choices} onChange={(edit) => cart.change(edit)}>
-        <OfficeCard />
+        {choices.fulfilment === 'pickup' ? <OfficeCard /> : <SavedAddresses />}
       </FulfilmentFields>
       <PaymentChoice
         value={choices.paymentMethod}

@@ -21,7 +21,6 @@ export function useMissingAddress({ fulfilment, address }: Handover): string | f
 
 interface Props extends Handover {
   onChange: (handover: Handover) => void;
-  /** Shown for a pickup, in place of the address. */
   children?: ReactNode;
 }
 
@@ -41,9 +40,7 @@ export function FulfilmentFields({ fulfilment, address, onChange, children }: Pr
         value={fulfilment}
         onChange={(chosen) => onChange({ fulfilment: chosen, address })}
       />
-      {fulfilment === 'pickup' ? (
-        children
-      ) : (
+      {fulfilment === 'delivery' && (
         <Field label={text.address} hint={text.addressHint}>
           <Input
             label={text.address}
@@ -55,6 +52,7 @@ export function FulfilmentFields({ fulfilment, address, onChange, children }: Pr
           />
         </Field>
       )}
+      {children}
     </Stack>
   );
 }

@@ -69,7 +69,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
 
   return (
     <Screen
-      title={text.order(read.data?.reference)}
+      title={text.order(read.data?.reference ?? '')}
       footer={
         mayCancel && (
           <ActionButton

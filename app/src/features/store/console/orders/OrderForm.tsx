@@ -16,6 +16,7 @@ import { type Attempt, useRead } from '../../../../api';
 import { useText } from '../../../../i18n';
 import {
   Card,
+  editsIn,
   Loaded,
   PaymentChoice,
   Screen,
@@ -40,13 +41,19 @@ const Draft = NewOrder.omit('total')
   });
 export type Draft = typeof Draft.infer;
 
+export interface Submission {
+  draft: Draft;
+  edits: Partial<Draft>;
+  total: Money;
+}
+
 interface Props {
   title: string;
   label: string;
   initial: Draft;
   /** The order that is being edited, as it stands now. */
   order?: Order;
-  save: (draft: Draft, total: Money, attempt: Attempt) => Promise<void>;
+  save: (submission: Submission, attempt: Attempt) => Promise<void>;
 }
 
 export function OrderForm({ title, label, initial, order, save }: Props): ReactNode {
@@ -83,6 +90,16 @@ export function OrderForm({ title, label, initial, order, save }: Props): ReactN
     else chosen.onChange([...chosen.value, { productId: id, name, unitPrice: price, qty: 1 }]);
   }
 
+  async function submit(draft: Draft, attempt: Attempt): Promise<void> {
+    try {
+      await save({ draft, edits: editsIn(form, draft), total: totals.total }, attempt);
+    } catch (error) {
+      // A refusal usually means that a price or the stock has moved.
+      void check.refetch();
+      throw error;
+    }
+  }
+
   const obstacle =
     (order !== undefined && !orderAllows(order, 'edit') && text.tooLateToEdit) ||
     (!customer.value && text.customerNeeded) ||
@@ -92,16 +109,7 @@ export function OrderForm({ title, label, initial, order, save }: Props): ReactN
   return (
     <Screen
       title={title}
-      footer={
-        <SubmitButton
-          form={form}
-          label={label}
-          blockedBy={obstacle}
-          action={(draft, attempt) =>
-            save(draft, totals.total, attempt).finally(() => void check.refetch())
-          }
-        />
-      }
+      footer={<SubmitButton form={form} label={label} blockedBy={obstacle} action={submit} />}
     >
       <CustomerPicker {...customer} isFixed={order !== undefined} />
       <Section title={text.items}>

@@ -1,14 +1,12 @@
-import type { Money } from '@island-ride/core/money';
 import type { Order, TakenOrder } from '@island-ride/core/store';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type Attempt, useClient, useRead } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../../navigation';
 import { storeText } from '../../text';
-import { changedFields } from '../changedFields';
 import { OnceFresh } from '../OnceFresh';
 import { useFinish } from '../useFinish';
-import { type Draft, OrderForm } from './OrderForm';
+import { type Draft, OrderForm, type Submission } from './OrderForm';
 import { ordersText } from './text';
 
 const BLANK: Draft = {
@@ -29,11 +27,10 @@ function toDraft({ customer, userId, lines, fulfilment, address, paymentMethod }
   };
 }
 
-function toRequest({ customer, lines, ...choices }: Draft): Omit<TakenOrder, 'total'> {
-  const request = { ...choices, lines: lines.map(({ productId, qty }) => ({ productId, qty })) };
-  if (!customer) return request;
-  const { userId, fullName, phone } = customer;
-  return userId ? { ...request, userId } : { ...request, caller: { fullName, phone } };
+function addressee(customer: Draft['customer'] | undefined): Pick<TakenOrder, 'userId' | 'caller'> {
+  if (!customer) return {};
+  const { userId, ...caller } = customer;
+  return userId ? { userId } : { caller };
 }
 
 export function NewOrderScreen(): ReactNode {
@@ -42,8 +39,10 @@ export function NewOrderScreen(): ReactNode {
   const { take } = useText(ordersText);
   const { placeOrder } = useText(storeText);
 
-  async function save(draft: Draft, total: Money, attempt: Attempt): Promise<void> {
-    const { id } = await api.store.console.orders.take({ ...toRequest(draft), total }, attempt);
+  async function save({ draft, total }: Submission, attempt: Attempt): Promise<void> {
+    const { customer, ...fields } = draft;
+    const request = { ...fields, ...addressee(customer), total };
+    const { id } = await api.store.console.orders.take(request, attempt);
     navigator.replace('ConsoleOrder', { id });
     void cache.refresh('store');
   }
@@ -56,17 +55,26 @@ function EditOrder({ order }: { order: Order }): ReactNode {
   const text = useText(ordersText);
   const common = useText(commonText);
   const finish = useFinish();
-  const [opened] = useState(toDraft(order));
 
-  async function save(draft: Draft, total: Money): Promise<void> {
-    const edit = changedFields(toRequest(opened), toRequest(draft));
+  async function save({ edits: { customer, ...edits }, total }: Submission): Promise<void> {
     // The total on screen comes from the form's lines, so it binds only when they are sent.
-    await orders.edit({ ...edit, id: order.id, total: edit.lines && total });
+    await orders.edit({
+      ...edits,
+      ...addressee(customer),
+      id: order.id,
+      total: edits.lines && total,
+    });
     finish();
   }
 
   return (
-    <OrderForm title={text.edit} label={common.save} initial={opened} order={order} save={save} />
+    <OrderForm
+      title={text.edit}
+      label={common.save}
+      initial={toDraft(order)}
+      order={order}
+      save={save}
+    />
   );
 }
 

@@ -5,8 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { type Attempt, useClient, useRead } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
 import type { ScreenProps } from '../../../../navigation';
-import { ActionButton, Screen, SubmitButton, UnsavedGuard, useForm } from '../../../../ui';
-import { changedFields } from '../changedFields';
+import { ActionButton, editsIn, Screen, SubmitButton, UnsavedGuard, useForm } from '../../../../ui';
 import { OnceFresh } from '../OnceFresh';
 import { useFinish } from '../useFinish';
 import { ProductFields } from './ProductFields';
@@ -49,7 +48,7 @@ function EditProduct({ product: { id, ...current } }: { product: Product }): Rea
 
   async function save(values: NewProduct): Promise<void> {
     try {
-      await products.edit({ id, stockWas, ...changedFields(opened, values) });
+      await products.edit({ id, stockWas, ...editsIn(form, values) });
     } catch (error) {
       // The refusal shows the operator the new stock, so saving again is a decision made on it.
       if (isRefusal(error, 'STOCK_CHANGED')) setStockWas(Number(error.data?.stock));
