@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { translated } from '../language';
 import { Money, PaymentMethod, Price } from '../money';
 import { OfficePaymentState } from '../payments';
 import type { Place } from '../places';
@@ -32,6 +33,12 @@ export const TourBooking = type({
   createdAt: 'string',
 });
 export type TourBooking = typeof TourBooking.infer;
+
+/** Screens and exports both use these. */
+export const TOUR_STATUS_WORDS = translated({
+  en: { confirmed: 'Confirmed', cancelled: 'Cancelled', completed: 'Completed' },
+  es: { confirmed: 'Confirmada', cancelled: 'Cancelada', completed: 'Completada' },
+});
 
 /** A booking as the operator sees it. */
 export const Guest = TourBooking.merge({ fullName: 'string', phone: 'string' });

@@ -3,7 +3,7 @@ import type { TourSlot, TourWithSlots } from '@island-ride/core/tours';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../api';
 import { useDates, useText } from '../../i18n';
@@ -38,6 +38,7 @@ interface Props {
   firstDay: FirstDay;
   value: TourSlot | undefined;
   onChange: (slot: TourSlot) => void;
+  chosenRef: Ref<View>;
   /** Opens under the chosen slot. */
   children: ReactNode;
 }
@@ -76,7 +77,7 @@ function SlotOption({
   );
 }
 
-export function SlotChoice({ tour, firstDay, children, ...choice }: Props): ReactNode {
+export function SlotChoice({ tour, firstDay, chosenRef, children, ...choice }: Props): ReactNode {
   const styles = useStyles();
   const text = useText(toursText);
   const today = islandDay(useNow(MINUTE));
@@ -102,7 +103,11 @@ export function SlotChoice({ tour, firstDay, children, ...choice }: Props): Reac
       )}
       {tour.slots.length === 0 && <Banner tone="muted" message={text.noDates} />}
       {tour.slots.slice(0, shown).map((slot) => (
-        <View key={slot.id} style={[styles.slot, slot === choice.value && styles.chosen]}>
+        <View
+          key={slot.id}
+          ref={slot === choice.value ? chosenRef : null}
+          style={[styles.slot, slot === choice.value && styles.chosen]}
+        >
           <SlotOption slot={slot} {...choice} />
           <Slot name="tourSlot" with={{ tour, slot }} />
           {slot === choice.value && children}

@@ -1,9 +1,20 @@
+import { PAYMENT_WORDS } from '@island-ride/core/payments';
 import type { TourBooking } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDates, useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
-import { Button, Card, EmptyState, Inline, PagedList, Price, Stack, Text } from '../../ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Inline,
+  PagedList,
+  Price,
+  Stack,
+  Text,
+  usePriceText,
+} from '../../ui';
 import { PaymentStatus } from '../payments';
 import { Photo } from '../photos';
 import { BookingStatus, TOUR_PHOTO } from './looks';
@@ -15,9 +26,14 @@ function BookingCard({ booking }: { booking: TourBooking }): ReactNode {
   const navigator = useNavigator();
   const text = useText(toursText);
   const when = useDates().dayAndTime(booking.startsAt);
+  const isOwed = booking.paymentState === 'refund_due';
+  const refund = useText(PAYMENT_WORDS).refund_due;
+  const total = usePriceText()(booking.total);
+  const party = text.party(booking.people);
+  const said = [tour.title, when, party, reference, text.status[status], isOwed && refund, total];
   return (
     <Card
-      label={[tour.title, when, text.status[status], reference].join(', ')}
+      label={said.filter(Boolean).join(', ')}
       onPress={() => navigator.navigate('TourBooking', { id })}
     >
       <Inline gap="md" align="flex-start">
@@ -28,13 +44,13 @@ function BookingCard({ booking }: { booking: TourBooking }): ReactNode {
           <Text bold>{tour.title}</Text>
           <Text size="small">{when}</Text>
           <Text size="small" tone="muted">
-            {text.party(booking.people)} · {reference}
+            {party} · {reference}
           </Text>
         </Stack>
       </Inline>
       <Inline spread wrap>
         <BookingStatus status={status} />
-        {booking.paymentState === 'refund_due' && <PaymentStatus booking={booking} />}
+        {isOwed && <PaymentStatus booking={booking} />}
         <Price amount={booking.total} bold />
       </Inline>
     </Card>

@@ -2,6 +2,7 @@ import { type PaymentMethod, times } from '@island-ride/core/money';
 import type { TourWithSlots } from '@island-ride/core/tours';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { type Attempt, POLL_INTERVAL, useClient, useRead, useUser } from '../../api';
 import { commonText, useText } from '../../i18n';
 import { type ScreenProps, useNavigator, useRequireAccount } from '../../navigation';
@@ -13,6 +14,7 @@ import {
   Price,
   Screen,
   Skeleton,
+  space,
   Stack,
   toast,
   useIsWide,
@@ -23,6 +25,7 @@ import { type FirstDay, SlotChoice } from './SlotChoice';
 import { toursText } from './text';
 import { keepBooking } from './tourBookings';
 import { TourStory } from './TourStory';
+import { useReveal } from './useReveal';
 
 const SIDE_PANEL = { width: '42%', marginLeft: 'auto' } as const;
 
@@ -33,6 +36,7 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
   const isWide = useIsWide();
   const text = useText(toursText);
   const common = useText(commonText);
+  const { scroller, content, reveal } = useReveal();
   const [slotId, setSlotId] = useState('');
   const [people, setPeople] = useState(1);
   const [chosenPayment, setPayment] = useState<PaymentMethod>();
@@ -54,7 +58,13 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
   }
 
   const dates = (
-    <SlotChoice tour={tour} firstDay={firstDay} value={slot} onChange={({ id }) => setSlotId(id)}>
+    <SlotChoice
+      chosenRef={reveal}
+      tour={tour}
+      firstDay={firstDay}
+      value={slot}
+      onChange={({ id }) => setSlotId(id)}
+    >
       {slot && (
         <PartyFields
           slot={slot}
@@ -80,15 +90,23 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
   );
 
   return (
-    <Screen title={text.tour} footer={footer} wide={isWide}>
-      <Inline gap="xxl" align="flex-start">
-        <Stack gap="xl" grow>
-          <TourStory tour={tour} />
-          {!isWide && dates}
-          <MeetingPoint tour={tour} />
-        </Stack>
-        {isWide && <Stack style={SIDE_PANEL}>{dates}</Stack>}
-      </Inline>
+    <Screen title={text.tour} footer={footer} wide={isWide} scroll={false}>
+      <ScrollView ref={scroller} tabIndex={0} style={{ marginHorizontal: -space.lg }}>
+        <View
+          ref={content}
+          style={{ paddingHorizontal: space.lg, paddingBottom: space.xl }}
+          collapsable={false}
+        >
+          <Inline gap="xxl" align="flex-start">
+            <Stack gap="xl" grow>
+              <TourStory tour={tour} />
+              {!isWide && dates}
+              <MeetingPoint tour={tour} />
+            </Stack>
+            {isWide && <Stack style={SIDE_PANEL}>{dates}</Stack>}
+          </Inline>
+        </View>
+      </ScrollView>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { formatAsUsd, formatXcd } from '@island-ride/core/money';
 import { type Island, ISLANDS } from '@island-ride/core/places';
 import { MINUTE } from '@island-ride/core/time';
 import type { ListedTour } from '@island-ride/core/tours';
@@ -7,17 +8,7 @@ import { useWindowDimensions } from 'react-native';
 import { usePages } from '../../api';
 import { useDates, useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
-import {
-  Choice,
-  EmptyState,
-  PagedList,
-  Screen,
-  Skeleton,
-  space,
-  Text,
-  Touchable,
-  usePriceText,
-} from '../../ui';
+import { Choice, EmptyState, PagedList, Screen, Skeleton, space, Text, Touchable } from '../../ui';
 import { Photo } from '../photos';
 import { TOUR_PHOTO } from './looks';
 import { formatDuration, toursText } from './text';
@@ -29,7 +20,7 @@ function TourCard({ tour }: { tour: ListedTour }): ReactNode {
   const navigator = useNavigator();
   const text = useText(toursText);
   const dates = useDates();
-  const price = `${usePriceText()(tour.pricePerPerson)} ${text.perPerson}`;
+  const price = `${formatXcd(tour.pricePerPerson)} (${formatAsUsd(tour.pricePerPerson)}) ${text.perPerson}`;
   const next = tour.nextStartsAt ? text.next(dates.dayAndTime(tour.nextStartsAt)) : text.noDates;
   return (
     <Touchable

@@ -1,4 +1,5 @@
 import { translated } from '@island-ride/core/language';
+import { TOUR_STATUS_WORDS } from '@island-ride/core/tours';
 
 /** "2 h 30 min", which reads the same in both languages. */
 export function formatDuration(minutes: number): string {
@@ -38,7 +39,7 @@ export const toursText = translated({
     noBookings: 'No bookings yet',
     noBookingsHint: 'The tours that you book will be here.',
     browse: 'Browse tours',
-    status: { confirmed: 'Confirmed', cancelled: 'Cancelled', completed: 'Completed' },
+    status: TOUR_STATUS_WORDS.en,
     checkedIn: 'Checked in',
     reference: 'Reference',
     receipt: 'Receipt',
@@ -85,7 +86,7 @@ export const toursText = translated({
     noBookings: 'Aún no tienes reservas',
     noBookingsHint: 'Aquí verás las excursiones que reserves.',
     browse: 'Ver excursiones',
-    status: { confirmed: 'Confirmada', cancelled: 'Cancelada', completed: 'Completada' },
+    status: TOUR_STATUS_WORDS.es,
     checkedIn: 'Llegada registrada',
     reference: 'Referencia',
     receipt: 'Recibo',

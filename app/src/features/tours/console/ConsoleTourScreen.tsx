@@ -1,65 +1,73 @@
+import type { Tour } from '@island-ride/core/tours';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useRead } from '../../../api';
-import { useText } from '../../../i18n';
+import { commonText, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
-import { Button, IconButton, Inline, Loaded, Screen, Stack } from '../../../ui';
+import { Button, Card, Inline, Loaded, Screen, Stack } from '../../../ui';
 import { Photo } from '../../photos';
 import { TOUR_PHOTO } from '../looks';
 import { toursText } from '../text';
 import { TourHeading } from '../TourHeading';
+import { DeleteButton } from './DeleteButton';
 import { SlotTable } from './SlotTable';
 import { consoleText } from './text';
 import { TourStatus } from './TourTable';
+import { useSave } from './useSave';
+
+function TourSummary({ tour }: { tour: Tour }): ReactNode {
+  const { id } = tour;
+  const navigator = useNavigator();
+  const save = useSave();
+  const text = useText(consoleText);
+  const common = useText(commonText);
+  return (
+    <Card>
+      <Inline gap="md" align="flex-start">
+        <View style={{ width: '28%', maxWidth: 104 }}>
+          <Photo {...TOUR_PHOTO} url={tour.photoUrl} ratio={1} rounded />
+        </View>
+        <Stack gap="xs" grow>
+          <TourHeading tour={tour} />
+          <TourStatus tour={tour} />
+        </Stack>
+      </Inline>
+      <Inline wrap align="flex-end">
+        <Button
+          kind="secondary"
+          size="compact"
+          icon={Pencil}
+          label={common.edit}
+          onPress={() => navigator.navigate('ConsoleEditTour', { id })}
+        />
+        <DeleteButton
+          label={text.deleteTour}
+          confirm={text.deleteTourQuestion}
+          remove={() => save((tours) => tours.console.delete({ id }))}
+        />
+      </Inline>
+    </Card>
+  );
+}
 
 export function ConsoleTourScreen({ route }: ScreenProps<'ConsoleTour'>): ReactNode {
   const { id } = route.params;
   const navigator = useNavigator();
   const text = useText(consoleText);
   const read = useRead('tours.console.get', { id });
+  const addSlots = (
+    <Button
+      icon={CalendarPlus}
+      label={text.addSlots}
+      onPress={() => navigator.navigate('ConsoleNewSlots', { id })}
+    />
+  );
   return (
-    <Screen
-      title={useText(toursText).tour}
-      scroll={false}
-      wide
-      actions={
-        read.data && (
-          <IconButton
-            icon={Pencil}
-            label={text.editTour}
-            onPress={() => navigator.navigate('ConsoleEditTour', { id })}
-          />
-        )
-      }
-      footer={
-        read.data && (
-          <Button
-            icon={CalendarPlus}
-            label={text.addSlots}
-            onPress={() => navigator.navigate('ConsoleNewSlots', { id })}
-          />
-        )
-      }
-    >
+    <Screen title={useText(toursText).tour} scroll={false} wide footer={read.data && addSlots}>
       <Loaded read={read}>
-        {(tour) => (
-          <SlotTable
-            tourId={id}
-            header={
-              <Inline gap="md" align="flex-start">
-                <View style={{ width: '28%', maxWidth: 104 }}>
-                  <Photo {...TOUR_PHOTO} url={tour.photoUrl} ratio={1} rounded />
-                </View>
-                <Stack gap="xs" grow>
-                  <TourHeading tour={tour} />
-                  <TourStatus tour={tour} />
-                </Stack>
-              </Inline>
-            }
-          />
-        )}
+        {(tour) => <SlotTable tourId={id} header={<TourSummary tour={tour} />} />}
       </Loaded>
     </Screen>
   );

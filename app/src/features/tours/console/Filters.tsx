@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Inline, SearchInput, space, Stack, useIsWide } from '../../../ui';
+import { Inline, SearchInput, Stack } from '../../../ui';
 
 interface Props {
   above: ReactNode;
@@ -11,7 +11,7 @@ interface Props {
 
 export function Filters({ above, search, children }: Props): ReactNode {
   return (
-    <Stack gap="md" style={useIsWide() && { paddingTop: space.xs }}>
+    <Stack gap="md">
       {above}
       <Inline wrap gap="md" align="flex-end">
         {search && (

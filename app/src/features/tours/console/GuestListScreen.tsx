@@ -50,7 +50,7 @@ function SlotSummary({ slot, guests }: GuestList): ReactNode {
         <Text size="title">{useDates().dayAndTime(slot.startsAt)}</Text>
         <SlotStatus slot={slot} now={now} />
       </Inline>
-      <Stack gap="xs">
+      <Stack gap="xs" style={{ maxWidth: 420 }}>
         <Text bold>{slot.title}</Text>
         <Fact label={text.booked}>{text.taken(slot.seatsTaken, slot.capacity)}</Fact>
         <Fact label={useText(toursText).checkedIn}>{arrived}</Fact>

@@ -3,9 +3,7 @@ import { NewSlot, type TourSlot } from '@island-ride/core/tours';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { commonText, useText } from '../../../i18n';
-import { useNavigator } from '../../../navigation';
 import {
-  ActionButton,
   Banner,
   Button,
   editsIn,
@@ -17,6 +15,7 @@ import {
   WhenPicker,
 } from '../../../ui';
 import { CancelButton } from './CancelButton';
+import { DeleteButton } from './DeleteButton';
 import { consoleText } from './text';
 import { useSave } from './useSave';
 
@@ -61,7 +60,6 @@ function SlotEditor({ slot, onClose }: { slot: TourSlot; onClose: () => void }):
 }
 
 export function SlotActions({ slot }: { slot: TourSlot }): ReactNode {
-  const navigator = useNavigator();
   const save = useSave();
   const text = useText(consoleText);
   const [isEditing, setEditing] = useState(false);
@@ -84,13 +82,7 @@ export function SlotActions({ slot }: { slot: TourSlot }): ReactNode {
           cancel={({ reason }) => remove(reason)}
         />
       ) : (
-        <ActionButton
-          kind="danger"
-          size="compact"
-          label={text.deleteSlot}
-          confirm={text.deleteSlotQuestion}
-          action={() => remove().then(() => navigator.goBack())}
-        />
+        <DeleteButton label={text.deleteSlot} confirm={text.deleteSlotQuestion} remove={remove} />
       )}
     </>
   );

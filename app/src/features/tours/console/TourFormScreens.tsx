@@ -1,9 +1,9 @@
 import { NewTour, type Tour } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
-import { useClient, useRead } from '../../../api';
+import { useRead } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
-import { ActionButton, editsIn, Loaded, Screen, SubmitButton, useForm } from '../../../ui';
+import { editsIn, Loaded, Screen, SubmitButton, useForm } from '../../../ui';
 import { consoleText } from './text';
 import { TourFields } from './TourFields';
 import { useSave } from './useSave';
@@ -38,7 +38,6 @@ export function NewTourScreen(): ReactNode {
 }
 
 function TourEditor({ tour: { id, retired: _retired, ...fields } }: { tour: Tour }): ReactNode {
-  const { api, cache } = useClient();
   const navigator = useNavigator();
   const save = useSave();
   const text = useText(consoleText);
@@ -53,26 +52,12 @@ function TourEditor({ tour: { id, retired: _retired, ...fields } }: { tour: Tour
     navigator.goBack();
   }
 
-  async function remove(): Promise<void> {
-    // With nothing unsaved, leaving asks no second question.
-    form.reset();
-    await api.tours.console.delete({ id });
-    navigator.popTo('ConsoleTours');
-    void cache.refresh('tours');
-  }
-
   return (
     <Screen
       title={text.editTour}
       footer={<SubmitButton form={form} label={common.save} action={edit} />}
     >
       <TourFields form={form} />
-      <ActionButton
-        kind="danger"
-        label={text.deleteTour}
-        confirm={text.deleteTourQuestion}
-        action={remove}
-      />
     </Screen>
   );
 }

@@ -1,0 +1,43 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { scheduleTour } from '../support/tours';
+import { launch, newPhone, startWorld } from './support/phone';
+
+test('9. Slot overbooking', async () => {
+  const world = await startWorld();
+  const { book, seatsTaken } = await scheduleTour(world, { capacity: 3 });
+  await book(await world.rider(), { people: 2 });
+  const phones = [await world.rider(), await world.rider()].map((person) =>
+    newPhone(world, { person }),
+  );
+  await launch(...phones);
+  for (const phone of phones) {
+    await phone.tap('Tours');
+    await phone.tap(/^Catamaran sail/);
+    await phone.tap('Thu 14 Jan, 09:00, 1 seat left');
+  }
+
+  for (const phone of phones) await phone.tap('Confirm');
+
+  expect(await screen.findAllByText('Slot just filled')).toHaveLength(1);
+  expect(await screen.findAllByText('Confirmed')).toHaveLength(1);
+  expect(await seatsTaken()).toBe(3);
+});
+
+test('a tour booking that was never opened is there when the app starts offline', async () => {
+  const world = await startWorld();
+  const person = await world.rider();
+  await (await scheduleTour(world)).book(person);
+  const phone = newPhone(world, { person });
+  await launch(phone);
+  await waitFor(() => expect(phone.ports.storage.items.get('cache')).toMatch(/T1001.+T1001/));
+
+  phone.line.cut();
+  await launch(phone);
+  await phone.tap('Bookings');
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Tours' }));
+  await phone.tap(/^Catamaran sail/);
+
+  await phone.sees('The marina gate');
+  await phone.sees(/You can cancel until Wed 13 Jan, 09:00/);
+  expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeDisabled();
+});
