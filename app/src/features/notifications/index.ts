@@ -5,6 +5,7 @@ import { PushWatcher } from './PushWatcher';
 export { NotificationsButton } from './NotificationsButton';
 export { PushBanner } from './PushBanner';
 export { usePushes } from './pushes';
+export { useNewsSeen } from './useNewsSeen';
 
 declare module '../../navigation/feature' {
   interface Screens {

@@ -13,7 +13,7 @@ export { ChatButton } from './chat/ChatButton';
 export { RideList } from './list/RideList';
 export type { CrossingQuoteProps } from './quote/QuoteScreen';
 export { useOpenQuote } from './quote/useOpenQuote';
-export { RatingFields, RatingForm, SubmitRating, useRatingForm } from './rating/RatingForm';
+export { RatingFields, SubmitRating, useRatingForm } from './rating/RatingForm';
 export { Stars } from './rating/Stars';
 export { CallButton } from './ride/CallButton';
 export { RideStatusBadge } from './ride/RideStatusBadge';

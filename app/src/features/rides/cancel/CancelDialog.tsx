@@ -27,7 +27,8 @@ export function CancelDialog({ ride, onClose }: { ride: Ride; onClose: () => voi
   const side = partyTo(ride, useUser()) === 'driver' ? 'driver' : 'rider';
   const needsReason = UNDER_WAY.includes(ride.status);
   const reason = picked === TYPED ? typed.trim() : picked;
-  const noShowFrom = side === 'driver' && ride.arrivedAt ? noShowAllowedFrom(ride.arrivedAt) : null;
+  const noShowFrom =
+    side === 'driver' && ride.arrivedAt ? noShowAllowedFrom(ride.arrivedAt, ride.pickupAt) : null;
   const hasWaited = noShowFrom !== null && now >= millis(noShowFrom);
   const listed = CANCEL_REASONS[side]
     .filter((value) => value !== NO_SHOW || hasWaited)

@@ -7,15 +7,21 @@ import { partyTo } from '../ride/useRide';
 import { CancelDialog } from './CancelDialog';
 import { cancelText } from './text';
 
+interface Props {
+  ride: Ride;
+  label?: string;
+  kind?: 'danger' | 'plain';
+}
+
 /** Shown for as long as the status table lets the reader cancel. */
-export function CancelRideButton({ ride, label }: { ride: Ride; label?: string }): ReactNode {
+export function CancelRideButton({ ride, label, kind = 'danger' }: Props): ReactNode {
   const text = useText(cancelText);
   const party = partyTo(ride, useUser());
   const [isAsking, setAsking] = useState(false);
   if (!canMoveRide(ride.status, 'cancel', party)) return null;
   return (
     <>
-      <Button kind="danger" label={label ?? text.cancelRide} onPress={() => setAsking(true)} />
+      <Button kind={kind} label={label ?? text.cancelRide} onPress={() => setAsking(true)} />
       {isAsking && <CancelDialog ride={ride} onClose={() => setAsking(false)} />}
     </>
   );

@@ -4,7 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { commonText, useDates, useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
-import { Avatar, Banner, Card, dial, Fact, Icon, Row, Screen, Section } from '../../../ui';
+import { Banner, Card, dial, Fact, Row, Screen, Section } from '../../../ui';
 import { FareBreakdown } from '../../fares';
 import { CancelledBanner } from '../cancel/CancelledBanner';
 import { ReadChatRow } from '../receipt/PastDriver';
@@ -36,13 +36,10 @@ function PersonRow({
   const { fullName, phone } = person;
   return (
     <Row
-      leading={<Avatar name={fullName} />}
+      icon={Phone}
       title={fullName}
       detail={phone ? `${about}\n${formatPhone(phone)}` : about}
-      {...(phone && {
-        trailing: <Icon glyph={Phone} tone="primary" />,
-        onPress: () => dial(phone),
-      })}
+      onPress={phone ? () => dial(phone) : undefined}
     />
   );
 }

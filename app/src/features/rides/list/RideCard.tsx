@@ -20,11 +20,13 @@ export function RideCard({ ride }: { ride: Ride }): ReactNode {
   const isOwed = ride.status === 'completed' && ride.paymentState !== 'paid';
   const reservation = ride.status === 'scheduled' && text.reservation(ride.driver?.fullName);
   const spoken = [
-    text.to(ride.dropoff?.address ?? text.erased),
     when,
+    ride.reference,
+    fare && priceText(fare),
+    ride.pickup?.address,
+    ride.dropoff?.address,
     text.status[ride.status],
     reservation,
-    fare && priceText(fare),
     isOwed && common.paymentState[ride.paymentState],
   ];
   return (

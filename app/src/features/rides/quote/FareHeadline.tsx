@@ -42,7 +42,7 @@ export function FareHeadline({ quote, back, pickupAt }: Props): ReactNode {
           {text.drive(quote.durationMin, quote.distanceKm.toFixed(2))}
         </Text>
         <Text size="caption" tone="muted">
-          {remarks.filter(Boolean).join('\n')}
+          {remarks.filter(Boolean).join(', ')}
         </Text>
       </Stack>
       {back && (

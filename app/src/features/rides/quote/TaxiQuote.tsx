@@ -1,14 +1,15 @@
+import { isRefusal } from '@island-ride/core/api';
 import type { Refusal } from '@island-ride/core/protocol';
 import type { Ride } from '@island-ride/core/rides';
 import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
-import { Banner, Loaded, MapScreen, Section, Skeleton, useErrorText } from '../../../ui';
+import { Banner, Loaded, MapScreen, Section, Skeleton, Text, useErrorText } from '../../../ui';
 import { FareBreakdown } from '../../fares';
 import { EndMarkers } from '../ride/EndMarkers';
 import { rideText } from '../ride/text';
 import { ConfirmButton } from './ConfirmButton';
 import type { RideDraft } from './draft';
-import { DraftEnds, RoughPins } from './DraftEnds';
+import { DraftEnds } from './DraftEnds';
 import { FareHeadline } from './FareHeadline';
 import { RideChoices } from './RideChoices';
 import { quoteText } from './text';
@@ -30,6 +31,8 @@ export function TaxiQuote({ draft, problem, onBooked }: Props): ReactNode {
     { pickup: dropoff, dropoff: pickup, passengers, pickupAt: returnTrip?.pickupAt },
     { enabled: !problem && returnTrip !== undefined },
   );
+  const mayBeFartherApart =
+    isRefusal(problem, 'TOO_CLOSE') && [pickup, dropoff].some((end) => end.approximate);
   const skeleton = <Skeleton rows={1} height={84} />;
 
   return (
@@ -43,7 +46,9 @@ export function TaxiQuote({ draft, problem, onBooked }: Props): ReactNode {
     >
       <DraftEnds draft={draft} />
       {problem ? (
-        <Banner tone="danger" message={wordError(problem)} />
+        <Banner tone="danger" message={wordError(problem)}>
+          {mayBeFartherApart && <Text size="small">{text.moveRoughPin}</Text>}
+        </Banner>
       ) : (
         <Loaded read={out.read} skeleton={skeleton}>
           {(quote) =>
@@ -59,7 +64,7 @@ export function TaxiQuote({ draft, problem, onBooked }: Props): ReactNode {
           }
         </Loaded>
       )}
-      <RoughPins draft={draft} />
+
       {!problem && <RideChoices draft={draft} durationMin={out.read.data?.durationMin} />}
       {out.current && (
         <Section title={text.breakdown}>

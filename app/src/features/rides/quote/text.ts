@@ -20,8 +20,9 @@ export const quoteText = translated({
       label: 'Yes, book another',
     },
     returnBooked: 'Both rides are booked',
-    roughPin: (address: string) => `The pin for ${address} is approximate.`,
-    movePin: { pickup: 'Move the pickup pin', dropoff: 'Move the drop-off pin' },
+    roughPin: 'Approximate pin',
+    movePin: 'Move pin',
+    moveRoughPin: 'The approximate pin may be the cause. Move it to the exact spot.',
     crossing: {
       byFerry: (terminal: string) => `Take a taxi to ${terminal}, and book another when you land.`,
       onFoot: (terminal: string) => `${terminal} is a short walk away. Book a taxi when you land.`,
@@ -54,8 +55,9 @@ export const quoteText = translated({
       label: 'Sí, pedir otro',
     },
     returnBooked: 'Los dos viajes están reservados',
-    roughPin: (address) => `El punto de ${address} es aproximado.`,
-    movePin: { pickup: 'Mover el punto de recogida', dropoff: 'Mover el punto de destino' },
+    roughPin: 'Punto aproximado',
+    movePin: 'Ajustar',
+    moveRoughPin: 'Puede ser por el punto aproximado. Ajústalo al lugar exacto.',
     crossing: {
       byFerry: (terminal) => `Toma un taxi hasta ${terminal} y pide otro al desembarcar.`,
       onFoot: (terminal) => `${terminal} queda a unos pasos. Pide un taxi al desembarcar.`,

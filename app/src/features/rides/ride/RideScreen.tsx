@@ -7,6 +7,7 @@ import { defineStore, useAccount, useClient } from '../../../api';
 import { useText } from '../../../i18n';
 import { lazyScreen, type ScreenProps, useNavigator } from '../../../navigation';
 import { Loaded, Screen } from '../../../ui';
+import { useNewsSeen } from '../../notifications';
 import { LiveTrip } from '../live/LiveTrip';
 import { Matching } from '../matching/Matching';
 import { WithoutDriver } from '../matching/WithoutDriver';
@@ -28,6 +29,7 @@ const RideForRider = observer(function RideForRider({ ride }: { ride: Ride }): R
   const { serverClock } = useClient();
   const skipped = useSkippedRatings();
   const [openedAt] = useState(() => serverClock.now());
+  useNewsSeen(ride);
   const { id, status, endedAt } = ride;
   const isHistory = endedAt !== null && openedAt - millis(endedAt) > FRESH_FOR;
 

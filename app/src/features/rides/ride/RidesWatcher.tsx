@@ -1,6 +1,10 @@
 import { LIVE } from '@island-ride/core/rides';
-import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import {
+  getFocusedRouteNameFromRoute,
+  NavigationContainerRefContext,
+  type NavigationState,
+} from '@react-navigation/native';
+import { use, useEffect, useEffectEvent } from 'react';
 import { useClient } from '../../../api';
 import { useNavigator } from '../../../navigation';
 import { useMyRides, useOpenRides } from './useMyRides';
@@ -17,6 +21,7 @@ function isAtStart({ routes: [tabs, ...above] }: Pick<NavigationState, 'routes'>
 export function RidesWatcher(): null {
   const client = useClient();
   const navigator = useNavigator();
+  const container = use(NavigationContainerRefContext);
   const { rides, wasAsked } = useOpenRides();
   useMyRides();
 
@@ -25,7 +30,8 @@ export function RidesWatcher(): null {
 
   const resume = useEffectEvent(() => {
     const live = rides?.find(({ status }) => LIVE.includes(status));
-    if (live && isAtStart(navigator.getState())) navigator.navigate('Ride', { id: live.id });
+    const screens = container?.getRootState();
+    if (live && screens && isAtStart(screens)) navigator.navigate('Ride', { id: live.id });
   });
   useEffect(() => {
     if (wasAsked) resume();

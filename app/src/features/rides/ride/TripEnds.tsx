@@ -5,19 +5,23 @@ import { useText } from '../../../i18n';
 import { Icon, makeStyles, radius, space, Text, Touchable } from '../../../ui';
 import { rideText } from './text';
 
-export type End = 'pickup' | 'dropoff';
+export const ENDS = ['pickup', 'dropoff'] as const;
+export type End = (typeof ENDS)[number];
 
-interface Props extends Record<End, { address: string } | null> {
-  /** Makes each end a button. */
-  onChange?: (end: End) => void;
+interface Props {
+  end: End;
+  place: { address: string } | null;
+  /** Small print under the address. */
+  remark?: string;
+  onPress?: () => void;
 }
 
-function EndLine({ end, ...trip }: Props & { end: End }): ReactNode {
+/** One end of a trip, with its half of the thread that joins it to the other. */
+export function EndLine({ end, place, remark, onPress }: Props): ReactNode {
   const styles = useStyles();
   const text = useText(rideText);
-  const { onChange } = trip;
-  const address = trip[end]?.address ?? text.erased;
-  const label = `${text[end]}: ${address}`;
+  const address = place?.address ?? text.erased;
+  const label = [`${text[end]}: ${address}`, remark].filter(Boolean).join(', ');
   const content = (
     <>
       <View style={styles.rail}>
@@ -25,13 +29,18 @@ function EndLine({ end, ...trip }: Props & { end: End }): ReactNode {
         <View style={[styles.mark, styles[end]]} />
         <View style={[styles.gap, end === 'pickup' && styles.thread]} />
       </View>
-      <Text bold={end === 'dropoff'} style={styles.address}>
-        {address}
-      </Text>
+      <View style={styles.words}>
+        <Text bold={end === 'dropoff'}>{address}</Text>
+        {remark !== undefined && (
+          <Text size="caption" tone="warning">
+            {remark}
+          </Text>
+        )}
+      </View>
     </>
   );
-  return onChange ? (
-    <Touchable label={label} onPress={() => onChange(end)} style={styles.line}>
+  return onPress ? (
+    <Touchable label={label} onPress={onPress} style={[styles.line, styles.fill]}>
       {content}
       <Icon glyph={Pencil} tone="muted" size={18} />
     </Touchable>
@@ -42,23 +51,25 @@ function EndLine({ end, ...trip }: Props & { end: End }): ReactNode {
   );
 }
 
-/** Where a ride starts and where it ends, joined by a thread. */
-export function TripEnds(trip: Props): ReactNode {
+/** Where a ride starts and where it ends. */
+export function TripEnds(trip: Record<End, Props['place']>): ReactNode {
   return (
     <View>
-      <EndLine {...trip} end="pickup" />
-      <EndLine {...trip} end="dropoff" />
+      {ENDS.map((end) => (
+        <EndLine key={end} end={end} place={trip[end]} />
+      ))}
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fill: { flex: 1 },
   rail: { alignSelf: 'stretch', alignItems: 'center', gap: 3 },
   gap: { flex: 1, width: 2 },
   thread: { backgroundColor: colors.inputBorder },
   mark: { width: 14, height: 14 },
   pickup: { borderRadius: radius.round, borderWidth: 4, borderColor: colors.primary },
   dropoff: { borderRadius: 3, backgroundColor: colors.text },
-  address: { flex: 1, paddingVertical: space.xs },
+  words: { flex: 1, paddingVertical: space.xs },
 }));

@@ -1,12 +1,13 @@
 import { atIslandTime, islandDay, islandTime, iso } from '@island-ride/core/time';
 import type { ReactNode } from 'react';
-import { useText } from '../../../i18n';
+import { useDates, useText } from '../../../i18n';
 import { useErrorText, WhenPicker } from '../../../ui';
 import { scheduledText } from './text';
 import type { PickupTime } from './usePickupTime';
 
 export function PickupTimeFields({ time }: { time: PickupTime }): ReactNode {
   const text = useText(scheduledText);
+  const dates = useDates();
   const wordError = useErrorText();
   const { pickupAt, choose, earliest, latest, problem } = time;
   return (
@@ -14,6 +15,7 @@ export function PickupTimeFields({ time }: { time: PickupTime }): ReactNode {
       <WhenPicker
         mode="date"
         label={text.day}
+        hint={dates.date(pickupAt)}
         min={islandDay(earliest)}
         max={islandDay(latest)}
         value={islandDay(pickupAt)}
