@@ -37,14 +37,17 @@ test('an operator changes the rates, then draws, prices and publishes a tariff',
   await tab.check('console-tariff-empty');
   await tab.tap('Draw a zone');
   await tab.type('Name', 'Town');
-  for (const [x, y] of [
-    [90, 110],
-    [250, 110],
-    [250, 250],
-    [90, 250],
-  ]) {
-    await tab.page.locator('canvas:visible').click({ position: { x, y } });
-  }
+  const tapMap = (x, y) => tab.page.locator('canvas:visible').click({ position: { x, y } });
+  await tapMap(90, 110);
+  await tapMap(250, 110);
+  await tapMap(250, 250);
+  await tapMap(330, 180);
+  await tab.sees('The border crosses itself');
+  await tab.tap('Undo');
+  await tapMap(90, 250);
+  await tapMap(250, 110);
+  await tab.sees('Tap where this corner should go');
+  await tapMap(280, 90);
   await tab.check('console-tariff-zone');
   await tab.tap('Save');
 

@@ -9,7 +9,7 @@ import { spellingKey } from '../spreadsheets';
 import { fareRefusals } from './refusals';
 import { MAX_PASSENGERS, Rate } from './schemas';
 
-const MAX_ZONES = 150;
+export const MAX_ZONES = 150;
 const MAX_FARES = (MAX_ZONES * (MAX_ZONES + 1)) / 2;
 export const MAX_CORNERS = 100;
 export const MAX_TARIFF_BYTES = 3 * 1024 * 1024;

@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { writeExtract } from '@island-ride/dev/server/osmFile';
 import { loadExtract } from '@island-ride/server/adapters/extract/index';
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CHARLESTOWN, OUALIE } from '../../support/places';
 import { worldForTest } from '../../support/test';
@@ -105,6 +106,46 @@ test('each island has its own roads, or else the estimate', async () => {
   expect(both.router.route(CHARLESTOWN, OUALIE).approximate).toBe(false);
   expect(both.router.route(at(0, 0), OUALIE).approximate).toBe(true);
   expect((await roadsOf(horseshoe())).router.route(CHARLESTOWN, OUALIE).approximate).toBe(true);
+});
+
+test('in any town of one-way streets, a route is within 1% of the shortest', async () => {
+  const side = 5;
+  const corners = Array.from({ length: side * side }, (_, index) => [
+    index % side,
+    Math.floor(index / side),
+  ]);
+  const blocks = corners.flatMap(([x, y], index) => [
+    ...(x < side - 1 ? [[index, index + 1]] : []),
+    ...(y < side - 1 ? [[index, index + side]] : []),
+  ]);
+  const some = (kind, length) => fc.array(kind, { minLength: length, maxLength: length });
+  const nudges = some(fc.tuple(fc.nat(90), fc.nat(90)), corners.length);
+  const rules = some(fc.constantFrom('no', 'no', 'no', 'yes', '-1'), blocks.length);
+
+  const isNearlyShortest = fc.asyncProperty(nudges, rules, async (metres, oneways) => {
+    const places = corners.map((corner, index) =>
+      corner.map((step, axis) => step / 4 + metres[index][axis] / 1000),
+    );
+    const best = places.map((_, from) => places.map((_, to) => (from === to ? 0 : Infinity)));
+    const streets = blocks.map(([a, b], index) => {
+      const km = Math.hypot(places[a][0] - places[b][0], places[a][1] - places[b][1]);
+      if (oneways[index] !== '-1') best[a][b] = km;
+      if (oneways[index] !== 'yes') best[b][a] = km;
+      return way({ ...STREET, oneway: oneways[index] }, places[a], places[b]);
+    });
+    for (const via of best.keys()) {
+      for (const row of best)
+        row.forEach((km, to) => (row[to] = Math.min(km, row[via] + best[via][to])));
+    }
+    fc.pre(best.flat().every(Number.isFinite));
+
+    const { drive } = await roadsOf(...streets);
+    const wrong = best.flatMap((row, from) =>
+      row.filter((km, to) => Math.abs(drive(places[from], places[to]).distanceKm - km) > km / 100),
+    );
+    expect(wrong).toEqual([]);
+  });
+  await fc.assert(isNearlyShortest, { seed: 869, numRuns: 8 });
 });
 
 test('a quote is priced and drawn along the road', async () => {

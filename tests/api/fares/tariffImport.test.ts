@@ -45,6 +45,11 @@ test.for(
       ',,',
       'Airport,St Pauls,30',
     ],
+    'a grid with a column of remarks': [
+      'US$,Basseterre,Notes,St Pauls',
+      'Airport,15,New in May,30',
+    ],
+    'a grid with its side on the right': ['Basseterre,St Pauls,From (US$)', '15,30,Airport'],
     'a grid with the dollar in its corner': ['US$,Basseterre,St Pauls', 'Airport,15,30'],
     'a full grid, indented, with a footnote': [
       ',,Airport,Basseterre,St Pauls',
@@ -106,6 +111,11 @@ test.for(
     });
   },
 );
+
+test("a misspelt zone along a grid's top is not taken for remarks", async () => {
+  const { problems } = await importing(['US$,Basseterre,St Palls', 'Airport,15,30']);
+  expect(problems).toMatchObject([{ code: 'UNKNOWN_ZONE', row: 1, value: 'St Palls' }]);
+});
 
 test('a list with no headings is not mistaken for a grid', async () => {
   const { problems, fares } = await importing([

@@ -1,120 +1,106 @@
-import { ISLANDS_BOX, type Line, toPosition } from '@island-ride/core/places';
-import CheapRuler from 'cheap-ruler';
-import type { OsmNode } from './osmFile';
 import type { Road } from './roads';
-
-/** Measures in kilometres. */
-export const ruler = new CheapRuler((ISLANDS_BOX.south + ISLANDS_BOX.north) / 2);
-
-/** Makes an access-only road too dear to be a short cut. */
-const ACCESS_ONLY_PENALTY = 20;
-
-/** Where roads meet or end. The bends between junctions cost the search nothing. */
-export interface Junction {
-  id: number;
-  stretches: Stretch[];
-}
-
-/** A road from one junction to the next. */
-export interface Stretch {
-  from: Junction;
-  to: Junction;
-  road: Road;
-  /** Indexes into the road's nodes. */
-  first: number;
-  last: number;
-  km: number;
-}
-
-export function costOf({ km, road }: Stretch): number {
-  return road.forAccessOnly ? km * ACCESS_ONLY_PENALTY : km;
-}
-
-export function lineOf({ road, first, last }: Pick<Stretch, 'road' | 'first' | 'last'>): Line {
-  return road.nodes.slice(first, last + 1).map(toPosition);
-}
-
-export function stretchBetween(
-  from: Junction,
-  to: Junction,
-  road: Road,
-  [first, last] = [0, road.nodes.length - 1],
-): Stretch {
-  const km = ruler.lineDistance(lineOf({ road, first, last }));
-  return { from, to, road, first, last, km };
-}
-
-export function otherEnd(stretch: Stretch, junction: Junction): Junction {
-  return stretch.from === junction ? stretch.to : stretch.from;
-}
-
-export function leadsFrom(stretch: Stretch, junction: Junction): boolean {
-  return stretch.from === junction || (stretch.to === junction && !stretch.road.oneWay);
-}
-
-function leadsTo(stretch: Stretch, junction: Junction): boolean {
-  return leadsFrom(stretch, otherEnd(stretch, junction));
-}
-
-function joinRoads(roads: Road[]): Junction[] {
-  const junctions = new Map<OsmNode, Junction | null>();
-  for (const { nodes } of roads) {
-    nodes.forEach((node, index) => {
-      const isJunction = junctions.has(node) || index === 0 || index === nodes.length - 1;
-      junctions.set(node, isJunction ? { id: 0, stretches: [] } : null);
-    });
-  }
-  for (const road of roads) {
-    let behind: { junction: Junction; index: number } | undefined;
-    road.nodes.forEach((node, index) => {
-      const junction = junctions.get(node);
-      if (!junction) return;
-      if (behind) {
-        const stretch = stretchBetween(behind.junction, junction, road, [behind.index, index]);
-        // Unlike `push`, `concat` leaves no spare room in each of these many small arrays.
-        for (const end of [stretch.from, stretch.to]) end.stretches = end.stretches.concat(stretch);
-      }
-      behind = { junction, index };
-    });
-  }
-  return [...junctions.values()].filter((junction) => junction !== null);
-}
-
-function reachable(start: Junction, among: Set<Junction>, leads: typeof leadsFrom): Set<Junction> {
-  const reached = new Set([start]);
-  for (const junction of reached) {
-    for (const stretch of junction.stretches) {
-      const next = otherEnd(stretch, junction);
-      if (leads(stretch, junction) && among.has(next)) reached.add(next);
-    }
-  }
-  return reached;
-}
-
-/** Drops the stretches that lead out of a piece, and returns the length of those that are left. */
-function cutOff(piece: Set<Junction>): number {
-  const isInside = ({ from, to }: Stretch): boolean => piece.has(from) && piece.has(to);
-  let km = 0;
-  for (const junction of piece) {
-    if (!junction.stretches.every(isInside))
-      junction.stretches = junction.stretches.filter(isInside);
-    for (const stretch of junction.stretches) km += stretch.km / 2;
-  }
-  return km;
-}
+import {
+  costOf,
+  cutAtJunctions,
+  type Junction,
+  kmOf,
+  leadsFrom,
+  leadsTo,
+  otherEnd,
+  type Stretch,
+} from './stretches';
 
 /**
- * The largest piece of the roads in which a car can drive from anywhere to anywhere, so that a
- * route always exists. Each junction's id is its index.
+ * A link is a stretch as seen from one of its ends. Links are kept in flat arrays, which are smaller
+ * and far faster to search than objects: a junction's run from its start up to the next junction's.
  */
-export function connectedNetwork(roads: Road[]): Junction[] {
-  const unsorted = new Set(joinRoads(roads));
-  let [largest, mostKm] = [new Set<Junction>(), 0];
-  for (const start of unsorted) {
-    const piece = reachable(start, reachable(start, unsorted, leadsFrom), leadsTo);
-    for (const junction of piece) unsorted.delete(junction);
-    const km = cutOff(piece);
-    if (km > mostKm) [largest, mostKm] = [piece, km];
+export interface Network {
+  junctionCount: number;
+  stretches: Stretch[];
+  starts: Uint32Array;
+  links: { stretch: Uint32Array; target: Uint32Array; cost: Float32Array; isOpen: Uint8Array };
+}
+
+function networkOf(stretches: Stretch[]): Network {
+  const junctionCount = stretches.reduce(
+    (count, { from, to }) => Math.max(count, from + 1, to + 1),
+    0,
+  );
+  const starts = new Uint32Array(junctionCount + 1);
+  for (const { from, to } of stretches) {
+    for (const end of [from, to]) starts[end] = (starts[end] ?? 0) + 1;
   }
-  return [...largest].map((junction, id) => Object.assign(junction, { id }));
+  // Each start begins at the end of its run, and steps back as the run is filled.
+  let total = 0;
+  starts.set(starts.map((count) => (total += count)));
+
+  const links = {
+    stretch: new Uint32Array(total),
+    target: new Uint32Array(total),
+    cost: new Float32Array(total),
+    isOpen: new Uint8Array(total),
+  };
+  stretches.forEach((stretch, index) => {
+    const cost = costOf(stretch);
+    for (const end of [stretch.from, stretch.to]) {
+      const link = (starts[end] = (starts[end] ?? 0) - 1);
+      links.stretch[link] = index;
+      links.target[link] = otherEnd(stretch, end);
+      links.cost[link] = cost;
+      links.isOpen[link] = Number(leadsFrom(stretch, end));
+    }
+  });
+  return { junctionCount, stretches, starts, links };
+}
+
+export function stretchesAt({ stretches, starts, links }: Network, junction: Junction): Stretch[] {
+  const found: Stretch[] = [];
+  for (let link = starts[junction] ?? 0; link < (starts[junction + 1] ?? 0); link++) {
+    const stretch = stretches[links.stretch[link] ?? 0];
+    if (stretch) found.push(stretch);
+  }
+  return found;
+}
+
+/** Names each junction's piece by one of its junctions. Within a piece, a car can get anywhere. */
+function findPieces(network: Network): Int32Array {
+  const pieces = new Int32Array(network.junctionCount).fill(-1);
+
+  function reach(
+    start: Junction,
+    leads: typeof leadsFrom,
+    admits: (next: Junction) => boolean,
+  ): Set<Junction> {
+    const reached = new Set([start]);
+    for (const junction of reached) {
+      for (const stretch of stretchesAt(network, junction)) {
+        const next = otherEnd(stretch, junction);
+        if (leads(stretch, junction) && admits(next)) reached.add(next);
+      }
+    }
+    return reached;
+  }
+
+  for (const start of pieces.keys()) {
+    if (pieces[start] !== -1) continue;
+    const ahead = reach(start, leadsFrom, (next) => pieces[next] === -1);
+    for (const junction of reach(start, leadsTo, (next) => ahead.has(next)))
+      pieces[junction] = start;
+  }
+  return pieces;
+}
+
+/** The longest piece of the roads, so that a route between any two of its points always exists. */
+export function connectedNetwork(roads: Road[]): Network {
+  const whole = networkOf(cutAtJunctions(roads));
+  const pieces = findPieces(whole);
+  const inPieces = whole.stretches.filter(({ from, to }) => pieces[from] === pieces[to]);
+
+  const lengths = new Float64Array(whole.junctionCount);
+  for (const stretch of inPieces) {
+    const piece = pieces[stretch.from] ?? 0;
+    lengths[piece] = (lengths[piece] ?? 0) + kmOf(stretch);
+  }
+  const longest = lengths.indexOf(lengths.reduce((a, b) => Math.max(a, b), 0));
+  return networkOf(inPieces.filter(({ from }) => pieces[from] === longest));
 }

@@ -1,18 +1,19 @@
 import { type Drive, straightLineDrive } from '@island-ride/core/fares';
 import { type Island, islandAt, ISLANDS, toPosition } from '@island-ride/core/places';
 import type { Router } from '../../ports';
-import { connectedNetwork, type Junction, ruler } from './network';
+import { connectedNetwork, type Network } from './network';
 import type { OsmWay } from './osmFile';
 import { drivableRoads, type Road } from './roads';
 import { createSearch } from './search';
 import { createSnapper } from './snapping';
+import { ruler } from './stretches';
 
 /** A drive is approximate when more than this share of it is off the mapped roads. */
 const MOST_OFF_ROAD = 0.1;
 
-function routeOn(junctions: Junction[]): Router['route'] {
-  const snap = createSnapper(junctions);
-  const search = createSearch(junctions);
+function routeOn(network: Network): Router['route'] {
+  const snap = createSnapper(network.stretches);
+  const search = createSearch(network);
 
   return (from, to): Drive => {
     const [joinAt, leaveAt] = [snap(from), snap(to)];
@@ -49,8 +50,8 @@ export function createRoadRouter(ways: OsmWay[]): Router | null {
   const islands = roads.map(islandOf);
   const routers = new Map<Island | null, Router['route']>();
   for (const island of ISLANDS) {
-    const junctions = connectedNetwork(roads.filter((_, index) => islands[index] === island));
-    if (junctions.length > 0) routers.set(island, routeOn(junctions));
+    const network = connectedNetwork(roads.filter((_, index) => islands[index] === island));
+    if (network.stretches.length > 0) routers.set(island, routeOn(network));
   }
   if (routers.size === 0) return null;
 

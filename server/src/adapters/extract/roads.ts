@@ -74,7 +74,8 @@ export function drivableRoads({ tags, nodes }: OsmWay): Road[] {
   return runs
     .filter((run) => run.length > 1)
     .map((run) => ({
-      nodes: run,
+      // A copy sheds the spare room that `push` leaves.
+      nodes: run.slice(),
       oneWay: direction !== 'both',
       speedKmh: speedLimitKmh(tags) ?? classSpeed,
       forAccessOnly: tags.highway === 'service' || !OPEN.test(access),

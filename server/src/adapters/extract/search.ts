@@ -2,19 +2,18 @@ import type { Line, Point } from '@island-ride/core/places';
 import type { Graph, Link, Node } from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
 import { measureLandmarks } from './landmarks';
-import { linksOf } from './links';
+import { type Network, stretchesAt } from './network';
+import type { Road } from './roads';
+import type { Spot } from './snapping';
 import {
   costOf,
   type Junction,
+  kmOf,
   leadsFrom,
   lineOf,
   otherEnd,
-  ruler,
   type Stretch,
-  stretchBetween,
-} from './network';
-import type { Road } from './roads';
-import type { Spot } from './snapping';
+} from './stretches';
 
 /**
  * A grid of streets has countless routes of nearly one length. This has the search follow only a
@@ -25,14 +24,14 @@ const TIE_BREAK = 1.01;
 /** Somebody this close to a junction is at it, and not yet in the one-way street that leaves it. */
 const AT_JUNCTION_KM = 0.005;
 
-export interface Leg {
+interface Leg {
   line: Line;
   speedKmh: number;
 }
 
 function partOfRoad(road: Road, from: Junction, to: Junction, nodes: Point[]): Stretch {
-  const part = stretchBetween(from, to, { ...road, nodes });
-  part.road.oneWay &&= ruler.lineDistance(lineOf(part)) > AT_JUNCTION_KM;
+  const part = { from, to, road: { ...road, nodes }, first: 0, last: nodes.length - 1 };
+  part.road.oneWay &&= kmOf(part) > AT_JUNCTION_KM;
   return part;
 }
 
@@ -56,16 +55,37 @@ function shortHop(a: Spot, atA: Junction, b: Spot, atB: Junction): Stretch {
 function linksAlong(stretch: Stretch): Link<number>[] {
   return [stretch.from, stretch.to]
     .filter((end) => leadsFrom(stretch, end))
-    .map((end) => ({
-      id: '',
-      fromId: end.id,
-      toId: otherEnd(stretch, end).id,
-      data: costOf(stretch),
-    }));
+    .map((end) => ({ id: '', fromId: end, toId: otherEnd(stretch, end), data: costOf(stretch) }));
 }
 
-function legBetween(here: Junction, next: Junction): Leg {
-  const shortest = [...here.stretches, ...next.stretches]
+/** The search reads a graph through two methods, so the network need not be held a second time. */
+function asGraph(
+  { starts, links }: Network,
+  added: Stretch[],
+  goal: Junction,
+): Graph<null, number> {
+  const addedLinks = added.flatMap(linksAlong);
+  const goalNode = { id: goal, links: null, data: null };
+  const getNode = (id: Node['id']): Node<null> =>
+    id === goal ? goalNode : { id, links: null, data: null };
+
+  const view: Pick<Graph<null, number>, 'getNode' | 'forEachLinkedNode'> = {
+    getNode,
+    forEachLinkedNode(fromId, visit) {
+      const here = Number(fromId);
+      for (let link = starts[here] ?? 0; link < (starts[here + 1] ?? 0); link++) {
+        if (!links.isOpen[link]) continue;
+        const toId = links.target[link] ?? 0;
+        visit(getNode(toId), { id: '', fromId, toId, data: links.cost[link] ?? 0 });
+      }
+      for (const link of addedLinks) if (link.fromId === here) visit(getNode(link.toId), link);
+    },
+  };
+  return view as Graph<null, number>;
+}
+
+function legBetween(here: Junction, next: Junction, stretches: Stretch[]): Leg {
+  const shortest = stretches
     .filter((stretch) => leadsFrom(stretch, here) && otherEnd(stretch, here) === next)
     .reduce((best, stretch) => (costOf(stretch) < costOf(best) ? stretch : best));
   const line = lineOf(shortest);
@@ -73,43 +93,31 @@ function legBetween(here: Junction, next: Junction): Leg {
 }
 
 /** Finds the shortest way between two spots, not the quickest: riders pay by the kilometre. */
-export function createSearch(junctions: Junction[]): (from: Spot, to: Spot) => Leg[] {
-  const start: Junction = { id: junctions.length, stretches: [] };
-  const goal: Junction = { id: junctions.length + 1, stretches: [] };
-  const nodes = [...junctions, start, goal].map((data) => ({ id: data.id, links: null, data }));
-  const nodeOf = (id: Node['id']): Node<Junction> => nodes[id as number] as Node<Junction>;
-  const { starts, targets, costs } = linksOf([...junctions, start], leadsFrom);
-  const leastCostTo = measureLandmarks(junctions);
-
-  // These two belong to the search under way.
-  let leastCost: (junctionId: number) => number;
-  let endLinks: Link<number>[];
-
-  // The search reads a graph through these two methods, so the network need not be held twice.
-  const graph: Pick<Graph<Junction, number>, 'getNode' | 'forEachLinkedNode'> = {
-    getNode: nodeOf,
-    forEachLinkedNode(fromId, visit) {
-      const id = fromId as number;
-      for (let link = starts[id] ?? 0; link < (starts[id + 1] ?? 0); link++) {
-        const toId = targets[link] ?? 0;
-        visit(nodeOf(toId), { id: '', fromId, toId, data: costs[link] ?? 0 });
-      }
-      for (const link of endLinks) if (link.fromId === id) visit(nodeOf(link.toId), link);
-    },
-  };
-  const finder = aStar(graph as Graph<Junction, number>, {
-    oriented: true,
-    distance: (_from, _to, link) => link.data,
-    heuristic: ({ id }) => (Number(id) < start.id ? leastCost(Number(id)) * TIE_BREAK : 0),
-  });
+export function createSearch(network: Network): (from: Spot, to: Spot) => Leg[] {
+  const [start, goal] = [network.junctionCount, network.junctionCount + 1];
+  const leastCostTo = measureLandmarks(network);
 
   return (from, to) => {
-    start.stretches = halves(from, start);
-    goal.stretches = halves(to, goal);
-    if (from.stretch === to.stretch) start.stretches.push(shortHop(from, start, to, goal));
-    endLinks = [...start.stretches, ...goal.stretches].flatMap(linksAlong);
-    leastCost = leastCostTo(goal);
-    const path = finder.find(start.id, goal.id).reverse();
-    return path.slice(1).map((next, index) => legBetween(path[index]?.data ?? start, next.data));
+    const arrivals = halves(to, goal);
+    const added = [...halves(from, start), ...arrivals];
+    if (from.stretch === to.stretch) added.push(shortHop(from, start, to, goal));
+
+    const leastCost = leastCostTo(
+      arrivals.map((half) => ({ junction: otherEnd(half, goal), cost: costOf(half) })),
+    );
+    const finder = aStar(asGraph(network, added, goal), {
+      oriented: true,
+      distance: (_from, _to, link) => link.data,
+      heuristic: ({ id }) => (Number(id) < start ? leastCost(Number(id)) * TIE_BREAK : 0),
+    });
+    const path = finder
+      .find(start, goal)
+      .map(({ id }) => Number(id))
+      .reverse();
+    return path
+      .slice(0, -1)
+      .map((here, step) =>
+        legBetween(here, path[step + 1] ?? goal, stretchesAt(network, here).concat(added)),
+      );
   };
 }

@@ -1,6 +1,6 @@
 import { type Point, toPosition } from '@island-ride/core/places';
 import Flatbush from 'flatbush';
-import { type Junction, lineOf, ruler, type Stretch } from './network';
+import { lineOf, ruler, type Stretch } from './stretches';
 
 /** The point on the roads that is nearest to somewhere. */
 export interface Spot {
@@ -19,10 +19,7 @@ function spotOn(stretch: Stretch, near: Point): Spot {
   return { stretch, point: { lat, lon }, after: stretch.first + index, share: t, awayKm: dist };
 }
 
-export function createSnapper(junctions: Junction[]): (point: Point) => Spot {
-  const stretches = junctions.flatMap((junction) =>
-    junction.stretches.filter(({ from }) => from === junction),
-  );
+export function createSnapper(stretches: Stretch[]): (point: Point) => Spot {
   const boxes = new Flatbush(stretches.length);
   for (const stretch of stretches) {
     const line = lineOf(stretch);

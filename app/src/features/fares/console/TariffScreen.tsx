@@ -77,9 +77,10 @@ function ZonesSection({ editor }: { editor: Editor }): ReactNode {
     >
       <InlineMap
         label={text.zonesMap}
-        height={260}
+        height={300}
         focus={zones.flatMap(({ corners }) => corners)}
-        areas={zones.map(toArea)}
+        // At this size the names would hide the zones.
+        areas={zones.map((zone) => toArea({ ...zone, name: '' }))}
       />
       <Inline wrap>
         {byName(zones).map(({ id, name }) => (

@@ -1,12 +1,4 @@
-import {
-  GivenZone,
-  isTangled,
-  MAX_CORNERS,
-  withoutZone,
-  withZone,
-  type Zone,
-} from '@island-ride/core/fares';
-import type { Point } from '@island-ride/core/places';
+import { GivenZone, isTangled, withoutZone, withZone, type Zone } from '@island-ride/core/fares';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { nanoid } from 'nanoid/non-secure';
 import { type ReactNode, useState } from 'react';
@@ -26,6 +18,7 @@ import {
 } from '../../../ui';
 import { type Editor, toArea, WithEditor } from './draft';
 import { tariffText } from './text';
+import { useBorder } from './useBorder';
 
 export function ZoneScreen({ route }: ScreenProps<'ConsoleTariffZone'>): ReactNode {
   const text = useText(tariffText);
@@ -47,22 +40,7 @@ function ZoneForm({ editor: { draft, save }, zone }: { editor: Editor; zone?: Zo
   const common = useText(commonText);
   const [initial] = useState<Zone>(() => zone ?? { id: nanoid(8), name: '', corners: [] });
   const form = useForm(GivenZone, initial);
-  const { value: corners, onChange: setCorners } = useField(form, 'corners');
-  const [movingCorner, setMovingCorner] = useState<number | null>(null);
-
-  function place(point: Point): void {
-    if (movingCorner !== null) {
-      setCorners(corners.map((corner, index) => (index === movingCorner ? point : corner)));
-    } else if (corners.length < MAX_CORNERS) {
-      setCorners([...corners, point]);
-    }
-    setMovingCorner(null);
-  }
-
-  function removeCorner(): void {
-    setCorners(corners.filter((_, index) => index !== (movingCorner ?? corners.length - 1)));
-    setMovingCorner(null);
-  }
+  const { corners, held, ...border } = useBorder(useField(form, 'corners'), Boolean(zone));
 
   async function keep(drawn: Zone): Promise<void> {
     await save(withZone(draft, drawn));
@@ -89,10 +67,10 @@ function ZoneForm({ editor: { draft, save }, zone }: { editor: Editor; zone?: Zo
         dots: corners.map((corner, index) => ({
           ...corner,
           id: String(index),
-          tone: index === movingCorner ? 'danger' : 'primary',
+          tone: index === held ? 'danger' : 'primary',
         })),
-        onPress: place,
-        onDotPress: (id) => setMovingCorner(Number(id) === movingCorner ? null : Number(id)),
+        onPress: border.place,
+        onDotPress: (id) => border.hold(Number(id)),
       }}
       footer={
         <SubmitButton
@@ -104,7 +82,7 @@ function ZoneForm({ editor: { draft, save }, zone }: { editor: Editor; zone?: Zo
       }
     >
       <Text size="small" tone="muted" aria-live="polite">
-        {text.drawing[movingCorner === null ? (isUnfinished ? 'start' : 'adjust') : 'move']}
+        {text.drawing[held === null ? (isUnfinished ? 'start' : 'adjust') : 'move']}
       </Text>
       <TextField form={form} name="name" label={text.zoneName} />
       <Inline wrap>
@@ -112,11 +90,19 @@ function ZoneForm({ editor: { draft, save }, zone }: { editor: Editor; zone?: Zo
           kind="secondary"
           size="compact"
           icon={Undo}
-          label={movingCorner === null ? text.undoCorner : text.removeCorner}
-          disabled={corners.length === 0}
-          onPress={removeCorner}
+          label={text.undo}
+          disabled={!border.canUndo}
+          onPress={border.undo}
         />
-        {zone && (
+        {held !== null && (
+          <Button
+            kind="secondary"
+            size="compact"
+            label={text.removeCorner}
+            onPress={border.removeHeld}
+          />
+        )}
+        {zone && held === null && (
           <ActionButton
             kind="danger"
             size="compact"
