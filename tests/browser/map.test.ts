@@ -142,10 +142,28 @@ test('a browser without WebGL gets a plain map, on which a point can still be ch
 describe('with an extract', () => {
   test.override('worldOptions', async () => ({ ports: await smallExtractPorts() }));
 
-  test('the built-in map draws its roads', async ({ world, open }) => {
+  test('the built-in map draws its roads, and the islands even with no connection', async ({
+    world,
+    open,
+  }) => {
     const tab = await open({ person: await world.rider() });
     await seen(tab, 'yellow').toBeGreaterThan(0.003);
+    await tab.tap('Where to?');
+    await tab.tap('Choose on map');
+    await drawnMap(tab);
+    await tab.tap('Zoom in');
+    await seen(tab, 'yellow').toBeGreaterThan(0.01);
     await tab.check('map-streets');
+
+    await tab.tap('Back');
+    expect(tab.complaints).toEqual([]);
+    await tab.context.setOffline(true);
+    await tab.tap('Choose on map');
+    await seen(tab, 'green').toBeGreaterThan(0.25);
+    await tab.check('map-offline');
+    await tab.page.goto('about:blank');
+    const unexpected = (complaint) => !complaint.includes('ERR_INTERNET_DISCONNECTED');
+    expect(tab.complaints.splice(0).filter(unexpected)).toEqual([]);
   });
 });
 

@@ -11,8 +11,10 @@ import {
   type MapRef,
   Marker as NativeMarker,
   type StyleSpecification,
+  type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
 import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import type { MapKit, MapMarkerProps, MapViewProps } from '../../ports';
 import { space } from '../../ui';
 import { ICONS } from './style/icons';
@@ -28,6 +30,11 @@ function reportTileFailure({ message }: { message: string }): boolean {
   const isTileFailure = /Failed to load (tile|source)/.test(message);
   if (isTileFailure) for (const listener of tileFailureListeners) listener();
   return isTileFailure;
+}
+
+/** Android also reports our own camera moves as the user's, but unlike a gesture, as animated. */
+function isGesture({ userInteraction, animated }: ViewStateChangeEvent): boolean {
+  return userInteraction && !(Platform.OS === 'android' && animated);
 }
 
 function PhoneMap({ serverUrl, ...props }: MapViewProps & { serverUrl: string }): ReactNode {
@@ -89,7 +96,7 @@ function PhoneMap({ serverUrl, ...props }: MapViewProps & { serverUrl: string })
       attribution={typeof style === 'string'}
       attributionPosition={{ top: inset.top + space.sm, right: inset.right + space.lg }}
       onPress={({ nativeEvent: { lngLat } }) => onPress?.({ lon: lngLat[0], lat: lngLat[1] })}
-      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onPan()}
+      onRegionWillChange={({ nativeEvent }) => isGesture(nativeEvent) && onPan()}
       onDidFinishLoadingStyle={() => setReady(true)}
       onDidFailLoadingMap={onFailure}
     >

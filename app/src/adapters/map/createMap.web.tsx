@@ -5,7 +5,11 @@ import { usePalette } from './style/palettes';
 import { MarkerContext } from './web/MarkerContext';
 import { SketchMap } from './web/SketchMap';
 
-const WebMap = lazy(() => import('./web/WebMap'));
+const WebMap = lazy(async () =>
+  document.createElement('canvas').getContext('webgl2')
+    ? import('./web/WebMap')
+    : { default: SketchMap },
+);
 
 function BrowserMap(props: MapViewProps & { serverUrl: string }): ReactNode {
   const { sea } = usePalette();

@@ -33,15 +33,33 @@ export function Car({ point }: { point: Point }): ReactNode {
       <View accessible role="img" aria-label={car} style={SIZE}>
         <Svg {...SIZE} viewBox="-26 -26 52 52">
           <G transform={`rotate(${Math.round(heading)})`}>
-            <Rect x={-14} y={-23} width={28} height={46} rx={11} fill={colors.shadow} />
-            <Rect x={-12} y={-21} width={24} height={42} rx={9} fill={colors.surface} />
-            <Rect x={-14} y={-9} width={28} height={3} rx={1.5} fill={colors.text} />
-            <Rect x={-10} y={-19} width={20} height={38} rx={7} fill={colors.text} />
+            <Rect
+              transform="translate(-14 -23)"
+              width={28}
+              height={46}
+              rx={11}
+              fill={colors.shadow}
+            />
+            <Rect
+              transform="translate(-12 -21)"
+              width={24}
+              height={42}
+              rx={9}
+              fill={colors.surface}
+            />
+            <Rect transform="translate(-14 -9)" width={28} height={3} rx={1.5} fill={colors.text} />
+            <Rect transform="translate(-10 -19)" width={20} height={38} rx={7} fill={colors.text} />
             <Path
               d="M-8-10q8-4 16 0l-1.5 6h-13zM-6.5 11h13l1 4q-7.5 2-15 0z"
               fill={colors.primarySoft}
             />
-            <Rect x={-4.5} y={0} width={9} height={4} rx={1.5} fill={colors.warningSoft} />
+            <Rect
+              transform="translate(-4.5 0)"
+              width={9}
+              height={4}
+              rx={1.5}
+              fill={colors.warningSoft}
+            />
           </G>
         </Svg>
       </View>

@@ -32,6 +32,16 @@ function over(upper: ManagedPlace[], lower: ManagedPlace[]): ManagedPlace[] {
   return [...upper, ...lower.filter(({ id }) => !replaced.has(id))];
 }
 
+export async function readLastEdit(db: Db): Promise<number> {
+  const last = await db
+    .selectFrom('place_edits')
+    .select('revision')
+    .orderBy('revision', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return last?.revision ?? 0;
+}
+
 /** The directory stays in memory. A read costs one index lookup, to see that it is still current. */
 export function openDirectory(db: Db, streetMap: Ports['streetMap']): () => Promise<Directory> {
   const tagged = streetMap?.places ?? [];
@@ -67,10 +77,7 @@ export function openDirectory(db: Db, streetMap: Ports['streetMap']): () => Prom
   }
 
   return async () => {
-    const { lastEdit } = await db
-      .selectFrom('place_edits')
-      .select(({ fn, lit }) => fn.coalesce(fn.max('revision'), lit(0)).as('lastEdit'))
-      .executeTakeFirstOrThrow();
+    const lastEdit = await readLastEdit(db);
     if (current?.lastEdit !== lastEdit) current = await build();
     return current;
   };

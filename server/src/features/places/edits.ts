@@ -12,6 +12,7 @@ import type { Caller } from '../../caller';
 import type { Change } from '../../change';
 import { changed } from '../../realtime';
 import { differences, logChange } from '../audit';
+import { readLastEdit } from './directory';
 
 type Edit = Omit<ManagedPlace, 'origin' | 'island'>;
 
@@ -26,16 +27,14 @@ async function takeTurn({ db }: Change): Promise<void> {
 async function store(tx: Change, place: Edit): Promise<void> {
   const island = islandAt(place);
   if (!island) throw placeRefusals.OFF_ISLAND();
-  const { others, last } = await tx.db
+  const { others } = await tx.db
     .selectFrom('place_edits')
-    .select(({ fn, lit }) => [
-      fn.countAll<number>().filterWhere('id', '<>', place.id).as('others'),
-      fn.coalesce(fn.max('revision'), lit(0)).as('last'),
-    ])
+    .select(({ fn }) => fn.countAll<number>().as('others'))
+    .where('id', '<>', place.id)
     .executeTakeFirstOrThrow();
   if (others >= MAX_PLACE_EDITS) throw placeRefusals.TOO_MANY_PLACE_EDITS({ max: MAX_PLACE_EDITS });
 
-  const row = { ...place, island, revision: last + 1 };
+  const row = { ...place, island, revision: (await readLastEdit(tx.db)) + 1 };
   await tx.db
     .insertInto('place_edits')
     .values(row)

@@ -18,7 +18,7 @@ function loadIcon(asset: number): Promise<HTMLImageElement> {
   return loading;
 }
 
-/** A map that keeps north up. It throws in a browser without WebGL. */
+/** A map that keeps north up. */
 export function openMap(container: HTMLElement, serverUrl: string, interactive: boolean): GlMap {
   setWorkerUrl(`${serverUrl}/map/worker.mjs?v=${getVersion()}`);
   // Keeps the worker between maps, so that one opened without a connection still draws.
