@@ -22,6 +22,8 @@ export async function openTab(
     permissions: ['geolocation'],
     geolocation: { latitude: at.lat, longitude: at.lon },
     serviceWorkers: 'block',
+    // A toast caught as it fades in would fail the contrast check.
+    reducedMotion: 'reduce',
     ...options,
     storageState: person && signedInAs(person, url),
   });
