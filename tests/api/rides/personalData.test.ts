@@ -6,6 +6,7 @@ import {
 } from '@island-ride/server/features/accounts/index';
 import { exportNotifications } from '@island-ride/server/features/notifications/index';
 import * as rides from '@island-ride/server/features/rides/index';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { toldTo } from '../../support/people';
 import { AIRPORT, FRIGATE_BAY, PORT_ZANTE } from '../../support/places';
@@ -120,6 +121,24 @@ test("a driver's erasure leaves nothing of them, and leaves riders their rides",
     driver: null,
   });
   expect(await offersTo(world, other)).toEqual([waiting.id]);
+});
+
+test("a booking that meets its rider's erasure is refused, and the erasure completes", async ({
+  world,
+}) => {
+  const rider = await world.rider();
+  const waitingForLocks = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  let booking;
+  await world.change(async (tx) => {
+    await lockUser(tx, rider.id);
+    booking = outcome(bookRide(rider, {}, { context: { idempotencyKey: 'one tap' } }));
+    await expect
+      .poll(async () => (await waitingForLocks.execute(world.db)).rows, { timeout: 5 * SECOND })
+      .toHaveLength(1);
+    await deleteAccount(tx, rider.id);
+  });
+  expect(await booking).toBe('NOT_SIGNED_IN');
 });
 
 test('a caller with no account rides, and is erased by phone', async ({ world }) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { refusals } from '@island-ride/core/protocol';
 import { DAY, earlier } from '@island-ride/core/time';
+import { sql } from 'kysely';
 import type { Change } from '../../change';
 import type { Attempt } from '../../http';
 
@@ -8,7 +9,7 @@ const KEY_LIFETIME = 7 * DAY;
 
 /**
  * Creates something at most once for each Idempotency-Key, and returns its id. A repeat that
- * arrives while the first is still running waits for it on the key's row.
+ * arrives while the first is still running waits for it.
  */
 export async function once(
   tx: Change,
@@ -18,14 +19,15 @@ export async function once(
   const id = randomUUID();
   if (attempt) {
     const { userId, key, fingerprint } = attempt;
-    const first = await tx.db
-      .insertInto('idempotency_keys')
-      .values({ user_id: userId, key, fingerprint, created_id: id, created_at: tx.now })
-      .onConflict((conflict) =>
-        conflict.columns(['user_id', 'key']).doUpdateSet({ created_at: tx.now }),
-      )
-      .returning(['fingerprint', 'created_id'])
-      .executeTakeFirstOrThrow();
+    // The user's row is locked first, as everywhere, or a deletion could deadlock with the key.
+    const { rows } = await sql<{ fingerprint: Buffer; created_id: string }>`
+      insert into idempotency_keys (user_id, key, fingerprint, created_id, created_at)
+      select id, ${key}, ${fingerprint}, ${id}, ${tx.now} from users
+      where id = ${userId} for no key update
+      on conflict (user_id, key) do update set created_at = excluded.created_at
+      returning fingerprint, created_id`.execute(tx.db);
+    const [first] = rows;
+    if (!first) throw refusals.NOT_SIGNED_IN();
     if (!first.fingerprint.equals(fingerprint)) throw refusals.IDEMPOTENCY_KEY_REUSED();
     if (first.created_id !== id) return first.created_id;
   }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Change } from '../../change';
 import { notify } from '../notifications';
 import { closeAssignments, readWork } from './dispatch/offers';
@@ -12,11 +13,12 @@ import { dispatchDue } from './signals';
  */
 export async function blockPair(tx: Change, userId: string, blockedId: string): Promise<void> {
   await takeDispatchTurn(tx);
-  await tx.db
-    .insertInto('blocks')
-    .values({ user_id: userId, blocked_id: blockedId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  // Selected and not given, since one of them may have been deleted while this waited its turn.
+  await sql`
+    insert into blocks (user_id, blocked_id)
+    select one.id, other.id from users one, users other
+    where one.id = ${userId} and other.id = ${blockedId}
+    on conflict do nothing`.execute(tx.db);
 
   const unmatched = await tx.db
     .selectFrom('rides')
