@@ -30,9 +30,10 @@ async function makeBooking(
     .innerJoin('tours', 'tours.id', 'tour_id')
     .select(['tour_id', 'starts_at', 'capacity', 'seats_taken', 'cancelled'])
     .select(['active', 'price_cents', ...OUTLINE])
-    .select(({ selectFrom, fn }) =>
-      selectFrom('tour_bookings')
-        .select(fn.countAll().as('count'))
+    .select((eb) =>
+      eb
+        .selectFrom('tour_bookings')
+        .select(eb.fn.countAll().as('count'))
         .where('user_id', '=', userId)
         .where('status', '=', 'confirmed')
         .as('held'),
