@@ -19,6 +19,7 @@ import {
   useAnnouncement,
   usePriceText,
 } from '../../ui';
+import { useNewsSeen } from '../notifications';
 import { OfficeCard } from '../office';
 import { Photo } from '../photos';
 import { BookingStatus, TOUR_PHOTO } from './looks';
@@ -69,6 +70,7 @@ function Details({ booking }: Props): ReactNode {
   const priceText = usePriceText();
   const deadline = useDates().dayAndTime(booking.cancelUntil);
   const canCancel = !whyNotCancellable(booking, 'rider', useNow(MINUTE));
+  useNewsSeen(booking);
 
   async function cancel(): Promise<void> {
     keepBooking(client, await client.api.tours.bookings.cancel({ id: booking.id }));
