@@ -34,7 +34,7 @@ export class PushTray {
   }
 
   tap(push: SentPush): void {
-    this.show(this.pushes.filter((other) => other !== push));
+    this.show(this.pushes.filter(({ targetId }) => targetId !== push.targetId));
     for (const listener of this.listeners) listener(push);
   }
 

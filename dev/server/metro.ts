@@ -8,6 +8,9 @@ import { freePort, LOOPBACK } from './settings';
 /** Without these, Expo checks versions, downloads its debugger and announces itself on the LAN. */
 const STAY_LOCAL = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
+/** Otherwise the map and the console are bundled only when first opened, and keep the page waiting. */
+const BUNDLE_EVERYTHING = { EXPO_NO_METRO_LAZY: '1' };
+
 export interface Metro {
   url: string;
   /** Resolves once the web client has been bundled. */
@@ -31,7 +34,7 @@ export async function startMetro(serverUrl: string): Promise<Metro> {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   const child = spawn(process.execPath, [expo, 'start', '--localhost', '--port', String(port)], {
     cwd: new URL('..', import.meta.url),
-    env: { ...process.env, ...STAY_LOCAL, EXPO_PUBLIC_SERVER_URL: serverUrl },
+    env: { ...process.env, ...STAY_LOCAL, ...BUNDLE_EVERYTHING, EXPO_PUBLIC_SERVER_URL: serverUrl },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   process.on('exit', () => child.kill());
