@@ -1,5 +1,6 @@
 import type { Push } from '@island-ride/app/src/ports';
 import type { Target } from '@island-ride/core/notifications';
+import { SECOND } from '@island-ride/core/time';
 import { action, makeObservable, observableRef } from 'mobx';
 import { nanoid } from 'nanoid/non-secure';
 import type { SentPush } from '../demo/panel';
@@ -30,7 +31,10 @@ export class PushTray {
   }
 
   receive(push: SentPush): void {
-    if (push.token === this.token) this.show([push, ...this.pushes].slice(0, MOST_KEPT));
+    if (push.token !== this.token) return;
+    this.show([push, ...this.pushes].slice(0, MOST_KEPT));
+    const expire = (): void => this.show(this.pushes.filter((other) => other !== push));
+    if (push.ttlSeconds) setTimeout(expire, push.ttlSeconds * SECOND);
   }
 
   tap(push: SentPush): void {

@@ -16,6 +16,7 @@ export interface SentPush extends Target {
   token: string;
   title: string;
   body: string;
+  ttlSeconds?: number;
 }
 
 export interface PanelNews {
