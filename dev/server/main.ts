@@ -1,3 +1,4 @@
+import { SECOND } from '@island-ride/core/time';
 import { loadExtract } from '@island-ride/server/adapters/extract/index';
 import { createLog } from '@island-ride/server/adapters/log';
 import { systemClock } from '@island-ride/server/adapters/systemClock';
@@ -65,10 +66,17 @@ async function serve(settings: DevSettings, metro: Metro): Promise<void> {
 `);
 }
 
+/** npm passes SIGTERM only to the shell that it runs this in, and dash dies without passing it on. */
+function stopWhenOrphaned(): void {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.kill(process.pid), SECOND / 2);
+}
+
 await runProgram(async () => {
   onShutdown(async () => {
     for (const stop of stops) await stop();
   });
+  stopWhenOrphaned();
   const settings = await readDevSettings(process.argv.slice(2), process.env);
   const metro = await startMetro(settings.publicUrl);
   stops.push(metro.stop);

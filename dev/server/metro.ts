@@ -34,7 +34,13 @@ export async function startMetro(serverUrl: string): Promise<Metro> {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   const child = spawn(process.execPath, [expo, 'start', '--localhost', '--port', String(port)], {
     cwd: new URL('..', import.meta.url),
-    env: { ...process.env, ...STAY_LOCAL, ...BUNDLE_EVERYTHING, EXPO_PUBLIC_SERVER_URL: serverUrl },
+    env: {
+      ...process.env,
+      ...STAY_LOCAL,
+      ...BUNDLE_EVERYTHING,
+      EXPO_PACKAGER_PROXY_URL: serverUrl,
+      EXPO_PUBLIC_SERVER_URL: serverUrl,
+    },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   process.on('exit', () => child.kill());
