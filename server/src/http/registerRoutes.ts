@@ -4,6 +4,7 @@ import { requiredText } from '@island-ride/core/protocol';
 import { JsonSchemaCoercer, StandardJsonSchemaConverter } from '@orpc/json-schema';
 import { type } from 'arktype';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { stringify } from 'safe-stable-stringify';
 import { type Authenticate, checkAccess } from '../caller';
 import { validate } from '../input';
 import type { Attempt, Call, Handlers } from './handlers';
@@ -35,7 +36,7 @@ function readAttempt(
     userId: caller.id,
     key: validate(KeyHeader, { 'Idempotency-Key': key })['Idempotency-Key'],
     fingerprint: createHash('sha256')
-      .update(JSON.stringify([routeOptions.url, input]))
+      .update(stringify([routeOptions.url, input]))
       .digest(),
   };
 }
