@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useClient } from '../../../api';
 import { useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
-import { ActionButton, Card, Dialog, Inline, Screen, Section, Text, toast } from '../../../ui';
+import { ActionButton, Card, Dialog, Inline, Screen, Section, Text } from '../../../ui';
 import { PickSheetButton, SheetProblems } from '../../spreadsheets';
 import { DOLLARS } from './DollarChoice';
 import { importText } from './importText';
@@ -22,7 +22,6 @@ export function ImportScreen(): ReactNode {
     setProblems(needsDollar ? [] : result.problems);
     if (result.problems.length > 0) return;
     await cache.refresh('fares');
-    toast.success(text.imported(result.imported));
     navigator.replace('ConsoleTariffReview');
   }
 

@@ -23,7 +23,6 @@ export const importText = translated({
     },
     whichDollar: 'EC$ or US$?',
     whichDollarHint: 'The file does not say which dollar its amounts are in.',
-    imported: (count: number): string => (count === 1 ? '1 fare read' : `${count} fares read`),
     problems: {
       UNKNOWN_ZONE: 'No zone is called “{value}”. Correct the name, or draw that zone first.',
       UNKNOWN_CURRENCY: '“{value}” is neither EC$ nor US$.',
@@ -52,7 +51,6 @@ export const importText = translated({
     },
     whichDollar: '¿EC$ o US$?',
     whichDollarHint: 'El archivo no dice en qué dólar están sus importes.',
-    imported: (count) => (count === 1 ? '1 tarifa leída' : `${count} tarifas leídas`),
     problems: {
       UNKNOWN_ZONE: 'Ninguna zona se llama «{value}». Corrige el nombre o dibuja antes esa zona.',
       UNKNOWN_CURRENCY: '«{value}» no es EC$ ni US$.',
