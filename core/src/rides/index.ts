@@ -1,3 +1,4 @@
+export * from './concerns';
 export * from './contract';
 export * from './events';
 export * from './marker';

@@ -74,9 +74,11 @@ create index open_rides on rides (status, pickup_at) where ended_at is null;
 create index open_rides_of_rider on rides (rider_id) where ended_at is null;
 create index on rides (reserved_by) where reserved_by is not null;
 create index on rides (remind_at) where remind_at is not null;
-create index on rides ((passenger ->> 'phone')) where passenger is not null;
+create index on rides ((passenger ->> 'phone'), seq) where passenger is not null;
 create index rides_that_skip_drivers on rides (seq) where skipped_drivers <> '{}';
 create index disputed_rides on rides (seq) where disputed;
+create index fares_owed on rides (ended_at) where status = 'completed' and payment_state <> 'paid';
+create index rides_of_callers on rides (ended_at) where rider_id is null and passenger is not null;
 create unique index one_ride_for_a_driver on rides (driver_id) where ended_at is null;
 
 create table assignments (

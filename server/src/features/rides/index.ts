@@ -11,3 +11,4 @@ export { readRide, rideReference, selectRides, toRide } from './reading';
 export { rescheduleRide } from './rescheduling';
 export { startRides } from './routes';
 export type { OpenRideRow, RideRow } from './tables';
+export { countRidesOfConcern, watchRides } from './watching';
