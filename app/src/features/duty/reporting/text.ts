@@ -12,7 +12,7 @@ export const reportingText = translated({
         'Island Ride collects your location to offer you nearby rides, show riders your taxi and work out fares, even when the app is closed or not in use.',
       inBrowser:
         'Island Ride collects your location to offer you nearby rides, show riders your taxi and work out fares. Keep this page open and in front.',
-      ends: 'The office can see it too. It stops when you go offline or sign out.',
+      ends: 'The office can see it too. It stops when you sign out, or are offline with no trip under way.',
       agree: 'Continue',
     },
     share: 'Share my location',
@@ -46,7 +46,7 @@ export const reportingText = translated({
         'Island Ride recopila tu ubicación para ofrecerte viajes cercanos, mostrar tu taxi a los pasajeros y calcular tarifas, incluso cuando la app está cerrada o no está en uso.',
       inBrowser:
         'Island Ride recopila tu ubicación para ofrecerte viajes cercanos, mostrar tu taxi a los pasajeros y calcular tarifas. Mantén esta página abierta y a la vista.',
-      ends: 'La oficina también puede verla. Se detiene al desconectarte o cerrar sesión.',
+      ends: 'La oficina también puede verla. Se detiene al cerrar sesión, o al desconectarte sin un viaje en curso.',
       agree: 'Continuar',
     },
     share: 'Compartir mi ubicación',

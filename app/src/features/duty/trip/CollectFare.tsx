@@ -1,13 +1,14 @@
-import { formatAsUsd, formatXcd, type Money } from '@island-ride/core/money';
+import { changeDue, formatAsUsd, formatXcd, type Money } from '@island-ride/core/money';
 import type { Ride } from '@island-ride/core/rides';
 import CreditCard from 'lucide-react-native/icons/credit-card';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
 import { Banner, Card, Screen, Stack, Text } from '../../../ui';
 import { OutboxBanners } from '../reporting/OutboxBanners';
-import { ChangeCalculator } from './ChangeCalculator';
+import { ChangeDue } from './ChangeDue';
 import { StepButton } from './StepButton';
+import { amountOf, NO_TENDER, TenderPicker } from './TenderPicker';
 import { tripText } from './text';
 import { TripRecord } from './TripRecord';
 
@@ -32,11 +33,18 @@ function PaymentSteps({ ride: { id, paymentMethod, paymentState } }: { ride: Rid
 export function CollectFare({ ride, fare }: { ride: Ride; fare: Money }): ReactNode {
   const text = useText(tripText);
   const hasFailed = ride.paymentState === 'failed';
+  const [tender, setTender] = useState(NO_TENDER);
+  const tendered = amountOf(tender);
   return (
     <Screen
       title={text.collect[hasFailed ? 'cash' : ride.paymentMethod]}
       actions={<Slot name="driverTripActions" with={{ ride }} />}
-      footer={<PaymentSteps ride={ride} />}
+      footer={
+        <>
+          {tendered !== null && <ChangeDue change={changeDue(fare, tendered, tender.dollar)} />}
+          <PaymentSteps ride={ride} />
+        </>
+      }
     >
       <Stack gap="md">
         <OutboxBanners />
@@ -50,7 +58,7 @@ export function CollectFare({ ride, fare }: { ride: Ride; fare: Money }): ReactN
         </Card>
         {hasFailed && <Banner tone="warning" message={text.afterFailure} />}
         {hasFailed || ride.paymentMethod === 'cash' ? (
-          <ChangeCalculator fare={fare} />
+          <TenderPicker fare={fare} tender={tender} onChange={setTender} />
         ) : (
           <Banner icon={CreditCard} message={text.useTerminal} />
         )}

@@ -69,7 +69,7 @@ export const TripUnderWay = observer(function TripUnderWay({
       <PositionBanner isOnDuty />
       <OutboxBanners />
       <Inline spread wrap>
-        <Stack gap="none" style={{ flexShrink: 1 }}>
+        <Stack gap="none" grow style={{ minWidth: '45%' }}>
           <Text bold>{rider?.fullName}</Text>
           <Text tone="muted">{timing}</Text>
         </Stack>
@@ -89,7 +89,7 @@ export const TripUnderWay = observer(function TripUnderWay({
         <ChatButton ride={ride} />
       </Inline>
       <Inline spread wrap>
-        <Stack gap="none" grow style={{ minWidth: '50%' }}>
+        <Stack gap="none" grow style={{ minWidth: '45%' }}>
           {step !== 'complete' && dropoff && (
             <Text size="small" bold>
               {text.onTo(dropoff.address)}
