@@ -1,0 +1,103 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { makeAutoObservable, observableShallow, reaction } from 'mobx';
+import { useCallback, useEffect, useId, useSyncExternalStore } from 'react';
+import { defineStore } from '../../api';
+import type { Ports } from '../../ports';
+import { type Glyph, toast } from '../../ui';
+
+const URGENCIES = ['emergency', 'now', 'soon'] as const;
+
+export interface AttentionItem {
+  /** The same for as long as the matter is open. */
+  key: string;
+  urgency: (typeof URGENCIES)[number];
+  icon: Glyph;
+  title: string;
+  detail?: string;
+  /** For one row that stands for several things. */
+  count?: number;
+  /** Opens the screen on which it is dealt with. */
+  onPress: () => void;
+}
+
+interface Report extends Pick<UseQueryResult, 'error' | 'refetch'> {
+  /** Undefined until the server has answered. */
+  data: AttentionItem[] | undefined;
+}
+
+const sizeOf = ({ count = 1 }: AttentionItem): number => count;
+
+/** What every feature says that the office should look at. */
+class Attention {
+  private readonly reports = new Map<string, Report>();
+
+  constructor(private readonly alarm: Ports['alarm']) {
+    makeAutoObservable<this, 'alarm' | 'reports'>(this, {
+      alarm: false,
+      reports: observableShallow,
+    });
+  }
+
+  /** The most urgent first. */
+  get items(): AttentionItem[] {
+    const all = [...this.reports].flatMap(([source, { data = [] }]) =>
+      data.map((item) => ({ ...item, key: `${source} ${item.key}` })),
+    );
+    return URGENCIES.flatMap((urgency) => all.filter((item) => item.urgency === urgency));
+  }
+
+  get count(): number {
+    return this.items.reduce((total, item) => total + sizeOf(item), 0);
+  }
+
+  /** Until there is none, nobody can say that all is well. */
+  get unanswered(): Report | undefined {
+    return [...this.reports.values()].find((report) => !report.data);
+  }
+
+  get isAllClear(): boolean {
+    return this.reports.size > 0 && !this.unanswered && this.count === 0;
+  }
+
+  take(source: string, report: Report): void {
+    const before = this.reports.get(source)?.data;
+    this.reports.set(source, report);
+    const known = new Map(before?.map((item) => [item.key, sizeOf(item)]));
+    const arrival = report.data?.find((item) => sizeOf(item) > (known.get(item.key) ?? 0));
+    if (!before || !arrival) return;
+    this.alarm.chime();
+    toast.info(arrival.title);
+  }
+
+  drop(source: string): void {
+    this.reports.delete(source);
+  }
+}
+
+export const useAttentionStore = defineStore(({ ports }) => new Attention(ports.alarm));
+
+/** Puts what a read finds on the console's home. For a component that fills `consoleAttention`. */
+export function useAttention<Answer>(
+  { data, error, refetch }: Pick<UseQueryResult<Answer>, 'data' | 'error' | 'refetch'>,
+  toItems: (answer: Answer) => AttentionItem[],
+): void {
+  const attention = useAttentionStore();
+  const source = useId();
+  useEffect(() => {
+    attention.take(source, {
+      data: data === undefined ? undefined : toItems(data),
+      error,
+      refetch,
+    });
+  });
+  useEffect(() => () => attention.drop(source), [attention, source]);
+}
+
+export function useAttentionCount(): number {
+  const attention = useAttentionStore();
+  const subscribe = useCallback(
+    (onChange: () => void) => reaction(() => attention.count, onChange),
+    [attention],
+  );
+  return useSyncExternalStore(subscribe, () => attention.count);
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useText } from '../../../../i18n';
+import { Inline, Screen, Stack, useIsWide } from '../../../../ui';
+import { AttentionList } from './AttentionList';
+import { Menu } from './Menu';
+import { homeText } from './text';
+
+export function ConsoleScreen(): ReactNode {
+  const isWide = useIsWide();
+  const Panes = isWide ? Inline : Stack;
+  return (
+    <Screen title={useText(homeText).console} wide>
+      <Panes gap="xl" align="stretch">
+        <Stack grow={isWide}>
+          <AttentionList />
+        </Stack>
+        <Stack gap="xl" grow={isWide}>
+          <Menu />
+        </Stack>
+      </Panes>
+    </Screen>
+  );
+}

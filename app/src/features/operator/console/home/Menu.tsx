@@ -1,0 +1,55 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Compass from 'lucide-react-native/icons/compass';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Package from 'lucide-react-native/icons/package';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type { ReactNode } from 'react';
+import { useText } from '../../../../i18n';
+import { Slot, useNavigator } from '../../../../navigation';
+import { Card, Row, Section } from '../../../../ui';
+import { menuText } from './menuText';
+
+function Group({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Section title={title}>
+      <Card padding="rows">{children}</Card>
+    </Section>
+  );
+}
+
+export function Menu(): ReactNode {
+  const { groups, ...text } = useText(menuText);
+  const go = useNavigator();
+  return (
+    <>
+      <Group title={groups.rides}>
+        <Slot name="consoleRides" with={{}} />
+      </Group>
+      <Group title={groups.selling}>
+        <Row icon={Package} {...text.orders} onPress={() => go.navigate('ConsoleOrders')} />
+        <Row icon={ShoppingBag} {...text.products} onPress={() => go.navigate('ConsoleProducts')} />
+        <Row
+          icon={CalendarDays}
+          {...text.slots}
+          onPress={() => go.navigate('ConsoleTours', { view: 'slots' })}
+        />
+        <Row
+          icon={Compass}
+          {...text.tours}
+          onPress={() => go.navigate('ConsoleTours', { view: 'tours' })}
+        />
+      </Group>
+      <Group title={groups.people}>
+        <Slot name="consolePeople" with={{}} />
+      </Group>
+      <Group title={groups.setup}>
+        <Row icon={Calculator} {...text.fares} onPress={() => go.navigate('ConsoleFares')} />
+        <Row icon={LandPlot} {...text.tariff} onPress={() => go.navigate('ConsoleTariff')} />
+        <Row icon={MapPin} {...text.places} onPress={() => go.navigate('ConsolePlaces')} />
+        <Slot name="consoleSetup" with={{}} />
+      </Group>
+    </>
+  );
+}
