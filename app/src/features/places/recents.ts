@@ -7,7 +7,7 @@ const STORAGE_KEY = 'recentPlaces';
 const MAX_RECENTS = 4;
 
 /** A place of the gazetteer is kept by its id, so that a correction reaches it. */
-export type Recent = string | PickedPlace;
+type Recent = string | PickedPlace;
 
 const keyOf = (recent: Recent): string => (typeof recent === 'string' ? recent : recent.address);
 
