@@ -16,7 +16,7 @@ const KIND_WORDS: Partial<Record<PlaceKind, string[]>> = {
   church: ['church', 'iglesia'],
 };
 
-const FIELDS = ['names', 'kind', 'locality'];
+const FIELDS = ['names', 'kind', 'locality', 'island'];
 const MAX_QUERY_WORDS = 10;
 
 /** Tried in turn until one finds something: as typed, then misspelt, then with words to spare. */
@@ -52,6 +52,12 @@ function textOf({ id, place, names }: Entry<KnownPlace>, field: string): string 
   return [...names.flat(), ...runTogether].join(' ');
 }
 
+/** By itself, an island or the first letters of a locality would match half of all places. */
+function fieldsFor([first = '', ...rest]: string[]): string[] {
+  if (rest.length > 0) return FIELDS;
+  return first.length > 3 ? ['names', 'kind', 'locality'] : ['names'];
+}
+
 /** How well a match answers the query. Lower is better, and distance decides among equals. */
 function rankOf(
   { place, names, keys }: Entry<KnownPlace>,
@@ -79,7 +85,7 @@ export function indexPlaces<Found extends KnownPlace>(
     return { id, place, names: names.map(wordsOf), keys: names.map(keyOf) };
   });
   const index = new MiniSearch<Entry<Found>>({
-    fields: [...FIELDS, 'island'],
+    fields: FIELDS,
     extractField: textOf,
     processTerm: spellingsOf,
     searchOptions: { processTerm: (word) => word },
@@ -87,8 +93,7 @@ export function indexPlaces<Found extends KnownPlace>(
   index.addAll(entries);
 
   function matchesOf(words: string[]): SearchResult[] {
-    // An island only narrows a search. By itself it would match half of all places.
-    const fields = words.length > 1 ? [...FIELDS, 'island'] : FIELDS;
+    const fields = fieldsFor(words);
     for (const optionsFor of ATTEMPTS) {
       const matches = index.search(words.join(' '), { fields, ...optionsFor(words.length) });
       if (matches.length > 0) return matches;
