@@ -38,6 +38,8 @@ export const storeText = translated({
     subtotal: 'Subtotal',
     deliveryFee: 'Delivery fee',
     placeOrder: 'Place order',
+    interrupted:
+      'This order may already have reached us.\nPlace it again as it is: it will not be ordered twice.',
     order: (reference: string) => `Order ${reference}`,
     stepsOf: (done: number, all: number) => `Step ${done} of ${all}`,
     receipt: 'Receipt',
@@ -85,6 +87,8 @@ export const storeText = translated({
     subtotal: 'Subtotal',
     deliveryFee: 'Envío',
     placeOrder: 'Hacer pedido',
+    interrupted:
+      'Puede que este pedido ya nos haya llegado.\nEnvíalo de nuevo tal como está: no se pedirá dos veces.',
     order: (reference) => `Pedido ${reference}`,
     stepsOf: (done, all) => `Paso ${done} de ${all}`,
     receipt: 'Recibo',

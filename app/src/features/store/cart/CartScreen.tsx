@@ -71,6 +71,7 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
   }
   return (
     <Screen title={text.cart} footer={<PlaceOrder {...checkout} />}>
+      {cart.wasInterrupted && <Banner tone="warning" message={text.interrupted} />}
       <LineEditor lines={lines} onChange={(productId, qty) => cart.setQuantity(productId, qty)} />
       <FulfilmentFields {...choices} onChange={(edit) => cart.change(edit)}>
         {choices.fulfilment === 'pickup' ? <OfficeCard /> : <SavedAddresses />}

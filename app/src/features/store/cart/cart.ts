@@ -41,6 +41,8 @@ const StoredContents = type('string.json.parse').to(Contents);
 
 class Cart {
   isRestored = false;
+  /** The app was closed while an order was unanswered, so its owner must be told of the doubt. */
+  wasInterrupted = false;
   contents: Contents = {
     lines: [],
     fulfilment: 'delivery',
@@ -95,6 +97,7 @@ class Cart {
   /** Any change makes it another order than the one that went unanswered. */
   change(edit: Partial<Contents>): void {
     this.contents = { ...this.contents, unanswered: null, ...edit };
+    this.wasInterrupted = false;
     void this.storage.setItem(STORAGE_KEY, JSON.stringify(this.contents));
   }
 
@@ -122,6 +125,7 @@ class Cart {
   private restore(stored: string | null): void {
     const contents = StoredContents(stored);
     if (!(contents instanceof type.errors)) this.contents = contents;
+    this.wasInterrupted = this.contents.unanswered !== null;
     this.isRestored = true;
   }
 }

@@ -51,7 +51,7 @@ export function useCheckout(): Checkout {
     try {
       const order = await cart.place({ ...choices, lines: wanted, total: totals.total }, context);
       keepOrder(client, order);
-      navigator.replace('Order', { id: order.id });
+      if (navigator.isFocused()) navigator.replace('Order', { id: order.id });
       cart.empty();
     } finally {
       void client.cache.refresh('store');

@@ -6,7 +6,8 @@ export function useFinish(): () => void {
   const { cache } = useClient();
   const navigator = useNavigator();
   return () => {
-    navigator.goBack();
+    // The operator may have left already, while the server was answering.
+    if (navigator.isFocused()) navigator.goBack();
     void cache.refresh('store');
   };
 }

@@ -3,7 +3,7 @@ import type { Fulfilment, Order, Totals } from '@island-ride/core/store';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonText, useDates, useText } from '../../../i18n';
-import { Card, Fact, Inline, makeStyles, Price, Section, Text } from '../../../ui';
+import { Card, Fact, makeStyles, Price, Section, Text } from '../../../ui';
 import { PaymentStatus } from '../../payments';
 import { storeText } from '../text';
 
@@ -46,10 +46,9 @@ export function OrderReceipt({
     <Section title={text.receipt} action={date}>
       <Card>
         {order.lines.map(({ productId, qty, name, unitPrice }) => (
-          <Inline key={productId} gap="md" align="flex-start">
-            <Text size="small" style={styles.name}>{`${qty} × ${name}`}</Text>
+          <Fact key={productId} label={`${qty} × ${name}`}>
             <Price amount={times(unitPrice, qty)} size="small" />
-          </Inline>
+          </Fact>
         ))}
         <View style={styles.rule} />
         <TotalsFacts {...order} />
@@ -63,6 +62,5 @@ export function OrderReceipt({
 }
 
 const useStyles = makeStyles((colors) => ({
-  name: { flex: 1, minWidth: '50%' },
   rule: { height: 1, backgroundColor: colors.divider },
 }));

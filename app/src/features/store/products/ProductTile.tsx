@@ -2,21 +2,20 @@ import type { Product } from '@island-ride/core/store';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { putAnswer, useClient } from '../../../api';
-import { useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
-import { Price, space, Text, Touchable, usePriceText } from '../../../ui';
+import { Price, space, Status, Text, Touchable, usePriceText } from '../../../ui';
 import { Photo } from '../../photos';
-import { storeText } from '../text';
 import { PRODUCT_PHOTO } from './ProductPhoto';
-import { LOW_STOCK, StockStatus } from './StockStatus';
+import { LOW_STOCK, useStockStatus } from './StockStatus';
 
 export const ProductTile = memo(function ProductTile({ product }: { product: Product }): ReactNode {
   const { id, name, price, stock, photoUrl } = product;
   const client = useClient();
   const navigator = useNavigator();
-  const text = useText(storeText);
+  const status = useStockStatus(stock);
   const priceText = usePriceText();
-  const label = [name, priceText(price), stock === 0 && text.soldOut].filter(Boolean).join(', ');
+  const isScarce = stock <= LOW_STOCK;
+  const label = [name, priceText(price), isScarce && status.label].filter(Boolean).join(', ');
 
   function open(): void {
     putAnswer(client, ['store.products.get', { id }], product);
@@ -32,9 +31,9 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
         </Text>
         <Price amount={price} bold />
       </View>
-      {stock <= LOW_STOCK && (
+      {isScarce && (
         <View style={styles.flag}>
-          <StockStatus stock={stock} />
+          <Status {...status} />
         </View>
       )}
     </Touchable>

@@ -5,7 +5,6 @@ import { type ReactNode, useState } from 'react';
 import { useRead } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
 import {
-  Avatar,
   Card,
   Choice,
   Dialog,
@@ -43,7 +42,6 @@ function AccountSearch({ onChange }: Props): ReactNode {
         {({ id, fullName, phone, email }) => (
           <Row
             key={id}
-            leading={<Avatar name={fullName} />}
             title={fullName}
             detail={`${formatPhone(phone)}\n${email}`}
             onPress={() => onChange({ userId: id, fullName, phone })}

@@ -24,6 +24,8 @@ import { ExportButton } from '../../../spreadsheets';
 import { OrderStatusBadge } from '../../orders/OrderProgress';
 import { ordersText } from './text';
 
+const MIN_SEARCH_WIDTH = 210;
+
 function OrderSummary({ order }: { order: Order }): ReactNode {
   const fulfilment = useText(ORDER_WORDS).fulfilments[order.fulfilment];
   const when = useDates().dayAndTime(order.createdAt);
@@ -88,21 +90,24 @@ export function OrdersScreen(): ReactNode {
         open={{ label: (order) => `${order.reference}, ${order.customer.fullName}`, onPress: open }}
         header={
           <>
-            <SearchInput label={text.search} value={search} onChange={find} />
-            <Inline spread wrap align="flex-end">
-              <Choice
-                hideLabel
-                label={text.show}
-                options={[
-                  { value: 'open', label: text.only.open },
-                  { value: 'unsettled', label: text.only.unsettled },
-                  { value: undefined, label: common.all },
-                ]}
-                value={only}
-                onChange={(chosen) => setFilter({ search, only: chosen })}
-              />
+            <Inline wrap>
+              <Stack grow style={{ minWidth: MIN_SEARCH_WIDTH }}>
+                <SearchInput label={text.search} value={search} onChange={find} />
+              </Stack>
               <ExportButton download={() => client.api.store.console.orders.export(filter)} />
             </Inline>
+
+            <Choice
+              hideLabel
+              label={text.show}
+              options={[
+                { value: 'open', label: text.only.open },
+                { value: 'unsettled', label: text.only.unsettled },
+                { value: undefined, label: common.all },
+              ]}
+              value={only}
+              onChange={(chosen) => setFilter({ search, only: chosen })}
+            />
           </>
         }
         empty={

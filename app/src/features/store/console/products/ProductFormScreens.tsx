@@ -1,11 +1,19 @@
 import { isRefusal } from '@island-ride/core/api';
 import { NewProduct, type Product } from '@island-ride/core/store';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { type Attempt, useClient, useRead } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
 import type { ScreenProps } from '../../../../navigation';
-import { ActionButton, editsIn, Screen, SubmitButton, UnsavedGuard, useForm } from '../../../../ui';
+import {
+  ActionButton,
+  editsIn,
+  Screen,
+  SubmitButton,
+  UnsavedGuard,
+  useField,
+  useForm,
+} from '../../../../ui';
 import { OnceFresh } from '../OnceFresh';
 import { useFinish } from '../useFinish';
 import { ProductFields } from './ProductFields';
@@ -41,17 +49,27 @@ function EditProduct({ product: { id, ...current } }: { product: Product }): Rea
   const text = useText(productsText);
   const common = useText(commonText);
   const finish = useFinish();
-  const [opened] = useState<NewProduct>(current);
-  const [stockWas, setStockWas] = useState(opened.stock);
   const [isDeleting, setDeleting] = useState(false);
-  const form = useForm(NewProduct, opened);
+  const form = useForm(NewProduct, current);
+  const stock = useField(form, 'stock');
+  const stockWas = form.formState.defaultValues?.stock;
+  const isRecounted = stock.value !== stockWas;
+
+  // The field follows sales until the operator types a figure of their own.
+  const followSales = useEffectEvent((defaultValue: number) => {
+    if (!isRecounted) form.resetField('stock', { defaultValue });
+  });
+  useEffect(() => followSales(current.stock), [current.stock]);
 
   async function save(values: NewProduct): Promise<void> {
     try {
       await products.edit({ id, stockWas, ...editsIn(form, values) });
     } catch (error) {
       // The refusal shows the operator the new stock, so saving again is a decision made on it.
-      if (isRefusal(error, 'STOCK_CHANGED')) setStockWas(Number(error.data?.stock));
+      if (isRefusal(error, 'STOCK_CHANGED')) {
+        form.resetField('stock', { defaultValue: Number(error.data?.stock) });
+        stock.onChange(values.stock);
+      }
       throw error;
     }
     finish();
@@ -67,7 +85,7 @@ function EditProduct({ product: { id, ...current } }: { product: Product }): Rea
     }
   }
 
-  const hasSold = current.stock !== opened.stock;
+  const hasSold = isRecounted && current.stock !== stockWas;
   return (
     <Screen
       title={text.edit}
