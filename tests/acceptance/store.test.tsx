@@ -95,7 +95,7 @@ test('an order that was never opened can be read offline', async () => {
   await launch(phone);
   await phone.tap(/^Bookings/);
   await phone.tap('Orders');
-  await phone.tap(/^Order S1001/);
+  await phone.tap(/S1001/);
 
   expect(await phone.screen.findByRole('button', { name: 'Cancel order' })).toBeDisabled();
 });

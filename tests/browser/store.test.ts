@@ -14,7 +14,7 @@ async function choose(tab, button, file) {
 function priceList(rumPrice) {
   const rows = [
     'Name;Category;Price;Stock',
-    `Cane rum;Drinks;${rumPrice};6`,
+    `Cane rum;Drinks;${rumPrice};4`,
     'Nevis honey;;30,00;',
   ];
   return { name: 'prices.csv', mimeType: 'text/csv', buffer: Buffer.from(rows.join('\r\n')) };
@@ -59,17 +59,18 @@ test('an operator stocks the store, a visitor signs in to order, and the operato
     desk.tap('Export CSV'),
   ]);
   expect(await readFile(await download.path(), 'utf8')).toMatch(
-    /^\ufeffName,.*\r\nCane rum,Drinks,95.00,6,/,
+    /^\ufeffName,.*\r\nCane rum,Drinks,95.00,4,/,
   );
 
   const { email } = await world.rider({ fullName: 'Ann Liburd' });
   const phone = await open({ path: '/app/store' });
   await phone.tap('Look around first');
-  await phone.tap('Pantry');
   await phone.page.waitForFunction(
     () => document.querySelector('img[src*="/photos/"]')?.naturalWidth > 0,
   );
   await phone.check('store');
+  await phone.tap('Pantry');
+  await phone.control(/^Cane rum/).waitFor({ state: 'detached' });
   await phone.tap('Nevis honey, EC$30.00');
   await phone.tap('Quantity: more');
   await phone.check('product');
@@ -103,6 +104,11 @@ test('an operator stocks the store, a visitor signs in to order, and the operato
   await desk.tap('Mark as completed');
   await phone.sees('Completed');
   await phone.sees(/^Paid$/);
+  await phone.tap('Back');
+  await phone.tap(/^Bookings/);
+  await phone.tap('Orders');
+  await phone.control(/S1001, Completed/).waitFor();
+  await phone.check('bookings-orders');
 });
 
 test("an operator renames a product as it sells, then takes, edits and deletes a caller's order", async ({
@@ -162,7 +168,9 @@ test("an operator renames a product as it sells, then takes, edits and deletes a
   await desk.check('console-order-cancelled');
   await desk.tap('Delete order');
   await desk.tap('Yes, delete it');
-  await desk.control('Take an order').waitFor();
+  await desk.tap('All');
+  await desk.control(/^S1001/).waitFor();
+  await desk.check('console-orders-phone');
   expect((await shop.orders.list({})).items).toMatchObject([{ reference: 'S1001' }]);
   expect(await shop.stockOf(product)).toBe(20);
 });

@@ -1,6 +1,6 @@
 import { at, box, disc, line, repeat, shape } from '../tourPictures/scenery';
 import { HALF_COCONUT, STEAM } from './pantry';
-import { CREAM, GOLD, hibiscus, leaf, oval, SEA, shadow, solid, studio } from './studio';
+import { CREAM, GOLD, hibiscus, leaf, oval, shadow, solid, studio } from './studio';
 
 const CLAY = '#C2603A';
 const DARK_CLAY = '#8F3F22';

@@ -1,9 +1,10 @@
+import { PAYMENT_WORDS } from '@island-ride/core/payments';
 import { listLines, type Order, ORDER_WORDS } from '@island-ride/core/store';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 import { useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
-import { Card, EmptyState, Inline, PagedList, Price, Stack, Text } from '../../../ui';
+import { Card, EmptyState, Inline, PagedList, Price, Stack, Text, usePriceText } from '../../../ui';
 import { PaymentStatus } from '../../payments';
 import { BrowseButton } from '../BrowseButton';
 import { storeText } from '../text';
@@ -12,13 +13,17 @@ import { OrderStatusBadge } from './OrderProgress';
 
 function OrderCard({ order }: { order: Order }): ReactNode {
   const navigator = useNavigator();
-  const title = useText(storeText).order(order.reference);
+  const priceText = usePriceText();
+  const { refund_due } = useText(PAYMENT_WORDS);
+  const refund = order.paymentState === 'refund_due' && refund_due;
   const status = useText(ORDER_WORDS).statuses[order.status];
   const when = useDates().dayAndTime(order.createdAt);
   const items = listLines(order.lines);
   return (
     <Card
-      label={[title, status, items, when].join(', ')}
+      label={[items, when, order.reference, status, refund, priceText(order.total)]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigator.navigate('Order', { id: order.id })}
     >
       <Stack gap="xs">
@@ -30,7 +35,7 @@ function OrderCard({ order }: { order: Order }): ReactNode {
       <Inline spread wrap>
         <Inline wrap style={{ flexShrink: 1 }}>
           <OrderStatusBadge status={order.status} />
-          {order.paymentState === 'refund_due' && <PaymentStatus booking={order} />}
+          {refund && <PaymentStatus booking={order} />}
         </Inline>
         <Price amount={order.total} bold />
       </Inline>

@@ -15,6 +15,7 @@ import {
   Text,
   usePriceText,
 } from '../../../ui';
+import { useNewsSeen } from '../../notifications';
 import { OfficeCard } from '../../office';
 import { storeText } from '../text';
 import { keepOrder } from './keeping';
@@ -24,6 +25,7 @@ import { OrderReceipt } from './OrderReceipt';
 function OrderDetails({ order }: { order: Order }): ReactNode {
   const text = useText(storeText);
   const priceText = usePriceText();
+  useNewsSeen(order);
   const isOpen = orderAllows(order, 'cancelAsOperator');
   const isUnderWay = isOpen && !orderAllows(order, 'cancelAsCustomer');
   return (
