@@ -1,5 +1,5 @@
+import type { WebSocket } from '@fastify/websocket';
 import type { Ports } from '@island-ride/server/ports';
-import type { WebSocket } from 'ws';
 import type { PanelNews, SentCode } from '../demo/panel';
 import { codeIn, createMailbox, createPushBox } from './standIns';
 
