@@ -76,7 +76,7 @@ await runProgram(async () => {
   onShutdown(async () => {
     for (const stop of stops) await stop();
   });
-  stopWhenOrphaned();
+  if (process.env.npm_lifecycle_event === 'dev') stopWhenOrphaned();
   const settings = await readDevSettings(process.argv.slice(2), process.env);
   const metro = await startMetro(settings.publicUrl);
   stops.push(metro.stop);
