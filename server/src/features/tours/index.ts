@@ -1,4 +1,4 @@
-export { countTourRefundsDue } from './guests';
+export { countTourRefundsDue, findGuests } from './guests';
 export { eraseTourBookings, exportTourBookings, tourBookingsBlockingDeletion } from './privacy';
 export { readBooking as readTourBooking } from './reading';
 export { startTours } from './routes';
