@@ -1,6 +1,6 @@
 import { sum, times } from '@island-ride/core/money';
 
-export const HONEY = { name: 'Nevis honey', category: 'Pantry', price: '28.50', stock: 10 };
+const HONEY = { name: 'Nevis honey', category: 'Pantry', price: '28.50', stock: 10 };
 export const CALLER = { fullName: 'Eunice Hanley', phone: '465-2521' };
 
 /** The operator's side of the store, with shortcuts for what most tests need. */

@@ -24,7 +24,7 @@ const CartLine = type({
   unitPrice: Money,
   photoUrl: 'string',
 });
-export type CartLine = typeof CartLine.infer;
+type CartLine = typeof CartLine.infer;
 
 const Contents = type({
   lines: CartLine.array(),

@@ -1,5 +1,6 @@
 import { isRefusal } from '@island-ride/core/api';
 import { mostAvailable, type Product } from '@island-ride/core/store';
+import { SECOND } from '@island-ride/core/time';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { observer } from 'mobx-react-lite';
@@ -70,7 +71,8 @@ const AddToCart = observer(function AddToCart({ product }: { product: Product })
 
   function add(): void {
     cart.add(product, qty);
-    toast(text.added(product.name));
+    // Brief, as it lies over the cart's button.
+    toast(text.added(product.name), { duration: 2 * SECOND });
     browse();
   }
 

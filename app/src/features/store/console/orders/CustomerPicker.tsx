@@ -17,7 +17,7 @@ import {
 import { Matches, MAX_MATCHES } from './Matches';
 import { ordersText } from './text';
 
-export interface Customer extends PhoneCustomer {
+interface Customer extends PhoneCustomer {
   /** Null for a caller who has no account. */
   userId: string | null;
 }
