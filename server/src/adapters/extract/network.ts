@@ -18,7 +18,13 @@ export interface Network {
   junctionCount: number;
   stretches: Stretch[];
   starts: Uint32Array;
-  links: { stretch: Uint32Array; target: Uint32Array; cost: Float32Array; isOpen: Uint8Array };
+  links: {
+    stretch: Uint32Array;
+    target: Uint32Array;
+    cost: Float32Array;
+    leadsOut: Uint8Array;
+    leadsIn: Uint8Array;
+  };
 }
 
 function networkOf(stretches: Stretch[]): Network {
@@ -38,7 +44,8 @@ function networkOf(stretches: Stretch[]): Network {
     stretch: new Uint32Array(total),
     target: new Uint32Array(total),
     cost: new Float32Array(total),
-    isOpen: new Uint8Array(total),
+    leadsOut: new Uint8Array(total),
+    leadsIn: new Uint8Array(total),
   };
   stretches.forEach((stretch, index) => {
     const cost = costOf(stretch);
@@ -47,7 +54,8 @@ function networkOf(stretches: Stretch[]): Network {
       links.stretch[link] = index;
       links.target[link] = otherEnd(stretch, end);
       links.cost[link] = cost;
-      links.isOpen[link] = Number(leadsFrom(stretch, end));
+      links.leadsOut[link] = Number(leadsFrom(stretch, end));
+      links.leadsIn[link] = Number(leadsTo(stretch, end));
     }
   });
   return { junctionCount, stretches, starts, links };

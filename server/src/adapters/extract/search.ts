@@ -74,7 +74,7 @@ function asGraph(
     forEachLinkedNode(fromId, visit) {
       const here = Number(fromId);
       for (let link = starts[here] ?? 0; link < (starts[here + 1] ?? 0); link++) {
-        if (!links.isOpen[link]) continue;
+        if (!links.leadsOut[link]) continue;
         const toId = links.target[link] ?? 0;
         visit(getNode(toId), { id: '', fromId, toId, data: links.cost[link] ?? 0 });
       }
@@ -102,9 +102,7 @@ export function createSearch(network: Network): (from: Spot, to: Spot) => Leg[] 
     const added = [...halves(from, start), ...arrivals];
     if (from.stretch === to.stretch) added.push(shortHop(from, start, to, goal));
 
-    const leastCost = leastCostTo(
-      arrivals.map((half) => ({ junction: otherEnd(half, goal), cost: costOf(half) })),
-    );
+    const leastCost = leastCostTo(goal, arrivals);
     const finder = aStar(asGraph(network, added, goal), {
       oriented: true,
       distance: (_from, _to, link) => link.data,
