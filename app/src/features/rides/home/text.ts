@@ -26,7 +26,7 @@ export const homeText = translated({
     noRides: 'Aún no hay viajes. ¿Adónde vas?',
     noRidesHint: 'Ves la tarifa antes de reservar.',
     bookedAhead: 'Viajes programados',
-    noBookings: 'Aún no hay reservas',
+    noBookings: 'Aún no tienes reservas',
     bookRide: 'Pedir un taxi',
   },
 });
