@@ -1,2 +1,3 @@
+export * from './closures';
 export * from './contract';
 export * from './refusals';

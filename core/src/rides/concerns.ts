@@ -14,8 +14,8 @@ export const CONCERNS = [
 ] as const;
 export type Concern = (typeof CONCERNS)[number];
 
-/** These will not come right unless the office acts. */
-export const STUCK: readonly Concern[] = ['silent', 'overdue', 'disputed', 'unpaid'];
+/** Matching may yet see to the other two. These will not come right unless the office acts. */
+export const STUCK: readonly Concern[] = ['missed', 'silent', 'overdue', 'disputed', 'unpaid'];
 
 /** Longer than a drive through a dead spot. */
 const SILENT_AFTER = 5 * MINUTE;

@@ -9,3 +9,4 @@ export * from './schedule';
 export * from './schemas';
 export * from './status';
 export * from './track';
+export * from './words';

@@ -20,5 +20,6 @@ export const rideRefusals = defineRefusals({
   TOO_EARLY_TO_SET_OFF: [409, 'You can set off from 60 minutes before the pickup time'],
   DRIVER_UNAVAILABLE: [409, 'That driver cannot take this ride now'],
   TOO_MANY_RECEIPTS: [429, 'Too many receipts were e-mailed. Try again in an hour'],
+  TOO_MANY_RIDES_TO_EXPORT: [422, 'That period has over {max} rides. Choose a shorter one'],
   RIDE_IS_LIVE: [409, 'Ride {reference} must end first'],
 });

@@ -6,6 +6,7 @@ import { EditSavedPlaceScreen, NewSavedPlaceScreen } from './saved/SavedPlaceScr
 import { SavedPlacesSection } from './saved/SavedPlacesSection';
 
 export { Car } from './Car';
+export { useGeocoder } from './gazetteer';
 export { useHere } from './here';
 export { savedPlaceIcon } from './icons';
 export { InlineMap } from './InlineMap';

@@ -22,6 +22,7 @@ export const rides: Wordings<typeof rideRefusals> = {
     TOO_EARLY_TO_SET_OFF: 'You can set off from 60 minutes before the pickup time.',
     DRIVER_UNAVAILABLE: 'That driver cannot take this ride now.',
     TOO_MANY_RECEIPTS: 'Too many receipts were e-mailed. Try again in an hour.',
+    TOO_MANY_RIDES_TO_EXPORT: 'That period has over {max} rides. Choose a shorter one.',
     RIDE_IS_LIVE: 'Ride {reference} must end first.',
   },
   es: {
@@ -44,6 +45,7 @@ export const rides: Wordings<typeof rideRefusals> = {
     TOO_EARLY_TO_SET_OFF: 'Puedes salir desde 60 minutos antes de la recogida.',
     DRIVER_UNAVAILABLE: 'Ese conductor no puede tomar este viaje ahora.',
     TOO_MANY_RECEIPTS: 'Se enviaron demasiados recibos. Inténtalo dentro de una hora.',
+    TOO_MANY_RIDES_TO_EXPORT: 'Ese periodo tiene más de {max} viajes. Elige uno más corto.',
     RIDE_IS_LIVE: 'Primero debe terminar el viaje {reference}.',
   },
 };

@@ -1,2 +1,2 @@
-export { checkIslandOpen } from './closures';
+export { addClosure, checkIslandOpen, readClosure, removeClosure } from './closures';
 export { startClosures } from './routes';

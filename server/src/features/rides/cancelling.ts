@@ -13,16 +13,20 @@ interface Cancellation {
   reason?: string;
 }
 
-/** Cancels a locked ride, and tells each member but the one who did it. */
+/**
+ * Cancels a locked ride, and tells each member but the one who did it. A notice outlives an
+ * erasure, so it quotes the reason only where that `isPublic`.
+ */
 export async function endAsCancelled(
   tx: Change,
   ride: RideRow,
   by: Party,
   reason: string | null,
+  { isPublic = false } = {},
 ): Promise<void> {
   const moving = { move: by === 'operator' ? 'callOff' : 'cancel', by } as const;
   await moveRide(tx, ride, moving, { ended_at: tx.now, ended_by: by, cancel_reason: reason });
-  await notify(tx, ...tripNotices.cancelled(ride, by));
+  await notify(tx, ...tripNotices.cancelled(ride, by, isPublic ? reason : null));
 }
 
 /** The office may cancel at any stage. The check of role is left to the route. */

@@ -8,6 +8,8 @@ import type { RideRow } from './tables';
 /** Each is followed by the ride's reference. */
 const DEEDS = translated({
   en: {
+    booked: 'Took a call and booked ride',
+    told: 'Told the caller of the cancellation of ride',
     cancelled: 'Cancelled ride',
     moved: 'Moved ride',
     offered: 'Chose a driver for ride',
@@ -17,6 +19,8 @@ const DEEDS = translated({
     failed: 'Recorded a failed card for ride',
   },
   es: {
+    booked: 'Atendió una llamada y reservó el viaje',
+    told: 'Avisó por teléfono de la cancelación del viaje',
     cancelled: 'Canceló el viaje',
     moved: 'Cambió la hora del viaje',
     offered: 'Eligió conductor para el viaje',

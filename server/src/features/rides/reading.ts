@@ -17,6 +17,9 @@ interface RideWithPeople extends RideRow {
   my_stars: number | null;
 }
 
+/** When a ride is or was wanted, whether booked ahead or for now. */
+export const PICKUP_TIME = sql<Date>`coalesce(pickup_at, requested_at)`;
+
 export function rideReference(ride: Pick<RideRow, 'seq'>): string {
   return `R${ride.seq}`;
 }
@@ -125,7 +128,7 @@ export async function listOpenRides(db: Db, rider: Caller): Promise<Ride[]> {
   const rows = await selectRides(db, rider)
     .where('rider_id', '=', rider.id)
     .where('ended_at', 'is', null)
-    .orderBy((eb) => eb.fn.coalesce('pickup_at', 'requested_at'))
+    .orderBy(PICKUP_TIME)
     .execute();
   return rows.map((row) => toRide(row, rider));
 }

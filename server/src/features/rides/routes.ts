@@ -26,18 +26,22 @@ interface Rides {
   recordFixes: Tracker['record'];
 }
 
+type RideRoute = <Input extends { id: string }>(
+  operation: (tx: Change, caller: Caller, input: Input) => Promise<void>,
+) => (call: Call<Input>) => Promise<Ride>;
+
+/** Makes routes that change a ride and answer with the ride as it then stands. */
+export function changingRide(services: Services): RideRoute {
+  return (operation) =>
+    async ({ caller, input }) => {
+      await change(services, (tx) => operation(tx, caller, input));
+      return readRide(services.db, caller, input.id);
+    };
+}
+
 function rideRoutes(services: Services, tracker: Tracker): Rides['routes'] {
   const { db, router } = services;
-
-  /** A route that changes a ride and answers with the ride as it then stands. */
-  function changing<Input extends { id: string }>(
-    operation: (tx: Change, caller: Caller, input: Input) => Promise<void>,
-  ): (call: Call<Input>) => Promise<Ride> {
-    return async ({ caller, input }) => {
-      await change(services, (tx) => operation(tx, caller, input));
-      return readRide(db, caller, input.id);
-    };
-  }
+  const changing = changingRide(services);
 
   return {
     book: ({ caller, input, attempt }) =>

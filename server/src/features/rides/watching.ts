@@ -2,7 +2,6 @@ import {
   type Concern,
   concernAbout,
   MISSED_UNTIL,
-  STUCK,
   UNPAID_AFTER,
   UNPAID_UNTIL,
   UNRESERVED_WITHIN,
@@ -11,19 +10,19 @@ import {
 import { earlier, later } from '@island-ride/core/time';
 import { sql } from 'kysely';
 import type { Change } from '../../change';
+import { PICKUP_TIME } from './reading';
 
-type Reader = Pick<Change, 'db' | 'now'>;
-
-export interface Watched extends WatchedRide {
+interface Watched extends WatchedRide {
   id: string;
+  seq: number;
   concern: Concern | null;
 }
 
 /** Live rides, those due within a day, and ended ones that are still a concern. Oldest first. */
-export async function watchRides({ db, now }: Reader): Promise<Watched[]> {
+export async function watchRides({ db, now }: Pick<Change, 'db' | 'now'>): Promise<Watched[]> {
   // Each arm has a partial index of its own, so none of them reads the rides of the past.
   const { rows } = await sql<Omit<Watched, 'concern'>>`
-    select id, rides.status, rider_id as "riderId", coalesce(driver_id, reserved_by) as "driverId",
+    select id, rides.seq, rides.status, rider_id as "riderId", coalesce(driver_id, reserved_by) as "driverId",
       duration_min as "durationMin", payment_state as "paymentState", ended_by as "endedBy", disputed,
       pickup_at as "pickupAt", accepted_at as "acceptedAt", arrived_at as "arrivedAt",
       started_at as "startedAt", ended_at as "endedAt", last_fix_at as "lastFixAt"
@@ -41,23 +40,8 @@ export async function watchRides({ db, now }: Reader): Promise<Watched[]> {
             and again.seq > rides.seq and again.requested_at >= rides.ended_at)
     ) rides
     left join drivers on drivers.user_id = rides.driver_id
-    order by coalesce(pickup_at, requested_at), rides.seq`.execute(db);
+    order by ${PICKUP_TIME}, rides.seq`.execute(db);
   return rows
     .map((ride) => ({ ...ride, concern: concernAbout(ride, now) }))
     .filter(({ endedAt, concern }) => !endedAt || concern);
-}
-
-/** `stuck` rides need the office. So does a `missed` caller, who has no app to say that no taxi is coming. */
-export async function countRidesOfConcern(
-  reader: Reader,
-): Promise<Record<'stuck' | 'missed' | 'unmatched' | 'unreserved', number>> {
-  const concerns = (await watchRides(reader)).flatMap(({ concern }) => concern ?? []);
-  const count = (...kinds: Concern[]): number =>
-    concerns.filter((concern) => kinds.includes(concern)).length;
-  return {
-    stuck: count(...STUCK),
-    missed: count('missed'),
-    unmatched: count('unmatched'),
-    unreserved: count('unreserved'),
-  };
 }

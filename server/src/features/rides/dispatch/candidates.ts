@@ -3,6 +3,7 @@ import {
   ASK_AGAIN_AFTER,
   type Commitment,
   type FreeDriver,
+  matchRides,
   type WaitingRide,
 } from '@island-ride/core/rides';
 import { earlier } from '@island-ride/core/time';
@@ -38,7 +39,7 @@ export async function readCommitments(
   }));
 }
 
-export async function readFreeDrivers(tx: Change): Promise<FreeDriver[]> {
+export async function readFreeDrivers(tx: Pick<Change, 'db' | 'now'>): Promise<FreeDriver[]> {
   const rows = await tx.db
     .selectFrom('drivers')
     .innerJoin('users', 'users.id', 'drivers.user_id')
@@ -92,4 +93,23 @@ export async function readUnwanted(tx: Change, rides: RideRow[]): Promise<Map<st
 
 export function toWaitingRide(ride: OpenRideRow, notFor: string[] = []): OpenRideRow & WaitingRide {
   return { ...ride, pickupAt: ride.pickup_at, durationMin: ride.duration_min, notFor };
+}
+
+/** The free drivers whom the office may offer a ride, each with their metres from its pickup. */
+export async function driversFor(
+  { db, now }: Pick<Change, 'db' | 'now'>,
+  rideId: string,
+): Promise<Map<string, number>> {
+  const rides = await db
+    .selectFrom('rides')
+    .selectAll()
+    .select(BARRED_DRIVERS.$castTo<string[]>().as('barred'))
+    .where('id', '=', rideId)
+    .where('status', '=', 'requested')
+    .$narrowType<{ pickup: NotNull; dropoff: NotNull }>()
+    .execute();
+  const waiting = rides.map((ride) => toWaitingRide(ride, ride.barred));
+  const free = await readFreeDrivers({ db, now });
+  const matches = free.flatMap((driver) => matchRides(waiting, [driver], now));
+  return new Map(matches.map(({ driver, metres }) => [driver.id, metres]));
 }

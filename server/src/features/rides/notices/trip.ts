@@ -81,15 +81,16 @@ export const tripNotices = {
     important: true,
   }),
 
-  cancelled: (ride: RideRow, by: Party): Notice[] => {
+  cancelled: (ride: RideRow, by: Party, reason: string | null): Notice[] => {
+    const why = reason ? ` ${reason}` : '';
     const wording = {
       en: {
         title: 'Ride cancelled',
-        body: `${CANCELLER[by].en} cancelled ride ${rideReference(ride)}.`,
+        body: `${CANCELLER[by].en} cancelled ride ${rideReference(ride)}.${why}`,
       },
       es: {
         title: 'Viaje cancelado',
-        body: `${CANCELLER[by].es} canceló el viaje ${rideReference(ride)}.`,
+        body: `${CANCELLER[by].es} canceló el viaje ${rideReference(ride)}.${why}`,
       },
     };
     // A booking that was confirmed in writing is cancelled in writing, whoever did it.

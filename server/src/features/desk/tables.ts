@@ -1,0 +1,10 @@
+import type { RideRow } from '../rides';
+
+declare module '../../db/tables' {
+  interface Tables {
+    /** Closures whose rides and slots have yet to be cancelled. */
+    closures_to_enforce: { closure_id: string };
+    /** Rides that a closure cancelled, whose callers the office has yet to phone. */
+    callers_to_tell: { ride_id: RideRow['id'] };
+  }
+}
