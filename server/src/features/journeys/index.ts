@@ -1,1 +1,4 @@
+export { exportJourneys } from './personalData';
+export { followReplacement } from './retiming';
 export { startJourneys } from './routes';
+export { askAboutRides } from './tourRides';
