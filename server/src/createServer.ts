@@ -8,7 +8,7 @@ import { startDesk } from './features/desk';
 import { startDrivers } from './features/drivers';
 import { startDuty } from './features/duty';
 import { startFares } from './features/fares';
-import { startJourneys } from './features/journeys';
+import { askAboutRides, startJourneys } from './features/journeys';
 import { startNotifications } from './features/notifications';
 import { startOffice } from './features/office';
 import { startOperator } from './features/operator';
@@ -18,7 +18,7 @@ import { startPrivacy } from './features/privacy';
 import { isRideMember, readWork, startRides } from './features/rides';
 import { startSafety } from './features/safety';
 import { startStore } from './features/store';
-import { startTours } from './features/tours';
+import { startTours, type TourHooks } from './features/tours';
 import { createHttp, type Handlers, registerRoutes, serviceRoutes } from './http';
 import { createJobs } from './jobs';
 import type { Ports } from './ports';
@@ -38,6 +38,7 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
   const jobs = createJobs(ports);
   const services: Services = { ...ports, settings, db, bus, jobs };
 
+  const tourHooks: TourHooks = { onPlansChanged: askAboutRides };
   const accounts = startAccounts(services);
   const rides = await startRides(services);
   const handlers: Handlers<Contract> = {
@@ -59,7 +60,7 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
     rides: rides.routes,
     safety: startSafety(services),
     store: startStore(services),
-    tours: startTours(services),
+    tours: startTours(services, tourHooks),
   };
 
   const http = await createHttp(ports, settings);

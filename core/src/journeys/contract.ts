@@ -1,8 +1,18 @@
 import { ById, pageOf, route } from '../protocol';
 import { Crossing, NewCrossing } from './crossings';
 import {
-  ArrivalRequest, BoatChange, LaterBoat, NewPassage, NewTourRide, OpenJourneys, Passage, PassageQuote,
-  PassageRequest, TimedQuote, TourRide, TourRideTerms,
+  ArrivalRequest,
+  BoatChange,
+  LaterBoat,
+  NewPassage,
+  NewTourRide,
+  OpenJourneys,
+  Passage,
+  PassageQuote,
+  PassageRequest,
+  TimedQuote,
+  TourRide,
+  TourRideTerms,
 } from './schemas';
 
 export const journeysContract = {

@@ -4,7 +4,15 @@ import { Money } from '../money';
 import { ChosenPlace, Island, islandAt, ISLANDS, Place } from '../places';
 import { requiredText, TimeOfDay } from '../protocol';
 import {
-  atIslandTime, DAY, islandDay, islandWeekday, iso, later, millis, MINUTE, type Moment,
+  atIslandTime,
+  DAY,
+  islandDay,
+  islandWeekday,
+  iso,
+  later,
+  millis,
+  MINUTE,
+  type Moment,
 } from '../time';
 import { journeyRefusals } from './refusals';
 
@@ -50,7 +58,8 @@ export const SHORE_OF = { 'St Kitts': 'stKitts', Nevis: 'nevis' } as const;
 export function checkPiers(crossing: NewCrossing): void {
   for (const island of ISLANDS) {
     const { pier } = crossing[SHORE_OF[island]];
-    if (islandAt(pier) !== island) throw journeyRefusals.PIER_ELSEWHERE({ pier: pier.address, island });
+    if (islandAt(pier) !== island)
+      throw journeyRefusals.PIER_ELSEWHERE({ pier: pier.address, island });
   }
 }
 

@@ -38,7 +38,12 @@ function islandLeft({ pickup, dropoff }: Ends): Island | null {
 }
 
 /** The week's connections by one crossing that need no start before `from`, soonest first. */
-export function connections(crossing: Crossing, trip: Ends, from: Moment, drive: DriveTime): Connection[] {
+export function connections(
+  crossing: Crossing,
+  trip: Ends,
+  from: Moment,
+  drive: DriveTime,
+): Connection[] {
   const island = islandLeft(trip);
   const sailings = island ? sailingsFrom(crossing, island, from) : [];
   if (!sailings[0]) return [];
@@ -77,12 +82,18 @@ export function bestConnections(
   const { pickup, pickupAt = now, arriveBy } = trip;
   const canBeReached = ({ sailing, leaveAt }: Connection): boolean =>
     isWalk(pickup, sailing.from) || millis(leaveAt) >= millis(now) + TAXI_WAIT;
-  const each = crossings.map((crossing) => connections(crossing, trip, pickupAt, drive).filter(canBeReached));
+  const each = crossings.map((crossing) =>
+    connections(crossing, trip, pickupAt, drive).filter(canBeReached),
+  );
 
   if (arriveBy === undefined) {
-    return each.flatMap((all) => all.slice(0, 1)).sort((a, b) => millis(a.arrivesAt) - millis(b.arrivesAt));
+    return each
+      .flatMap((all) => all.slice(0, 1))
+      .sort((a, b) => millis(a.arrivesAt) - millis(b.arrivesAt));
   }
   return each
-    .flatMap((all) => all.filter(({ arrivesAt }) => millis(arrivesAt) <= millis(arriveBy)).slice(-1))
+    .flatMap((all) =>
+      all.filter(({ arrivesAt }) => millis(arrivesAt) <= millis(arriveBy)).slice(-1),
+    )
     .sort((a, b) => millis(b.leaveAt) - millis(a.leaveAt));
 }

@@ -11,14 +11,20 @@ export const ArrivalRequest = QuoteRequest.omit('pickupAt').merge({ arriveBy: In
 export type ArrivalRequest = typeof ArrivalRequest.infer;
 
 /** With no `pickupAt` it is too late to book ahead, and the quote is for now. */
-export const TimedQuote = Quote.merge({ leaveBy: 'string', pickupAt: 'string | null', arrivesAt: 'string' });
+export const TimedQuote = Quote.merge({
+  leaveBy: 'string',
+  pickupAt: 'string | null',
+  arrivesAt: 'string',
+});
 export type TimedQuote = typeof TimedQuote.infer;
 
 /** The time and price that the rider saw, and the tour's start that they were worked out from. */
 export const TourRideTerms = NewRide.pick('pickupAt', 'fareEstimate').merge({ startsAt: Instant });
 export type TourRideTerms = typeof TourRideTerms.infer;
 
-export const NewTourRide = NewRide.pick('pickup', 'passengers', 'paymentMethod', 'note').merge(TourRideTerms);
+export const NewTourRide = NewRide.pick('pickup', 'passengers', 'paymentMethod', 'note').merge(
+  TourRideTerms,
+);
 export type NewTourRide = typeof NewTourRide.infer;
 
 export const TourRide = type({

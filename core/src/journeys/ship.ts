@@ -36,7 +36,12 @@ export function punctuality(call: ShipCall, backAt: Moment): Punctuality {
  * About when someone who sets off at a time reaches the port. It needs no server, since visitors
  * often have no roaming. Null where that takes a boat, and none is known.
  */
-export function backAtPort({ port }: ShipCall, from: Point, at: Moment, crossings: readonly Crossing[]): string | null {
+export function backAtPort(
+  { port }: ShipCall,
+  from: Point,
+  at: Moment,
+  crossings: readonly Crossing[],
+): string | null {
   if (islandAt(from) === islandAt(port)) {
     return iso(later(at, isWalk(from, port) ? 0 : drivingTime(from, port)));
   }

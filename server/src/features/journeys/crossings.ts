@@ -14,6 +14,11 @@ export async function listCrossings(db: Db): Promise<Crossing[]> {
 
 export async function lockCrossing(db: Db, id: string): Promise<Crossing> {
   return toCrossing(
-    await db.selectFrom('crossings').selectAll().where('id', '=', id).forUpdate().executeTakeFirstOrThrow(notFound),
+    await db
+      .selectFrom('crossings')
+      .selectAll()
+      .where('id', '=', id)
+      .forUpdate()
+      .executeTakeFirstOrThrow(notFound),
   );
 }

@@ -1,5 +1,12 @@
 import {
-  type BoatChange, isSameSailing, isWalk, journeyRefusals, type LaterBoat, meetsBoatAt, type Sailing, sailingsFrom,
+  type BoatChange,
+  isSameSailing,
+  isWalk,
+  journeyRefusals,
+  type LaterBoat,
+  meetsBoatAt,
+  type Sailing,
+  sailingsFrom,
 } from '@island-ride/core/journeys';
 import { millis } from '@island-ride/core/time';
 import type { Caller } from '../../caller';
@@ -25,7 +32,12 @@ async function boatsAfter({ db, now }: Reading, booked: Sailing): Promise<Sailin
     .sort((a, b) => millis(a.departsAt) - millis(b.departsAt));
 }
 
-export async function listLaterBoats(at: Reading, router: Router, rider: Caller, id: string): Promise<LaterBoat[]> {
+export async function listLaterBoats(
+  at: Reading,
+  router: Router,
+  rider: Caller,
+  id: string,
+): Promise<LaterBoat[]> {
   const { sailing, fromPier } = await readPassage(at.db, rider, id);
   if (!fromPier?.pickup || !fromPier.dropoff) return [];
   const { pickup, dropoff, passengers } = fromPier;

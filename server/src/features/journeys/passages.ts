@@ -1,6 +1,14 @@
-import { connections, isSameSailing, journeyRefusals, type NewPassage, type Passage, type PassageQuote } from '@island-ride/core/journeys';
+import {
+  connections,
+  isSameSailing,
+  journeyRefusals,
+  type NewPassage,
+  type Passage,
+  type PassageQuote,
+} from '@island-ride/core/journeys';
 import { refusals } from '@island-ride/core/protocol';
 import type { NewRide } from '@island-ride/core/rides';
+import { DAY, millis } from '@island-ride/core/time';
 import type { Selectable } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
@@ -32,7 +40,11 @@ export async function readPassage(db: Db, rider: Caller, id: string): Promise<Pa
 }
 
 export async function listOpenPassages(db: Db, rider: Caller): Promise<Passage[]> {
-  const openRides = db.selectFrom('rides').select('rides.id').where('rider_id', '=', rider.id).where('ended_at', 'is', null);
+  const openRides = db
+    .selectFrom('rides')
+    .select('rides.id')
+    .where('rider_id', '=', rider.id)
+    .where('ended_at', 'is', null);
   const rows = await db
     .selectFrom('passages')
     .selectAll()
@@ -48,19 +60,35 @@ export async function bookPassage(
   rider: Caller,
   { id, ...wanted }: NewPassage & { id: string },
 ): Promise<void> {
+  const from = Math.max(millis(tx.now), millis(wanted.departsAt) - DAY);
   const connection = (await listCrossings(tx.db))
     .filter((crossing) => crossing.id === wanted.crossingId)
-    .flatMap((crossing) => connections(crossing, wanted, tx.now, driveTimeBy(router)))
+    .flatMap((crossing) => connections(crossing, wanted, from, driveTimeBy(router)))
     .find(({ sailing }) => isSameSailing(sailing, wanted));
   if (!connection) throw journeyRefusals.BOAT_GONE();
 
-  const { toPier, sailing, fromPier, total } = await priceConnection(tx, router, wanted, connection);
+  const { toPier, sailing, fromPier, total } = await priceConnection(
+    tx,
+    router,
+    wanted,
+    connection,
+  );
   if (!toPier && !fromPier) throw journeyRefusals.NO_TAXI_NEEDED();
   if (total !== wanted.total) throw refusals.PRICE_CHANGED({ price: total });
 
   const { passengers, passenger, paymentMethod, note, flightNumber } = wanted;
-  const party = { riderId: rider.id, passengers, passenger, paymentMethod, note, shortNotice: true };
-  const book = async (taxi: PassageQuote['toPier'], more?: Partial<NewRide>): Promise<string | null> =>
+  const party = {
+    riderId: rider.id,
+    passengers,
+    passenger,
+    paymentMethod,
+    note,
+    shortNotice: true,
+  };
+  const book = async (
+    taxi: PassageQuote['toPier'],
+    more?: Partial<NewRide>,
+  ): Promise<string | null> =>
     taxi && (await bookRide(tx, router, { ...taxi, ...party, ...more })).id;
 
   await tx.db

@@ -1,7 +1,10 @@
 import type { Db } from '../../db';
 
 /** Nothing is needed to erase these: they are deleted with their user and their tour booking. */
-export async function exportJourneys(db: Db, userId: string): Promise<Record<'boatTrips' | 'ridesToTours', object[]>> {
+export async function exportJourneys(
+  db: Db,
+  userId: string,
+): Promise<Record<'boatTrips' | 'ridesToTours', object[]>> {
   return {
     boatTrips: await db
       .selectFrom('passages')

@@ -1,7 +1,15 @@
 import { shownFigures } from '@island-ride/core/fares';
 import {
-  type ArrivalRequest, bestConnections, type Connection, type DriveTime, isWalk, meetsBoatAt,
-  type PassageQuote, type PassageRequest, type TimedQuote, timeToArrive,
+  type ArrivalRequest,
+  bestConnections,
+  type Connection,
+  type DriveTime,
+  isWalk,
+  meetsBoatAt,
+  type PassageQuote,
+  type PassageRequest,
+  type TimedQuote,
+  timeToArrive,
 } from '@island-ride/core/journeys';
 import { sum, times } from '@island-ride/core/money';
 import { islandOfTrip, type Place } from '@island-ride/core/places';
@@ -20,7 +28,11 @@ export function driveTimeBy(router: Router): DriveTime {
   return (from, to) => shownFigures(router.route(from, to)).durationMin * MINUTE;
 }
 
-export async function quoteArrival(at: Reading, router: Router, { arriveBy, ...trip }: ArrivalRequest): Promise<TimedQuote> {
+export async function quoteArrival(
+  at: Reading,
+  router: Router,
+  { arriveBy, ...trip }: ArrivalRequest,
+): Promise<TimedQuote> {
   // The router is asked only about trips that a car can make.
   islandOfTrip(trip.pickup, trip.dropoff);
   const timing = timeToArrive(arriveBy, driveTimeBy(router)(trip.pickup, trip.dropoff), at.now);
@@ -29,11 +41,20 @@ export async function quoteArrival(at: Reading, router: Router, { arriveBy, ...t
   return { ...quote, ...timing };
 }
 
-export async function priceConnection(at: Reading, router: Router, trip: PassageRequest, connection: Connection): Promise<PassageQuote> {
+export async function priceConnection(
+  at: Reading,
+  router: Router,
+  trip: PassageRequest,
+  connection: Connection,
+): Promise<PassageQuote> {
   const { passengers } = trip;
   const { sailing, leaveAt } = connection;
 
-  async function taxi(pickup: Place, dropoff: Place, pickupAt: string): Promise<PassageQuote['toPier']> {
+  async function taxi(
+    pickup: Place,
+    dropoff: Place,
+    pickupAt: string,
+  ): Promise<PassageQuote['toPier']> {
     if (isWalk(pickup, dropoff)) return null;
     const leg = { pickup, dropoff, pickupAt };
     return { ...leg, ...(await quoteTrip(at, router, { ...leg, passengers })) };
@@ -59,7 +80,11 @@ export async function unlessRefused<Offer>(offers: Promise<Offer>[]): Promise<Of
   return open;
 }
 
-export async function quotePassages(at: Reading, router: Router, trip: PassageRequest): Promise<PassageQuote[]> {
+export async function quotePassages(
+  at: Reading,
+  router: Router,
+  trip: PassageRequest,
+): Promise<PassageQuote[]> {
   if (trip.pickupAt) checkPickupTime(trip.pickupAt, at.now, 0);
   const best = bestConnections(await listCrossings(at.db), trip, at.now, driveTimeBy(router));
   return unlessRefused(best.map((connection) => priceConnection(at, router, trip, connection)));

@@ -14,7 +14,11 @@ interface NewPlan {
 
 /** A ride that takes another's place also takes over its tour or its boat. */
 export async function followReplacement(tx: Change, oldId: string, newId: string): Promise<void> {
-  await tx.db.updateTable('tour_rides').set('ride_id', newId).where('ride_id', '=', oldId).execute();
+  await tx.db
+    .updateTable('tour_rides')
+    .set('ride_id', newId)
+    .where('ride_id', '=', oldId)
+    .execute();
   for (const taxi of ['to_pier_id', 'from_pier_id'] as const) {
     await tx.db.updateTable('passages').set(taxi, newId).where(taxi, '=', oldId).execute();
   }
@@ -24,13 +28,24 @@ export async function followReplacement(tx: Change, oldId: string, newId: string
  * Moves a locked ride to a new plan. One that cannot be moved, since it has a driver, was for now
  * or goes somewhere else, is cancelled and booked again.
  */
-export async function retimeRide(tx: Change, router: Router, rider: Caller, locked: RideRow, plan: NewPlan): Promise<void> {
+export async function retimeRide(
+  tx: Change,
+  router: Router,
+  rider: Caller,
+  locked: RideRow,
+  plan: NewPlan,
+): Promise<void> {
   const ride = locked as OpenRideRow;
   const { pickupAt, fareEstimate, dropoff = ride.dropoff } = plan;
   const canMove =
     canMoveRide(ride.status, 'reschedule', 'rider') && metresBetween(ride.dropoff, dropoff) === 0;
   if (canMove && ride.pickup_at && pickupAt) {
-    return rescheduleRide(tx, router, rider, { id: ride.id, pickupAt, fareEstimate, shortNotice: true });
+    return rescheduleRide(tx, router, rider, {
+      id: ride.id,
+      pickupAt,
+      fareEstimate,
+      shortNotice: true,
+    });
   }
 
   await endAsCancelled(tx, ride, 'rider', CANCEL_REASONS.rider[0]);

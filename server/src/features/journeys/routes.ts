@@ -9,7 +9,13 @@ import { changeBoat, listLaterBoats } from './laterBoats';
 import { bookPassage, listOpenPassages, readPassage } from './passages';
 import { quoteArrival, quotePassages, type Reading } from './quotes';
 import { addCrossing, deleteCrossing, editCrossing } from './timetable';
-import { bookTourRide, keepTourRide, listOpenTourRides, moveTourRide, readTourRide } from './tourRides';
+import {
+  bookTourRide,
+  keepTourRide,
+  listOpenTourRides,
+  moveTourRide,
+  readTourRide,
+} from './tourRides';
 
 export function startJourneys(services: Services): Handlers<Contract['journeys']> {
   const { db, router, clock } = services;
@@ -24,7 +30,9 @@ export function startJourneys(services: Services): Handlers<Contract['journeys']
     tourRides: {
       book: ({ caller, input, attempt }) =>
         change(services, async (tx) => {
-          const booked = await once(tx, attempt, (id) => bookTourRide(tx, router, caller, { ...input, id, bookingId: input.id }));
+          const booked = await once(tx, attempt, (id) =>
+            bookTourRide(tx, router, caller, { ...input, id, bookingId: input.id }),
+          );
           return readTourRide(tx.db, caller, booked);
         }),
       move: ({ caller, input }) =>
@@ -38,10 +46,13 @@ export function startJourneys(services: Services): Handlers<Contract['journeys']
       quote: async ({ input }) => wholeList(await quotePassages(reading(), router, input)),
       book: ({ caller, input, attempt }) =>
         change(services, async (tx) => {
-          const booked = await once(tx, attempt, (id) => bookPassage(tx, router, caller, { ...input, id }));
+          const booked = await once(tx, attempt, (id) =>
+            bookPassage(tx, router, caller, { ...input, id }),
+          );
           return readPassage(tx.db, caller, booked);
         }),
-      laterBoats: async ({ caller, input }) => wholeList(await listLaterBoats(reading(), router, caller, input.id)),
+      laterBoats: async ({ caller, input }) =>
+        wholeList(await listLaterBoats(reading(), router, caller, input.id)),
       changeBoat: ({ caller, input }) =>
         change(services, async (tx) => {
           await changeBoat(tx, router, caller, input);

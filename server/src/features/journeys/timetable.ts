@@ -1,5 +1,13 @@
 import {
-  checkPiers, type Crossing, isSameSailing, isWalk, journeyRefusals, MAX_CROSSINGS, type NewCrossing, type Sailing, sailingsFrom,
+  checkPiers,
+  type Crossing,
+  isSameSailing,
+  isWalk,
+  journeyRefusals,
+  MAX_CROSSINGS,
+  type NewCrossing,
+  type Sailing,
+  sailingsFrom,
 } from '@island-ride/core/journeys';
 import { CALENDAR, type Translated } from '@island-ride/core/language';
 import { toCents } from '@island-ride/core/money';
@@ -14,7 +22,14 @@ import { notify } from '../notifications';
 import { listCrossings, lockCrossing } from './crossings';
 import { boatChanged } from './notices';
 
-function columnsOf({ id, name, minutes, price, stKitts, nevis }: Crossing): Insertable<Tables['crossings']> {
+function columnsOf({
+  id,
+  name,
+  minutes,
+  price,
+  stKitts,
+  nevis,
+}: Crossing): Insertable<Tables['crossings']> {
   return { id, name, minutes, price_cents: toCents(price), st_kitts: stKitts, nevis };
 }
 
@@ -25,11 +40,23 @@ function wordShore({ pier, departures }: Crossing['nevis']): string {
   return [pier.address, ...lines].join('; ');
 }
 
-function loggedFields({ name, minutes, price, stKitts, nevis }: Crossing): Record<string, string | number> {
+function loggedFields({
+  name,
+  minutes,
+  price,
+  stKitts,
+  nevis,
+}: Crossing): Record<string, string | number> {
   return { name, minutes, price, stKitts: wordShore(stKitts), nevis: wordShore(nevis) };
 }
 
-async function record(tx: Change, operator: Caller, verb: Translated<string>, crossing: Crossing, before = crossing): Promise<void> {
+async function record(
+  tx: Change,
+  operator: Caller,
+  verb: Translated<string>,
+  crossing: Crossing,
+  before = crossing,
+): Promise<void> {
   await logChange(tx, operator, {
     summary: {
       en: `${verb.en} the crossing “${crossing.name}”`,
@@ -50,7 +77,7 @@ function runs(crossing: Crossing | null, booked: Sailing): boolean {
 async function warnRiders(tx: Change, before: Crossing, after: Crossing | null): Promise<void> {
   const coming = await tx.db
     .selectFrom('passages')
-    .innerJoin('rides', (join) => join.on(sql`rides.id in (to_pier_id, from_pier_id)`))
+    .innerJoin('rides', (join) => join.on(sql<boolean>`rides.id in (to_pier_id, from_pier_id)`))
     .distinctOn('passages.id')
     .select(['user_id', 'sailing', 'rides.id as ride_id'])
     .where(sql`sailing ->> 'departsAt'`, '>', iso(tx.now))
@@ -69,7 +96,11 @@ export async function addCrossing(tx: Change, operator: Caller, crossing: Crossi
   await record(tx, operator, { en: 'Added', es: 'Añadió' }, crossing);
 }
 
-export async function editCrossing(tx: Change, operator: Caller, edit: Partial<NewCrossing> & { id: string }): Promise<Crossing> {
+export async function editCrossing(
+  tx: Change,
+  operator: Caller,
+  edit: Partial<NewCrossing> & { id: string },
+): Promise<Crossing> {
   const before = await lockCrossing(tx.db, edit.id);
   const crossing = { ...before, ...edit };
   checkPiers(crossing);

@@ -16,7 +16,10 @@ import { retimeRide } from './retiming';
 
 type Row = Selectable<Tables['tour_rides']>;
 
-function tourRidesOf(db: Db, rider: Caller): SelectQueryBuilder<Tables, 'tour_rides' | 'rides', Row> {
+function tourRidesOf(
+  db: Db,
+  rider: Caller,
+): SelectQueryBuilder<Tables, 'tour_rides' | 'rides', Row> {
   return db
     .selectFrom('tour_rides')
     .innerJoin('rides', 'rides.id', 'ride_id')
@@ -47,7 +50,12 @@ export async function listOpenTourRides(db: Db, rider: Caller): Promise<TourRide
 }
 
 /** Holds the booking still, so that the tour cannot move unnoticed while its ride is timed. */
-async function lockTourAsSeen(tx: Change, rider: Caller, bookingId: string, startsAt: string): Promise<TourBooking> {
+async function lockTourAsSeen(
+  tx: Change,
+  rider: Caller,
+  bookingId: string,
+  startsAt: string,
+): Promise<TourBooking> {
   const booking = await lockTourBooking(tx, bookingId);
   if (booking.userId !== rider.id) throw notFound();
   if (booking.status === 'cancelled') throw tourRefusals.TOUR_BOOKING_CANCELLED();
@@ -64,8 +72,15 @@ export async function bookTourRide(
 ): Promise<void> {
   await lockUser(tx, rider.id);
   const { tour } = await lockTourAsSeen(tx, rider, bookingId, startsAt);
-  const ride = await bookRide(tx, router, { ...wanted, dropoff: meetingPoint(tour), riderId: rider.id });
-  await tx.db.insertInto('tour_rides').values({ id, booking_id: bookingId, ride_id: ride.id }).execute();
+  const ride = await bookRide(tx, router, {
+    ...wanted,
+    dropoff: meetingPoint(tour),
+    riderId: rider.id,
+  });
+  await tx.db
+    .insertInto('tour_rides')
+    .values({ id, booking_id: bookingId, ride_id: ride.id })
+    .execute();
 }
 
 export async function keepTourRide(tx: Change, rider: Caller, id: string): Promise<void> {

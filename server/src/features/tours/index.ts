@@ -3,4 +3,4 @@ export { eraseTourBookings, exportTourBookings, tourBookingsBlockingDeletion } f
 export { readBooking as readTourBooking } from './reading';
 export { startTours } from './routes';
 export { cancelSlotsIn, listSlotsIn } from './storms';
-export type { TourHooks } from './writing';
+export { lockBooking as lockTourBooking, type TourHooks } from './writing';
