@@ -5,9 +5,9 @@ import { createLog } from './adapters/log';
 import { createSmtpMail } from './adapters/smtpMail';
 import { systemClock } from './adapters/systemClock';
 import { createServer } from './createServer';
-import { serveWebClient } from './http';
+import { serveAppLinks, serveWebClient } from './http';
 import { onShutdown, runProgram } from './program';
-import { readSettings } from './settings';
+import { readSettings, SetupError } from './settings';
 
 await runProgram(async () => {
   const settings = readSettings(process.env);
@@ -22,6 +22,10 @@ await runProgram(async () => {
     settings,
   );
   await serveWebClient(http, fileURLToPath(new URL('../../app/dist', import.meta.url)));
-  await http.listen({ host: settings.host, port: settings.port });
+  serveAppLinks(http, settings);
+  await http.ready();
   onShutdown(() => http.close());
+  await http.listen({ host: settings.host, port: settings.port }).catch((cause: unknown) => {
+    throw new SetupError(`${(cause as Error).message}\nFree that address, or set HOST and PORT.`);
+  });
 });

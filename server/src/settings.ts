@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { type } from 'arktype';
 
 /** What the server itself needs to know, whichever entry point starts it. */
@@ -16,6 +17,9 @@ export interface ProductionSettings extends Settings {
   smtpUrl: string;
   mailFrom: string;
   mapExtract?: string;
+  iosAppId?: string;
+  /** Its package name and then its certificates' fingerprints, separated by commas. */
+  androidApp?: string;
 }
 
 /** A fault in how the server was set up. Its message alone says what to change. */
@@ -29,21 +33,25 @@ const Url = type('string.url');
 const SecureUrl = Url.narrow(
   (url) => url.startsWith('https://') || (url.startsWith('http://') && isLoopback(url)),
 );
-const Subnets = type('string').narrow((list) =>
-  list.split(',').every((subnet) => type('string.ip').allows(subnet.trim().replace(/\/\d+$/, ''))),
-);
+
+function isSubnet(subnet: string): boolean {
+  const [, address = '', bits = 1] = /^(.*?)(?:\/([1-9]\d*))?$/.exec(subnet.trim()) ?? [];
+  return Number(bits) <= (address.includes(':') ? 128 : 32) && isIP(address) > 0;
+}
 
 const Environment = type({
   DATABASE_URL: /^postgres(ql)?:\/\//,
   HOST: "string = '127.0.0.1'",
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
   PUBLIC_URL: SecureUrl.narrow((url) => new URL(url).pathname === '/'),
-  'TRUST_PROXY?': Subnets,
+  'TRUST_PROXY?': type('string').narrow((list) => list.split(',').every(isSubnet)),
   SESSION_SECRET: 'string >= 32',
   SMTP_URL: Url.and(/^smtps?:\/\//),
   MAIL_FROM: /\S@\S/,
   'MAP_STYLE_URL?': SecureUrl,
   'MAP_EXTRACT?': 'string',
+  'IOS_APP_ID?': /^[A-Z\d]{10}\.[\w.-]+$/,
+  'ANDROID_APP?': /^[\w.]+(\s*,\s*[\dA-Fa-f:]{95})+$/,
 });
 
 const WANTED: Record<keyof typeof Environment.infer, string> = {
@@ -57,6 +65,8 @@ const WANTED: Record<keyof typeof Environment.infer, string> = {
   MAIL_FROM: 'a sender, such as Island Ride <rides@example.com>',
   MAP_STYLE_URL: "a map style's https address, such as https://tiles.example.com/style.json",
   MAP_EXTRACT: 'the path of an OpenStreetMap extract, such as /srv/st-kitts-and-nevis.osm.pbf',
+  IOS_APP_ID: "Apple's team ID and the bundle identifier, such as ABCDE12345.kn.islandride.app",
+  ANDROID_APP: "the package and its certificate's SHA-256, such as kn.islandride.app,14:6D:…:E5",
 };
 
 export function readSettings(env: NodeJS.ProcessEnv): ProductionSettings {
@@ -76,5 +86,7 @@ export function readSettings(env: NodeJS.ProcessEnv): ProductionSettings {
     mailFrom: given.MAIL_FROM,
     mapStyleUrl: given.MAP_STYLE_URL,
     mapExtract: given.MAP_EXTRACT,
+    iosAppId: given.IOS_APP_ID,
+    androidApp: given.ANDROID_APP,
   };
 }

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import { SERVER_TIME_HEADER } from '@island-ride/core/api';
 import { refusals } from '@island-ride/core/protocol';
@@ -7,6 +8,7 @@ import type { Caller } from '../caller';
 import type { Ports } from '../ports';
 import type { Settings } from '../settings';
 import { readBodies } from './bodies';
+import { drainOnClose } from './draining';
 import { answerError } from './errors';
 import { DATA_HEADERS } from './securityHeaders';
 
@@ -19,6 +21,8 @@ declare module 'fastify' {
 const ACCOUNT_REQUESTS_A_MINUTE = 6000;
 /** A whole cruise ship can share one address. */
 const ADDRESS_REQUESTS_A_MINUTE = 120_000;
+/** One ride or one driver is smaller, so the busiest answers skip the work. */
+const LEAST_COMPRESSED_BYTES = 3000;
 
 export async function createHttp(
   { clock, log }: Ports,
@@ -37,7 +41,14 @@ export async function createHttp(
   http.decorateRequest('caller', null);
   http.setErrorHandler(answerError);
   http.setNotFoundHandler((request, reply) => answerError(refusals.NOT_FOUND(), request, reply));
+  drainOnClose(http);
   await readBodies(http);
+  await http.register(compress, {
+    threshold: LEAST_COMPRESSED_BYTES,
+    encodings: ['br', 'gzip'],
+    customTypes: /json|^text\/|protobuf/,
+    globalDecompression: false,
+  });
   await http.register(rateLimit, {
     timeWindow: MINUTE,
     cache: 50_000,

@@ -1,3 +1,4 @@
+export * from './appLinks';
 export * from './createHttp';
 export type * from './handlers';
 export * from './registerRoutes';

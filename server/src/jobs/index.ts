@@ -10,13 +10,24 @@ export interface Jobs {
   repeat: (name: string, interval: number, task: () => unknown) => () => void;
   /** Resolves when no job is running. */
   idle: () => Promise<void>;
+  /** Runs once the server has had its last request, to store whatever still waits in memory. */
+  atStop: (name: string, task: () => unknown) => void;
   stop: () => Promise<void>;
 }
 
 export function createJobs({ clock, log }: Pick<Ports, 'clock' | 'log'>): Jobs {
   const cancels: (() => void)[] = [];
   const running = new Set<Promise<void>>();
+  const lastTasks = new Map<string, () => unknown>();
   let stopped = false;
+
+  async function attempt(name: string, task: () => unknown): Promise<void> {
+    try {
+      await task();
+    } catch (err) {
+      log.error({ err, job: name }, 'A job failed');
+    }
+  }
 
   async function idle(): Promise<void> {
     while (running.size > 0) await Promise.all(running);
@@ -25,11 +36,7 @@ export function createJobs({ clock, log }: Pick<Ports, 'clock' | 'log'>): Jobs {
   return {
     repeat(name, interval, task) {
       const start = coalesce(async () => {
-        try {
-          if (!stopped) await task();
-        } catch (err) {
-          log.error({ err, job: name }, 'A job failed');
-        }
+        if (!stopped) await attempt(name, task);
       });
       async function run(): Promise<void> {
         const thisRun = start();
@@ -42,10 +49,12 @@ export function createJobs({ clock, log }: Pick<Ports, 'clock' | 'log'>): Jobs {
       return () => void run();
     },
     idle,
+    atStop: (name, task) => void lastTasks.set(name, task),
     async stop() {
       stopped = true;
       for (const cancel of cancels) cancel();
       await idle();
+      for (const [name, task] of lastTasks) await attempt(name, task);
     },
   };
 }

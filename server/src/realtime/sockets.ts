@@ -1,9 +1,16 @@
 import websocket from '@fastify/websocket';
 import { MAX_SOCKET_MESSAGE_BYTES } from '@island-ride/core/api';
+import { SECOND } from '@island-ride/core/time';
 import type { FastifyInstance } from 'fastify';
 import { CHECK_INTERVAL, Connection, type ConnectionServices } from './connection';
 import type { Jobs } from '../jobs';
 import { accountChanged, announcementsMissed } from './signals';
+
+const SOCKET_OPTIONS = {
+  maxPayload: MAX_SOCKET_MESSAGE_BYTES,
+  // A phone in a dead spot never answers a close, and would hold up a restart for 30 s.
+  closeTimeout: 2 * SECOND,
+};
 
 export async function registerSockets(
   http: FastifyInstance,
@@ -11,7 +18,11 @@ export async function registerSockets(
 ): Promise<void> {
   const connections = new Set<Connection>();
 
-  await http.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  function askAllToReconnect(): void {
+    for (const connection of connections) connection.askToReconnect();
+  }
+
+  await http.register(websocket, { options: SOCKET_OPTIONS, preClose: askAllToReconnect });
   http.get('/ws', { websocket: true }, (socket) => {
     const connection = new Connection(socket, services);
     connections.add(connection);
@@ -27,7 +38,5 @@ export async function registerSockets(
     }
   });
   // Clients already resync after a reconnect, so that is also how they recover lost events.
-  services.bus.on(announcementsMissed, () => {
-    for (const connection of connections) connection.askToReconnect();
-  });
+  services.bus.on(announcementsMissed, askAllToReconnect);
 }
