@@ -1,0 +1,3 @@
+export function keepOfflineCopy(): void {
+  // A phone app is installed whole, and its store updates it.
+}
