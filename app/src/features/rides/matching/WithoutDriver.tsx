@@ -10,6 +10,7 @@ import { CancelledBanner } from '../cancel/CancelledBanner';
 import { FareHeadline } from '../quote/FareHeadline';
 import { sameTripAs, useOpenQuote } from '../quote/useOpenQuote';
 import { atQuotedPrice, refusalBy, useQuote } from '../quote/useQuote';
+import { useSecondTaxiQuestion } from '../quote/useSecondTaxiQuestion';
 import { EndMarkers } from '../ride/EndMarkers';
 import type { RideWithEnds } from '../ride/hasEnds';
 import { rideText } from '../ride/text';
@@ -33,6 +34,7 @@ export function WithoutDriver({ ride }: { ride: RideWithEnds }): ReactNode {
   const pickupAt = timeToKeep(ride, useNow(15 * SECOND));
   const trip = { ...sameTripAs(ride), pickupAt, flightNumber: ride.flightNumber };
   const { read, current } = useQuote(trip, { enabled: true });
+  const question = useSecondTaxiQuestion({ pickupAt, replaces: ride.id });
   const hasExpired = ride.status === 'expired';
 
   async function askAgain(attempt: Attempt): Promise<void> {
@@ -52,6 +54,7 @@ export function WithoutDriver({ ride }: { ride: RideWithEnds }): ReactNode {
         <ActionButton
           label={hasExpired ? common.tryAgain : text.findAnother}
           blockedBy={!current}
+          confirm={question}
           action={askAgain}
         />
       }

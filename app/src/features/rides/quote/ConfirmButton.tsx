@@ -1,14 +1,14 @@
 import type { Quote } from '@island-ride/core/fares';
-import { LIVE, type NewRide, type Ride } from '@island-ride/core/rides';
+import type { NewRide, Ride } from '@island-ride/core/rides';
 import type { ReactNode } from 'react';
 import { type Attempt, useClient } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { useRequireAccount } from '../../../navigation';
 import { ActionButton, Button, toast } from '../../../ui';
-import { useOpenRides } from '../ride/useMyRides';
 import { noteOf, type RideDraft } from './draft';
 import { quoteText } from './text';
 import { atQuotedPrice, pricedParts } from './useQuote';
+import { useSecondTaxiQuestion } from './useSecondTaxiQuestion';
 
 interface Quoted {
   draft: RideDraft;
@@ -39,9 +39,8 @@ export function ConfirmButton({
   const text = useText(quoteText);
   const common = useText(commonText);
   const signIn = useRequireAccount();
-  const { rides = [] } = useOpenRides();
+  const question = useSecondTaxiQuestion(quoted.draft);
   const booking = bookingOf(quoted);
-  const isSecondTaxi = !quoted.draft.pickupAt && rides.some(({ status }) => LIVE.includes(status));
 
   async function book(attempt: Attempt): Promise<void> {
     if (!booking) return;
@@ -51,11 +50,6 @@ export function ConfirmButton({
 
   if (signIn && booking) return <Button label={text.signInToBook} onPress={signIn} />;
   return (
-    <ActionButton
-      label={common.confirm}
-      blockedBy={!booking}
-      confirm={isSecondTaxi ? { ...text.anotherTaxi, kind: 'primary' } : undefined}
-      action={book}
-    />
+    <ActionButton label={common.confirm} blockedBy={!booking} confirm={question} action={book} />
   );
 }
