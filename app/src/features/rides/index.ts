@@ -10,15 +10,24 @@ import { RidesWatcher } from './ride/RidesWatcher';
 export { CancelledBanner } from './cancel/CancelledBanner';
 export { CancelRideButton } from './cancel/CancelRideButton';
 export { ChatButton } from './chat/ChatButton';
+export { OpenRides } from './home/OpenRides';
 export { RideList } from './list/RideList';
+export { MAX_NOTE_CHARACTERS } from './quote/draft';
+export { FareHeadline } from './quote/FareHeadline';
+export { PartyChoices } from './quote/PartyChoices';
 export type { CrossingQuoteProps } from './quote/QuoteScreen';
-export { useOpenQuote } from './quote/useOpenQuote';
+export { quoteText } from './quote/text';
+export { useOpenQuote, useUsualChoices } from './quote/useOpenQuote';
+export { atQuotedPrice, pricedParts } from './quote/useQuote';
+export { useSecondTaxiQuestion } from './quote/useSecondTaxiQuestion';
 export { RatingFields, SubmitRating, useRatingForm } from './rating/RatingForm';
 export { Stars } from './rating/Stars';
 export { CallButton } from './ride/CallButton';
+export { EndMarkers } from './ride/EndMarkers';
 export { RideStatusBadge } from './ride/RideStatusBadge';
 export { rideText } from './ride/text';
-export { TripEnds } from './ride/TripEnds';
+export { EndLine, TripEnds } from './ride/TripEnds';
+export { useOpenRides } from './ride/useMyRides';
 export { putRide, useRide } from './ride/useRide';
 
 declare module '../../navigation/feature' {
@@ -30,6 +39,8 @@ declare module '../../navigation/feature' {
   interface Slots {
     /** At the foot of Home's sheet. Visitors see it too. */
     home: object;
+    /** Under "Where to?", for what cannot wait. */
+    homeLead: object;
     /** In place of the whole quote, when its ends are on different islands. */
     crossingQuote: CrossingQuoteProps;
     scheduledRide: { ride: Ride };

@@ -33,6 +33,7 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
     >
       {live.length > 0 && <OpenRides rides={live} />}
       <WhereTo isLocating={isLocating} onPress={askWhereTo} />
+      <Slot name="homeLead" with={{}} />
       <LocationBanner />
       {user && <SavedPlaceChips onChoose={goTo} />}
       {scheduled.length > 0 && (

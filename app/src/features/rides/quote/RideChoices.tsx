@@ -1,12 +1,11 @@
-import { MAX_PASSENGERS } from '@island-ride/core/fares';
 import { earliestReturn } from '@island-ride/core/rides';
 import type { ReactNode } from 'react';
 import { useDates, useText } from '../../../i18n';
-import { Inline, Input, PaymentChoice, Stepper } from '../../../ui';
-import { rideText } from '../ride/text';
+import { Inline } from '../../../ui';
 import { DepartureForm } from './DepartureForm';
-import { MAX_NOTE_CHARACTERS, noteOf, type RideDraft, useDrafts } from './draft';
+import { noteOf, type RideDraft, useDrafts } from './draft';
 import { Option } from './Option';
+import { PartyChoices } from './PartyChoices';
 import { PassengerForm } from './PassengerForm';
 import { quoteText } from './text';
 
@@ -20,7 +19,6 @@ interface Props {
 export function RideChoices({ draft, durationMin }: Props): ReactNode {
   const drafts = useDrafts();
   const text = useText(quoteText);
-  const words = useText(rideText);
   const { dayAndTime } = useDates();
   const { pickupAt, flightNumber, returnTrip, passenger } = draft;
   return (
@@ -54,23 +52,9 @@ export function RideChoices({ draft, durationMin }: Props): ReactNode {
           )}
         </Option>
       </Inline>
-      <PaymentChoice
-        hideLabel
-        value={draft.paymentMethod}
-        onChange={(paymentMethod) => drafts.change({ paymentMethod })}
-      />
-      <Stepper
-        label={words.passengers}
-        max={MAX_PASSENGERS}
-        value={draft.passengers}
-        onChange={(passengers) => drafts.change({ passengers })}
-      />
-      <Input
-        label={words.note}
-        placeholder={text.notePlaceholder}
-        maxLength={MAX_NOTE_CHARACTERS}
-        value={noteOf(draft)}
-        onChangeText={(note) => drafts.change({ note })}
+      <PartyChoices
+        value={{ ...draft, note: noteOf(draft) }}
+        onChange={(changes) => drafts.change(changes)}
       />
     </>
   );

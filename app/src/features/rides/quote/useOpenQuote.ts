@@ -6,14 +6,21 @@ import { type RideDraft, useDrafts } from './draft';
 
 type Prefill = Pick<RideDraft, 'pickup' | 'dropoff'> & Partial<RideDraft>;
 
-/** Opens the quote for a trip. What is not given starts as the usual payment and the last party. */
+/** The profile's payment, and the party of the last ride. */
+export function useUsualChoices(): Pick<RideDraft, 'paymentMethod' | 'passengers'> {
+  return {
+    paymentMethod: useUser()?.defaultPayment ?? 'cash',
+    passengers: useMyRides().data?.[0]?.passengers ?? 1,
+  };
+}
+
+/** Opens the quote for a trip. What is not given starts at the usual choice. */
 export function useOpenQuote(): (trip: Prefill) => void {
   const drafts = useDrafts();
   const navigator = useNavigator();
-  const paymentMethod = useUser()?.defaultPayment ?? 'cash';
-  const passengers = useMyRides().data?.[0]?.passengers ?? 1;
+  const usual = useUsualChoices();
   return (trip) => {
-    drafts.replace({ paymentMethod, passengers, ...trip });
+    drafts.replace({ ...usual, ...trip });
     navigator.navigate('Quote');
   };
 }
