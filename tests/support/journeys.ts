@@ -1,6 +1,5 @@
-import { EARLY_FOR_TOUR } from '@island-ride/core/journeys';
+import { dueAtTour } from '@island-ride/core/journeys';
 import { FERRY_TERMINALS } from '@island-ride/core/places';
-import { earlier, iso } from '@island-ride/core/time';
 import { meetingPoint } from '@island-ride/core/tours';
 import { FRIGATE_BAY, OUALIE } from './places';
 
@@ -44,7 +43,7 @@ export async function rideTo({ api }, { id, tour, startsAt }) {
   const { pickupAt, fareEstimate } = await api.journeys.quoteArrival({
     ...trip,
     dropoff: meetingPoint(tour),
-    arriveBy: iso(earlier(startsAt, EARLY_FOR_TOUR)),
+    arriveBy: dueAtTour(startsAt),
   });
   return {
     ...trip,

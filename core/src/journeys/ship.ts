@@ -3,6 +3,7 @@ import { drivingTime, type Ride } from '../rides';
 import { earlier, islandDay, iso, later, millis, MINUTE, type Moment } from '../time';
 import type { Crossing } from './crossings';
 import { bestConnections } from './passages';
+import type { Passage } from './schemas';
 import { isWalk } from './timing';
 
 const SHIP_MARGIN = 60 * MINUTE;
@@ -49,12 +50,18 @@ export function backAtPort(
   return best?.arrivesAt ?? null;
 }
 
-/** Any ride of the rider's own to the port on that day counts, however it was booked. */
-export function goesToShip(call: ShipCall, ride: Ride): boolean {
-  return (
-    !ride.forSomeoneElse &&
-    ride.dropoff !== null &&
-    isWalk(ride.dropoff, call.port) &&
-    isOnDayOf(call, ride.pickupAt ?? ride.requestedAt)
+/** When the rider's open bookings get them to the port that day, however those were booked. */
+export function bookedWayBack(call: ShipCall, rides: readonly Ride[], passages: readonly Passage[], now: Moment): string | null {
+  // The ferry leaves from beside the cruise port, so a taxi to it is not a way back.
+  const toFerry = passages.map(({ toPier }) => toPier?.id);
+  const taxi = rides.filter(({ id }) => !toFerry.includes(id)).find(
+    ({ forSomeoneElse, dropoff, pickupAt }) =>
+      !forSomeoneElse && dropoff && isWalk(dropoff, call.port) && isOnDayOf(call, pickupAt ?? now),
   );
+  if (taxi) {
+    const start = taxi.startedAt ?? Math.max(millis(taxi.pickupAt ?? now), millis(now));
+    return iso(later(start, taxi.durationMin * MINUTE));
+  }
+  const boat = passages.find(({ sailing }) => isWalk(sailing.to, call.port) && isOnDayOf(call, sailing.departsAt));
+  return boat?.sailing.landsAt ?? null;
 }

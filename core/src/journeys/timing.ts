@@ -2,7 +2,11 @@ import { metresBetween, type Point } from '../places';
 import { MATCHING_LEAD } from '../rides';
 import { earlier, iso, later, millis, MINUTE, type Moment } from '../time';
 
-export const EARLY_FOR_TOUR = 15 * MINUTE;
+const EARLY_FOR_TOUR = 15 * MINUTE;
+
+export function dueAtTour(startsAt: Moment): string {
+  return iso(earlier(startsAt, EARLY_FOR_TOUR));
+}
 
 /** Nobody pays the minimum fare to cross a waterfront. */
 const WALK_METRES = 400;

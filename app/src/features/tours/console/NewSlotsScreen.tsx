@@ -1,4 +1,3 @@
-import { CALENDAR } from '@island-ride/core/language';
 import { Refusal } from '@island-ride/core/protocol';
 import { DAY, islandDay, later, MINUTE } from '@island-ride/core/time';
 import { Series, seriesStarts } from '@island-ride/core/tours';
@@ -8,10 +7,7 @@ import { useDates, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
 import {
   Card,
-  Chip,
   Choice,
-  Field,
-  Inline,
   Screen,
   Section,
   Stack,
@@ -23,6 +19,7 @@ import {
   useErrorText,
   useField,
   useForm,
+  WeekdayChoice,
   WhenPicker,
 } from '../../../ui';
 import { consoleText } from './text';
@@ -30,33 +27,6 @@ import { useSave } from './useSave';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const PREVIEWED = 5;
-
-function Weekdays({
-  value,
-  onChange,
-}: {
-  value: number[];
-  onChange: (days: number[]) => void;
-}): ReactNode {
-  const label = useText(consoleText).weekdays;
-  const toggle = (day: number): void =>
-    onChange(value.includes(day) ? value.filter((other) => other !== day) : [...value, day]);
-  return (
-    <Field label={label}>
-      <Inline wrap role="group" aria-label={label}>
-        {useText(CALENDAR).weekdays.map((name, index) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={name}
-            checked={value.includes(index + 1)}
-            onPress={() => toggle(index + 1)}
-          />
-        ))}
-      </Inline>
-    </Field>
-  );
-}
 
 function Preview({ starts }: { starts: Date[] }): ReactNode {
   const text = useText(consoleText);
@@ -129,7 +99,7 @@ export function NewSlotsScreen({ route }: ScreenProps<'ConsoleNewSlots'>): React
           value={isWeekly}
           onChange={setWeekly}
         />
-        {isWeekly && <Weekdays {...weekdays} />}
+        {isWeekly && <WeekdayChoice label={text.weekdays} {...weekdays} />}
         <WhenPicker
           mode="date"
           label={isWeekly ? text.firstDay : text.day}

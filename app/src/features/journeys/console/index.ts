@@ -1,0 +1,2 @@
+export { EditCrossingScreen, NewCrossingScreen } from './CrossingScreen';
+export { CrossingsRow, CrossingsScreen } from './CrossingsScreen';
