@@ -8,7 +8,7 @@ import { startDesk } from './features/desk';
 import { startDrivers } from './features/drivers';
 import { startDuty } from './features/duty';
 import { startFares } from './features/fares';
-import { askAboutRides, startJourneys } from './features/journeys';
+import { askAboutRides, followReplacement, startJourneys } from './features/journeys';
 import { startNotifications } from './features/notifications';
 import { startOffice } from './features/office';
 import { startOperator } from './features/operator';
@@ -40,13 +40,13 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
 
   const tourHooks: TourHooks = { onPlansChanged: askAboutRides };
   const accounts = startAccounts(services);
-  const rides = await startRides(services);
+  const rides = await startRides(services, { onRideReplaced: followReplacement });
   const handlers: Handlers<Contract> = {
     service: serviceRoutes(db, settings),
     accounts: accounts.routes,
     audit: startAudit(services),
     closures: startClosures(services),
-    desk: startDesk(services),
+    desk: startDesk(services, tourHooks),
     drivers: startDrivers(services, { readWork }),
     duty: startDuty(services),
     fares: startFares(services),

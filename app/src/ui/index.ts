@@ -27,6 +27,7 @@ export { TextField } from './forms/TextField';
 export { Toggle } from './forms/Toggle';
 export { UnsavedGuard } from './forms/UnsavedGuard';
 export { editsIn, type Form, useField, useForm } from './forms/useForm';
+export { WeekdayChoice } from './forms/WeekdayChoice';
 export { WhenPicker } from './forms/WhenPicker';
 export { Card } from './layout/Card';
 export { BannersContext, TabActionsContext } from './layout/chrome';

@@ -51,17 +51,29 @@ export function backAtPort(
 }
 
 /** When the rider's open bookings get them to the port that day, however those were booked. */
-export function bookedWayBack(call: ShipCall, rides: readonly Ride[], passages: readonly Passage[], now: Moment): string | null {
+export function bookedWayBack(
+  call: ShipCall,
+  rides: readonly Ride[],
+  passages: readonly Passage[],
+  now: Moment,
+): string | null {
   // The ferry leaves from beside the cruise port, so a taxi to it is not a way back.
   const toFerry = passages.map(({ toPier }) => toPier?.id);
-  const taxi = rides.filter(({ id }) => !toFerry.includes(id)).find(
-    ({ forSomeoneElse, dropoff, pickupAt }) =>
-      !forSomeoneElse && dropoff && isWalk(dropoff, call.port) && isOnDayOf(call, pickupAt ?? now),
-  );
+  const taxi = rides
+    .filter(({ id }) => !toFerry.includes(id))
+    .find(
+      ({ forSomeoneElse, dropoff, pickupAt }) =>
+        !forSomeoneElse &&
+        dropoff &&
+        isWalk(dropoff, call.port) &&
+        isOnDayOf(call, pickupAt ?? now),
+    );
   if (taxi) {
     const start = taxi.startedAt ?? Math.max(millis(taxi.pickupAt ?? now), millis(now));
     return iso(later(start, taxi.durationMin * MINUTE));
   }
-  const boat = passages.find(({ sailing }) => isWalk(sailing.to, call.port) && isOnDayOf(call, sailing.departsAt));
+  const boat = passages.find(
+    ({ sailing }) => isWalk(sailing.to, call.port) && isOnDayOf(call, sailing.departsAt),
+  );
   return boat?.sailing.landsAt ?? null;
 }

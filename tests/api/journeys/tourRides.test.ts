@@ -87,7 +87,7 @@ test('a ride follows a new meeting point', async ({ world }) => {
 
 test('a cancelled tour asks its rider, who may keep the ride', async ({ world }) => {
   const { rider, office, bySlot, id, open, move } = await tourWithRide(world);
-  await office.slots.remove(bySlot);
+  await office.slots.delete(bySlot);
   expect(await toldTo(rider)).toContain('Do you still want your ride?');
   expect(await outcome(move())).toBe('TOUR_BOOKING_CANCELLED');
 

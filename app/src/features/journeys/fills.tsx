@@ -10,7 +10,9 @@ export function PressingJourneys(): ReactNode {
   const tourRides = useJourneys().data?.tourRides;
   return (
     <>
-      {tourRides?.map((tourRide) => <RideQuestion key={tourRide.id} tourRide={tourRide} />)}
+      {tourRides?.map((tourRide) => (
+        <RideQuestion key={tourRide.id} tourRide={tourRide} />
+      ))}
       <ShipCard />
     </>
   );
@@ -20,7 +22,9 @@ export function PressingJourneys(): ReactNode {
 export function JourneyOfRide({ ride: { id } }: { ride: Ride }): ReactNode {
   const { data } = useJourneys();
   const tourRide = data?.tourRides.find(({ ride }) => ride.id === id);
-  const passage = data?.passages.find(({ toPier, fromPier }) => [toPier?.id, fromPier?.id].includes(id));
+  const passage = data?.passages.find(({ toPier, fromPier }) =>
+    [toPier?.id, fromPier?.id].includes(id),
+  );
   if (tourRide) return <RideQuestion tourRide={tourRide} />;
   return passage && <PassageCard passage={passage} shownRideId={id} />;
 }

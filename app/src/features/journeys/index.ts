@@ -21,9 +21,21 @@ const loadConsole = (): Promise<typeof import('./console')> => import('./console
 export const journeys: Feature = {
   screens: {
     TourRide: { component: TourRideScreen, path: 'tour-bookings/:id/ride', audience: 'account' },
-    ConsoleCrossings: { component: lazyScreen(loadConsole, 'CrossingsScreen'), path: 'console/crossings', audience: 'operator' },
-    ConsoleNewCrossing: { component: lazyScreen(loadConsole, 'NewCrossingScreen'), path: 'console/crossings/new', audience: 'operator' },
-    ConsoleCrossing: { component: lazyScreen(loadConsole, 'EditCrossingScreen'), path: 'console/crossings/:id', audience: 'operator' },
+    ConsoleCrossings: {
+      component: lazyScreen(loadConsole, 'CrossingsScreen'),
+      path: 'console/crossings',
+      audience: 'operator',
+    },
+    ConsoleNewCrossing: {
+      component: lazyScreen(loadConsole, 'NewCrossingScreen'),
+      path: 'console/crossings/new',
+      audience: 'operator',
+    },
+    ConsoleCrossing: {
+      component: lazyScreen(loadConsole, 'EditCrossingScreen'),
+      path: 'console/crossings/:id',
+      audience: 'operator',
+    },
   },
   fills: {
     homeLead: PressingJourneys,

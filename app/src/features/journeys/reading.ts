@@ -1,4 +1,10 @@
-import type { ArrivalRequest, OpenJourneys, PassageQuote, PassageRequest, TimedQuote } from '@island-ride/core/journeys';
+import type {
+  ArrivalRequest,
+  OpenJourneys,
+  PassageQuote,
+  PassageRequest,
+  TimedQuote,
+} from '@island-ride/core/journeys';
 import type { Page } from '@island-ride/core/protocol';
 import { SECOND } from '@island-ride/core/time';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -28,13 +34,24 @@ interface ArrivalRead {
 
 export function useArrivalQuote(trip: ArrivalRequest): ArrivalRead {
   const { pickup, dropoff, passengers } = pricedParts(trip);
-  const read = useRead('journeys.quoteArrival', { pickup, dropoff, passengers, arriveBy: trip.arriveBy }, LIVE_QUOTE);
+  const read = useRead(
+    'journeys.quoteArrival',
+    { pickup, dropoff, passengers, arriveBy: trip.arriveBy },
+    LIVE_QUOTE,
+  );
   const quote = read.isPlaceholderData ? undefined : read.data;
-  return { read, terms: quote && { pickupAt: quote.pickupAt ?? undefined, fareEstimate: quote.fareEstimate } };
+  return {
+    read,
+    terms: quote && { pickupAt: quote.pickupAt ?? undefined, fareEstimate: quote.fareEstimate },
+  };
 }
 
 export function usePassageQuotes(trip: PassageRequest): UseQueryResult<Page<PassageQuote>> {
-  return useRead('journeys.passages.quote', { ...pricedParts(trip), arriveBy: trip.arriveBy }, LIVE_QUOTE);
+  return useRead(
+    'journeys.passages.quote',
+    { ...pricedParts(trip), arriveBy: trip.arriveBy },
+    LIVE_QUOTE,
+  );
 }
 
 /** Waits until the screens show a write, or else the new price or time for which it was refused. */

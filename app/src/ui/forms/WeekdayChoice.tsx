@@ -18,7 +18,13 @@ export function WeekdayChoice({ value, onChange, ...field }: Props): ReactNode {
     <Field {...field}>
       <Inline wrap role="group" aria-label={field.label}>
         {useText(CALENDAR).weekdays.map((name, index) => (
-          <Chip key={name} role="checkbox" label={name} checked={value.includes(index + 1)} onPress={() => toggle(index + 1)} />
+          <Chip
+            key={name}
+            role="checkbox"
+            label={name}
+            checked={value.includes(index + 1)}
+            onPress={() => toggle(index + 1)}
+          />
         ))}
       </Inline>
     </Field>

@@ -39,16 +39,22 @@ export function changingRide(services: Services): RideRoute {
     };
 }
 
-function rideRoutes(services: Services, tracker: Tracker): Rides['routes'] {
+interface RideHooks {
+  /** Runs in the change that books a ride in place of one that lost its driver. */
+  onRideReplaced: (tx: Change, oldId: string, newId: string) => Promise<void>;
+}
+
+function rideRoutes(services: Services, tracker: Tracker, hooks: RideHooks): Rides['routes'] {
   const { db, router } = services;
   const changing = changingRide(services);
 
   return {
     book: ({ caller, input, attempt }) =>
       change(services, async (tx) => {
-        const rideId = await once(tx, attempt, (id) =>
-          bookRide(tx, router, { ...input, id, riderId: caller.id }),
-        );
+        const rideId = await once(tx, attempt, async (id) => {
+          await bookRide(tx, router, { ...input, id, riderId: caller.id });
+          if (input.replaces) await hooks.onRideReplaced(tx, input.replaces, id);
+        });
         return readRide(tx.db, caller, rideId);
       }),
     list: ({ caller, input }) => listRides(db, caller, input),
@@ -91,8 +97,8 @@ function rideRoutes(services: Services, tracker: Tracker): Rides['routes'] {
   };
 }
 
-export async function startRides(services: Services): Promise<Rides> {
+export async function startRides(services: Services, hooks: RideHooks): Promise<Rides> {
   const tracker = await startTracker(services);
   startRideJobs(services, tracker);
-  return { routes: rideRoutes(services, tracker), recordFixes: tracker.record };
+  return { routes: rideRoutes(services, tracker, hooks), recordFixes: tracker.record };
 }

@@ -5,7 +5,17 @@ import type { ReactNode } from 'react';
 import { type Attempt, useClient, useRead } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
-import { editsIn, EmptyState, Loaded, Screen, Stack, SubmitButton, TextField, UnsavedGuard, useForm } from '../../../ui';
+import {
+  editsIn,
+  EmptyState,
+  Loaded,
+  Screen,
+  Stack,
+  SubmitButton,
+  TextField,
+  UnsavedGuard,
+  useForm,
+} from '../../../ui';
 import { onceShown } from '../reading';
 import { ShoreFields } from './ShoreFields';
 import { crossingsText } from './text';
@@ -25,18 +35,26 @@ function CrossingForm({ crossing }: { crossing?: Crossing }): ReactNode {
 
   async function save(values: NewCrossing, attempt: Attempt): Promise<void> {
     const { create, edit } = client.api.journeys.crossings;
-    await onceShown(client, crossing ? edit({ ...editsIn(form, values), id: crossing.id }) : create(values, attempt));
+    await onceShown(
+      client,
+      crossing ? edit({ ...editsIn(form, values), id: crossing.id }) : create(values, attempt),
+    );
     navigator.popTo('ConsoleCrossings');
   }
 
   return (
-    <Screen title={crossing ? text.edit : text.add} footer={<SubmitButton form={form} label={useText(commonText).save} action={save} />}>
+    <Screen
+      title={crossing ? text.edit : text.add}
+      footer={<SubmitButton form={form} label={useText(commonText).save} action={save} />}
+    >
       <Stack>
         <TextField form={form} name="name" label={text.name} hint={text.nameHint} />
         <TextField form={form} name="minutes" kind="count" label={text.minutes} />
         <TextField form={form} name="price" kind="amount" label={text.price} />
       </Stack>
-      {ISLANDS.map((island) => <ShoreFields key={island} form={form} island={island} />)}
+      {ISLANDS.map((island) => (
+        <ShoreFields key={island} form={form} island={island} />
+      ))}
       <UnsavedGuard form={form} />
     </Screen>
   );

@@ -6,26 +6,50 @@ import type { ReactNode } from 'react';
 import { useClient, useRead } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
-import { ActionButton, Button, Card, EmptyState, Inline, Loaded, Row, Screen, Stack, Text, usePriceText } from '../../../ui';
+import {
+  ActionButton,
+  Button,
+  Card,
+  EmptyState,
+  Inline,
+  Loaded,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  usePriceText,
+} from '../../../ui';
 import { onceShown } from '../reading';
 import { crossingsText } from './text';
 
 export function CrossingsRow(): ReactNode {
   const navigator = useNavigator();
   const text = useText(crossingsText);
-  return <Row icon={Ship} title={text.title} detail={text.menuDetail} onPress={() => navigator.navigate('ConsoleCrossings')} />;
+  return (
+    <Row
+      icon={Ship}
+      title={text.title}
+      detail={text.menuDetail}
+      onPress={() => navigator.navigate('ConsoleCrossings')}
+    />
+  );
 }
 
 function Timetable({ pier, departures }: Crossing['nevis']): ReactNode {
   const text = useText(crossingsText);
   const names = useText(CALENDAR).weekdays;
   const lines = departures.map(
-    ({ weekdays, times }) => `${names.filter((_, index) => weekdays.includes(index + 1)).join(' ')}: ${times.join(', ')}`,
+    ({ weekdays, times }) =>
+      `${names.filter((_, index) => weekdays.includes(index + 1)).join(' ')}: ${times.join(', ')}`,
   );
   return (
     <Stack gap="xs">
-      <Text size="small" bold>{text.from(pier.address)}</Text>
-      <Text size="small" tone="muted">{lines.join('\n') || text.noDepartures}</Text>
+      <Text size="small" bold>
+        {text.from(pier.address)}
+      </Text>
+      <Text size="small" tone="muted">
+        {lines.join('\n') || text.noDepartures}
+      </Text>
     </Stack>
   );
 }
@@ -41,8 +65,19 @@ function CrossingCard({ id, name, minutes, price, stKitts, nevis }: Crossing): R
       <Timetable {...stKitts} />
       <Timetable {...nevis} />
       <Inline wrap>
-        <Button kind="secondary" size="compact" label={common.edit} onPress={() => navigator.navigate('ConsoleCrossing', { id })} />
-        <ActionButton kind="danger" size="compact" label={common.delete} confirm={text.deleteQuestion(name)} action={() => onceShown(client, client.api.journeys.crossings.remove({ id }))} />
+        <Button
+          kind="secondary"
+          size="compact"
+          label={common.edit}
+          onPress={() => navigator.navigate('ConsoleCrossing', { id })}
+        />
+        <ActionButton
+          kind="danger"
+          size="compact"
+          label={common.delete}
+          confirm={text.deleteQuestion(name)}
+          action={() => onceShown(client, client.api.journeys.crossings.remove({ id }))}
+        />
       </Inline>
     </Card>
   );
@@ -53,7 +88,16 @@ export function CrossingsScreen(): ReactNode {
   const text = useText(crossingsText);
   const crossings = useRead('journeys.crossings.list', undefined);
   return (
-    <Screen title={text.title} footer={<Button icon={Plus} label={text.add} onPress={() => navigator.navigate('ConsoleNewCrossing')} />}>
+    <Screen
+      title={text.title}
+      footer={
+        <Button
+          icon={Plus}
+          label={text.add}
+          onPress={() => navigator.navigate('ConsoleNewCrossing')}
+        />
+      }
+    >
       <Loaded read={crossings}>
         {({ items }) =>
           items.length > 0 ? (

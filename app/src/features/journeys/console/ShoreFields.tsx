@@ -6,7 +6,20 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useText } from '../../../i18n';
-import { Button, Card, Chip, Field, type Form, Inline, Row, Section, Stack, useField, WeekdayChoice, WhenPicker } from '../../../ui';
+import {
+  Button,
+  Card,
+  Chip,
+  Field,
+  type Form,
+  Inline,
+  Row,
+  Section,
+  Stack,
+  useField,
+  WeekdayChoice,
+  WhenPicker,
+} from '../../../ui';
 import { usePickPlace } from '../../places';
 import { crossingsText } from './text';
 
@@ -29,12 +42,25 @@ function DeparturesFields({ form, name, onRemove }: DeparturesProps): ReactNode 
         <Stack grow style={{ minWidth: 140 }}>
           <WhenPicker mode="time" label={text.newTime} value={next} onChange={setNext} />
         </Stack>
-        <Button kind="secondary" label={text.addTime(next)} onPress={() => onChange([...new Set([...times, next])].sort())} />
+        <Button
+          kind="secondary"
+          label={text.addTime(next)}
+          onPress={() => onChange([...new Set([...times, next])].sort())}
+        />
       </Inline>
-      <Field label={text.times} hint={times.length > 0 ? text.timesHint : text.noDepartures} error={error}>
+      <Field
+        label={text.times}
+        hint={times.length > 0 ? text.timesHint : text.noDepartures}
+        error={error}
+      >
         <Inline wrap>
           {times.map((time) => (
-            <Chip key={time} icon={X} label={time} onPress={() => onChange(times.filter((other) => other !== time))} />
+            <Chip
+              key={time}
+              icon={X}
+              label={time}
+              onPress={() => onChange(times.filter((other) => other !== time))}
+            />
           ))}
         </Inline>
       </Field>
@@ -44,7 +70,13 @@ function DeparturesFields({ form, name, onRemove }: DeparturesProps): ReactNode 
 }
 
 /** One island's pier, and the boats that leave from it. */
-export function ShoreFields({ form, island }: { form: Form<NewCrossing>; island: Island }): ReactNode {
+export function ShoreFields({
+  form,
+  island,
+}: {
+  form: Form<NewCrossing>;
+  island: Island;
+}): ReactNode {
   const text = useText(crossingsText);
   const pick = usePickPlace();
   const name = `${SHORE_OF[island]}.departures` as const;
@@ -59,13 +91,29 @@ export function ShoreFields({ form, island }: { form: Form<NewCrossing>; island:
   return (
     <Section title={text.from(island)}>
       <Card padding="rows">
-        <Row icon={MapPin} title={pier.value.address} detail={text.pier(island)} onPress={() => pick({ purpose: 'place', near: pier.value, onPicked: pier.onChange })} />
+        <Row
+          icon={MapPin}
+          title={pier.value.address}
+          detail={text.pier(island)}
+          onPress={() => pick({ purpose: 'place', near: pier.value, onPicked: pier.onChange })}
+        />
       </Card>
       {fields.map(({ id }, index) => (
-        <DeparturesFields key={id} form={form} name={`${name}.${index}`} onRemove={() => remove(index)} />
+        <DeparturesFields
+          key={id}
+          form={form}
+          name={`${name}.${index}`}
+          onRemove={() => remove(index)}
+        />
       ))}
       {fields.length < MAX_TIMETABLE_LINES && (
-        <Button kind="secondary" size="compact" icon={Plus} label={fields.length > 0 ? text.addOtherDays : text.addDays(island)} onPress={addLine} />
+        <Button
+          kind="secondary"
+          size="compact"
+          icon={Plus}
+          label={fields.length > 0 ? text.addOtherDays : text.addDays(island)}
+          onPress={addLine}
+        />
       )}
     </Section>
   );

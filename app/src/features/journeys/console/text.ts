@@ -5,7 +5,8 @@ export const crossingsText = translated({
     title: 'Crossings',
     menuDetail: 'Boats and timetables between the islands',
     none: 'No crossings yet',
-    noneHint: 'Until you add one, riders between the islands are offered only the ride to the ferry.',
+    noneHint:
+      'Until you add one, riders between the islands are offered only the ride to the ferry.',
     add: 'New crossing',
     edit: 'Edit crossing',
     gone: 'This crossing has been deleted',

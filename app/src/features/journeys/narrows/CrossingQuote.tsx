@@ -8,7 +8,20 @@ import { type Attempt, useClient, useNow } from '../../../api';
 import { commonText, useDates, useText } from '../../../i18n';
 import { useRequireAccount } from '../../../navigation';
 import {
-  ActionButton, Banner, Button, Inline, Loaded, MapScreen, Price, Row, Section, Skeleton, Stack, Text, toast, usePriceText,
+  ActionButton,
+  Banner,
+  Button,
+  Inline,
+  Loaded,
+  MapScreen,
+  Price,
+  Row,
+  Section,
+  Skeleton,
+  Stack,
+  Text,
+  toast,
+  usePriceText,
 } from '../../../ui';
 import { type CrossingQuoteProps, EndMarkers, quoteText, rideText } from '../../rides';
 import { usePassageQuotes } from '../reading';
@@ -21,7 +34,12 @@ interface Quoted {
 }
 
 function lineOf({ toPier, sailing, fromPier }: PassageQuote): Line {
-  return [...(toPier?.line ?? []), toPosition(sailing.from), toPosition(sailing.to), ...(fromPier?.line ?? [])];
+  return [
+    ...(toPier?.line ?? []),
+    toPosition(sailing.from),
+    toPosition(sailing.to),
+    ...(fromPier?.line ?? []),
+  ];
 }
 
 function Headline({ quote }: Quoted): ReactNode {
@@ -30,12 +48,16 @@ function Headline({ quote }: Quoted): ReactNode {
   return (
     <Inline spread wrap aria-live="polite">
       <Stack gap="none" style={{ maxWidth: '100%' }}>
-        <Text size="caption" tone="muted">{text.totalWithBoat}</Text>
+        <Text size="caption" tone="muted">
+          {text.totalWithBoat}
+        </Text>
         <Price size="display" amount={quote.total} />
       </Stack>
       <Stack gap="none">
         <Text bold>{text.arrive(dates.time(quote.arrivesAt))}</Text>
-        <Text size="caption" tone="muted">{dates.day(quote.arrivesAt)}</Text>
+        <Text size="caption" tone="muted">
+          {dates.day(quote.arrivesAt)}
+        </Text>
       </Stack>
     </Inline>
   );
@@ -65,7 +87,13 @@ function OtherBoat({ quote, onPress }: Quoted & { onPress: () => void }): ReactN
   return <Row icon={Ship} title={sailing.name} detail={detail} onPress={onPress} />;
 }
 
-export function CrossingQuote({ trip, ends, choices, fallback, onBooked }: CrossingQuoteProps): ReactNode {
+export function CrossingQuote({
+  trip,
+  ends,
+  choices,
+  fallback,
+  onBooked,
+}: CrossingQuoteProps): ReactNode {
   const client = useClient();
   const signIn = useRequireAccount();
   const text = useText(narrowsText);
@@ -84,14 +112,27 @@ export function CrossingQuote({ trip, ends, choices, fallback, onBooked }: Cross
     if (quote.toPier && quote.fromPier) toast.success(text.bothBooked);
   }
 
-  const obstacle = !quote || read.isPlaceholderData || (!quote.toPier && !quote.fromPier && text.noTaxi);
+  const obstacle =
+    !quote || read.isPlaceholderData || (!quote.toPier && !quote.fromPier && text.noTaxi);
   return (
     <MapScreen
       title={text.title}
-      map={{ label: map, focus: [trip.pickup, trip.dropoff, ...(quote ? [quote.sailing.from, quote.sailing.to] : [])], line: quote && lineOf(quote) }}
+      map={{
+        label: map,
+        focus: [
+          trip.pickup,
+          trip.dropoff,
+          ...(quote ? [quote.sailing.from, quote.sailing.to] : []),
+        ],
+        line: quote && lineOf(quote),
+      }}
       markers={<EndMarkers trip={trip} />}
       footer={
-        signIn && !obstacle ? <Button label={signInToBook} onPress={signIn} /> : <ActionButton label={confirm} blockedBy={obstacle} action={book} />
+        signIn && !obstacle ? (
+          <Button label={signInToBook} onPress={signIn} />
+        ) : (
+          <ActionButton label={confirm} blockedBy={obstacle} action={book} />
+        )
       }
     >
       {ends}
@@ -101,14 +142,22 @@ export function CrossingQuote({ trip, ends, choices, fallback, onBooked }: Cross
           <AnotherDay quote={quote} pickupAt={trip.pickupAt} />
           <Headline quote={quote} />
           <Itinerary quote={quote} destination={trip.dropoff.address} />
-          <Text size="caption" tone="muted">{text.payment}</Text>
+          <Text size="caption" tone="muted">
+            {text.payment}
+          </Text>
         </>
       )}
       {quotes.length > 1 && (
         <Section title={text.otherBoats}>
-          {quotes.filter((other) => other !== quote).map((other) => (
-            <OtherBoat key={other.sailing.crossingId} quote={other} onPress={() => setCrossingId(other.sailing.crossingId)} />
-          ))}
+          {quotes
+            .filter((other) => other !== quote)
+            .map((other) => (
+              <OtherBoat
+                key={other.sailing.crossingId}
+                quote={other}
+                onPress={() => setCrossingId(other.sailing.crossingId)}
+              />
+            ))}
         </Section>
       )}
       {choices}

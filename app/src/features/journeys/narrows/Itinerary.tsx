@@ -18,17 +18,29 @@ interface LegProps {
 function Leg({ at, icon, title, detail }: LegProps): ReactNode {
   return (
     <Inline gap="md" role="listitem" accessible>
-      <Text size="small" bold style={{ fontVariant: ['tabular-nums'] }}>{useDates().time(at)}</Text>
+      <Text size="small" bold style={{ fontVariant: ['tabular-nums'] }}>
+        {useDates().time(at)}
+      </Text>
       <IconDisc glyph={icon} size={36} tone={detail ? 'primary' : 'muted'} />
       <Stack gap="none" grow>
         <Text size="small">{title}</Text>
-        {detail !== undefined && <Text size="caption" tone="muted">{detail}</Text>}
+        {detail !== undefined && (
+          <Text size="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
       </Stack>
     </Inline>
   );
 }
 
-export function Itinerary({ quote, destination }: { quote: PassageQuote; destination: string }): ReactNode {
+export function Itinerary({
+  quote,
+  destination,
+}: {
+  quote: PassageQuote;
+  destination: string;
+}): ReactNode {
   const text = useText(narrowsText);
   const priceText = usePriceText();
   const { toPier, sailing, fromPier } = quote;
@@ -36,7 +48,12 @@ export function Itinerary({ quote, destination }: { quote: PassageQuote; destina
 
   const overland = (taxi: PassageQuote['toPier'], onFootAt: string, to: string): LegProps =>
     taxi
-      ? { at: taxi.pickupAt, icon: CarTaxiFront, title: text.taxiTo(to), detail: `${text.minutes(taxi.durationMin)} · ${priceText(taxi.fareEstimate)}` }
+      ? {
+          at: taxi.pickupAt,
+          icon: CarTaxiFront,
+          title: text.taxiTo(to),
+          detail: `${text.minutes(taxi.durationMin)} · ${priceText(taxi.fareEstimate)}`,
+        }
       : { at: onFootAt, icon: Footprints, title: text.walkTo(to) };
 
   return (

@@ -2,7 +2,17 @@ import { isSameSailing, type LaterBoat, type Passage } from '@island-ride/core/j
 import { type ReactNode, useState } from 'react';
 import { useClient, useRead } from '../../../api';
 import { useDates, useText } from '../../../i18n';
-import { ActionButton, Banner, Choice, Dialog, Loaded, Skeleton, Text, toast, usePriceText } from '../../../ui';
+import {
+  ActionButton,
+  Banner,
+  Choice,
+  Dialog,
+  Loaded,
+  Skeleton,
+  Text,
+  toast,
+  usePriceText,
+} from '../../../ui';
 import { onceShown } from '../reading';
 import { narrowsText } from './text';
 
@@ -12,7 +22,11 @@ interface Props {
   onClose: () => void;
 }
 
-export function LaterBoatDialog({ passage: { id, sailing, fromPier }, onChanged, onClose }: Props): ReactNode {
+export function LaterBoatDialog({
+  passage: { id, sailing, fromPier },
+  onChanged,
+  onClose,
+}: Props): ReactNode {
   const client = useClient();
   const text = useText(narrowsText);
   const { time, dayAndTime } = useDates();
@@ -23,10 +37,17 @@ export function LaterBoatDialog({ passage: { id, sailing, fromPier }, onChanged,
   const boat = boats.find((each) => chosen && isSameSailing(each, chosen)) ?? boats[0];
 
   const labelOf = ({ departsAt, crossingId, name }: LaterBoat): string =>
-    crossingId === sailing.crossingId ? dayAndTime(departsAt) : `${dayAndTime(departsAt)} · ${name}`;
+    crossingId === sailing.crossingId
+      ? dayAndTime(departsAt)
+      : `${dayAndTime(departsAt)} · ${name}`;
 
   async function move({ crossingId, departsAt, fareEstimate, pickupAt }: LaterBoat): Promise<void> {
-    const changing = client.api.journeys.passages.changeBoat({ id, crossingId, departsAt, fareEstimate });
+    const changing = client.api.journeys.passages.changeBoat({
+      id,
+      crossingId,
+      departsAt,
+      fareEstimate,
+    });
     onChanged(await onceShown(client, changing));
     toast.success(text.moved(time(pickupAt)));
   }
@@ -37,9 +58,20 @@ export function LaterBoatDialog({ passage: { id, sailing, fromPier }, onChanged,
         {() =>
           boat ? (
             <>
-              <Text size="small" tone="muted">{fromPier?.acceptedAt ? text.letsDriverGo : text.onlySecond}</Text>
-              <Choice fill hideLabel label={text.boat} options={boats.map((value) => ({ value, label: labelOf(value) }))} value={boat} onChange={setChosen} />
-              <Text aria-live="polite">{text.meets(time(boat.pickupAt), priceText(boat.fareEstimate))}</Text>
+              <Text size="small" tone="muted">
+                {fromPier?.acceptedAt ? text.letsDriverGo : text.onlySecond}
+              </Text>
+              <Choice
+                fill
+                hideLabel
+                label={text.boat}
+                options={boats.map((value) => ({ value, label: labelOf(value) }))}
+                value={boat}
+                onChange={setChosen}
+              />
+              <Text aria-live="polite">
+                {text.meets(time(boat.pickupAt), priceText(boat.fareEstimate))}
+              </Text>
               <ActionButton label={text.moveTaxi} action={() => move(boat)} />
             </>
           ) : (

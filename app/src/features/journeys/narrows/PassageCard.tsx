@@ -11,7 +11,13 @@ import { LaterBoatDialog } from './LaterBoatDialog';
 import { narrowsText } from './text';
 
 /** The boat, and the taxi on its other side, on the screen of either taxi. */
-export function PassageCard({ passage, shownRideId }: { passage: Passage; shownRideId: string }): ReactNode {
+export function PassageCard({
+  passage,
+  shownRideId,
+}: {
+  passage: Passage;
+  shownRideId: string;
+}): ReactNode {
   const navigator = useNavigator();
   const text = useText(narrowsText);
   const { status } = useText(rideText);
@@ -39,12 +45,31 @@ export function PassageCard({ passage, shownRideId }: { passage: Passage; shownR
   return (
     <Card>
       {otherTaxi(toPier, text.taxiToBoat)}
-      <Row icon={Ship} title={sailing.name} detail={text.sails(dayAndTime(sailing.departsAt), sailing.from.address, time(sailing.landsAt))} />
+      <Row
+        icon={Ship}
+        title={sailing.name}
+        detail={text.sails(
+          dayAndTime(sailing.departsAt),
+          sailing.from.address,
+          time(sailing.landsAt),
+        )}
+      />
       {otherTaxi(fromPier, text.taxiFromBoat)}
       {fromPier && canMoveRide(fromPier.status, 'cancel', 'rider') && (
-        <Button kind="secondary" size="compact" label={text.laterBoat} onPress={() => setChoosing(true)} />
+        <Button
+          kind="secondary"
+          size="compact"
+          label={text.laterBoat}
+          onPress={() => setChoosing(true)}
+        />
       )}
-      {isChoosing && <LaterBoatDialog passage={passage} onChanged={onChanged} onClose={() => setChoosing(false)} />}
+      {isChoosing && (
+        <LaterBoatDialog
+          passage={passage}
+          onChanged={onChanged}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -10,7 +10,10 @@ export async function bookPassage(
   { sailing: { crossingId, departsAt }, total }: PassageQuote,
   attempt: Attempt,
 ): Promise<Ride> {
-  const booking = client.api.journeys.passages.book({ ...trip, crossingId, departsAt, total }, attempt);
+  const booking = client.api.journeys.passages.book(
+    { ...trip, crossingId, departsAt, total },
+    attempt,
+  );
   const { toPier, fromPier } = await onceShown(client, booking);
   return (toPier ?? fromPier) as Ride;
 }

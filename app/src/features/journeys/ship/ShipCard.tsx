@@ -19,7 +19,13 @@ export const ShipLink = observer(function ShipLink(): ReactNode {
   if (day) return null;
   return (
     <>
-      <Button kind="plain" size="compact" icon={Ship} label={text.invitation} onPress={() => setAsking(true)} />
+      <Button
+        kind="plain"
+        size="compact"
+        icon={Ship}
+        label={text.invitation}
+        onPress={() => setAsking(true)}
+      />
       {isAsking && <ShipDialog onClose={() => setAsking(false)} />}
     </>
   );
@@ -35,7 +41,9 @@ function DayAshore({ day }: { day: ShoreDay }): ReactNode {
         <Row
           title={text.title}
           detail={text.summary(time(day.allAboardAt), day.port.address)}
-          trailing={<IconButton icon={Pencil} label={text.change} onPress={() => setEditing(true)} />}
+          trailing={
+            <IconButton icon={Pencil} label={text.change} onPress={() => setEditing(true)} />
+          }
         />
         <WayBack day={day} />
       </Stack>

@@ -16,7 +16,9 @@ export function ShipDialog({ day, onClose }: { day?: ShoreDay; onClose: () => vo
   const text = useText(shipText);
   const now = useNow(MINUTE);
   const usual = useUsualChoices();
-  const [port, setPort] = useState(CRUISE_PORTS.find(({ address }) => address === day?.port.address) ?? CRUISE_PORTS[0]);
+  const [port, setPort] = useState(
+    CRUISE_PORTS.find(({ address }) => address === day?.port.address) ?? CRUISE_PORTS[0],
+  );
   const [time, setTime] = useState(day ? islandTime(day.allAboardAt) : USUAL_ALL_ABOARD);
   const [passengers, setPassengers] = useState(day?.passengers ?? usual.passengers);
   const allAboardAt = iso(atIslandTime(islandDay(now), time));
@@ -29,10 +31,29 @@ export function ShipDialog({ day, onClose }: { day?: ShoreDay; onClose: () => vo
 
   return (
     <Dialog title={text.title} onClose={onClose}>
-      <Text size="small" tone="muted">{text.intro}</Text>
-      <Choice label={text.port} options={CRUISE_PORTS.map((value) => ({ value, label: value.address }))} value={port} onChange={setPort} />
-      <WhenPicker mode="time" label={text.allAboard} hint={text.shipTime(islandTime(now))} error={hasPassed ? text.timePassed : undefined} value={time} onChange={setTime} />
-      <Stepper label={useText(rideText).passengers} max={MAX_PASSENGERS} value={passengers} onChange={setPassengers} />
+      <Text size="small" tone="muted">
+        {text.intro}
+      </Text>
+      <Choice
+        label={text.port}
+        options={CRUISE_PORTS.map((value) => ({ value, label: value.address }))}
+        value={port}
+        onChange={setPort}
+      />
+      <WhenPicker
+        mode="time"
+        label={text.allAboard}
+        hint={text.shipTime(islandTime(now))}
+        error={hasPassed ? text.timePassed : undefined}
+        value={time}
+        onChange={setTime}
+      />
+      <Stepper
+        label={useText(rideText).passengers}
+        max={MAX_PASSENGERS}
+        value={passengers}
+        onChange={setPassengers}
+      />
       <Button label={useText(commonText).save} disabled={hasPassed} onPress={save} />
       {day && <Button kind="plain" label={text.forget} onPress={() => ship.forget()} />}
     </Dialog>

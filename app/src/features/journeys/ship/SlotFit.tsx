@@ -18,19 +18,30 @@ function Verdict({ tone, children }: { tone: Tone; children: string }): ReactNod
     <Inline gap="md">
       <Icon glyph={Ship} tone={tone} />
       <Stack grow>
-        <Text size="caption" tone={tone}>{children}</Text>
+        <Text size="caption" tone={tone}>
+          {children}
+        </Text>
       </Stack>
     </Inline>
   );
 }
 
 /** Whether a tour slot gets a cruise visitor back in time. */
-export const SlotFit = observer(function SlotFit({ tour, slot }: { tour: Tour; slot: TourSlot }): ReactNode {
+export const SlotFit = observer(function SlotFit({
+  tour,
+  slot,
+}: {
+  tour: Tour;
+  slot: TourSlot;
+}): ReactNode {
   const text = useText(shipText).slot;
   const { time } = useDates();
   const day = useShip().dayAt(useNow(MINUTE));
   const needsBoat = day !== null && islandAt(day.port) !== tour.island;
-  const crossings = useRead('journeys.crossings.list', undefined, { enabled: needsBoat, keep: true });
+  const crossings = useRead('journeys.crossings.list', undefined, {
+    enabled: needsBoat,
+    keep: true,
+  });
   if (!day || crossings.isLoading) return null;
   if (!isOnDayOf(day, slot.startsAt)) return <Verdict tone="muted">{text.anotherDay}</Verdict>;
 

@@ -38,7 +38,9 @@ export const WayBack = observer(function WayBack({ day }: { day: ShoreDay }): Re
   if (booked) {
     return (
       <>
-        <Text bold tone="primary">{text.booked}</Text>
+        <Text bold tone="primary">
+          {text.booked}
+        </Text>
         <BackAt day={day} time={booked} />
       </>
     );
@@ -50,7 +52,12 @@ export const WayBack = observer(function WayBack({ day }: { day: ShoreDay }): Re
     return (
       <>
         <Text size="small">{pickup ? text.atPort : text.whereAreYou}</Text>
-        <Button kind="secondary" size="compact" label={pickup ? text.planFromElsewhere : text.choosePlace} onPress={choose} />
+        <Button
+          kind="secondary"
+          size="compact"
+          label={pickup ? text.planFromElsewhere : text.choosePlace}
+          onPress={choose}
+        />
       </>
     );
   }

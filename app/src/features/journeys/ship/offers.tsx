@@ -6,7 +6,16 @@ import type { ReactNode } from 'react';
 import { type Attempt, useClient, useNow } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { useNavigator, useRequireAccount } from '../../../navigation';
-import { ActionButton, Banner, Button, Loaded, Skeleton, Text, useErrorText, usePriceText } from '../../../ui';
+import {
+  ActionButton,
+  Banner,
+  Button,
+  Loaded,
+  Skeleton,
+  Text,
+  useErrorText,
+  usePriceText,
+} from '../../../ui';
 import { usePushes } from '../../notifications';
 import type { PickedPlace } from '../../places';
 import { putRide, quoteText, useOpenQuote, useUsualChoices } from '../../rides';
@@ -18,7 +27,12 @@ import { shipText } from './text';
 export function BackAt({ day, time }: { day: ShoreDay; time: Moment }): ReactNode {
   const verdict = punctuality(day, time);
   const message = useText(shipText).backAt[verdict](useDates().time(time));
-  if (verdict === 'inTime') return <Text size="small" tone="muted">{message}</Text>;
+  if (verdict === 'inTime')
+    return (
+      <Text size="small" tone="muted">
+        {message}
+      </Text>
+    );
   return <Banner tone={verdict === 'late' ? 'danger' : 'warning'} message={message} />;
 }
 
@@ -46,7 +60,12 @@ function BookButton({ pickupAt, price, book }: BookProps): ReactNode {
   }
 
   if (signIn) return <Button label={`${signInToBook} · ${amount}`} onPress={signIn} />;
-  return <ActionButton label={pickupAt ? text.bookFor(time(pickupAt), amount) : text.bookNow(amount)} action={bookAndOpen} />;
+  return (
+    <ActionButton
+      label={pickupAt ? text.bookFor(time(pickupAt), amount) : text.bookNow(amount)}
+      action={bookAndOpen}
+    />
+  );
 }
 
 interface Props {
@@ -72,17 +91,26 @@ export function ByRoad({ day, pickup, children }: Props): ReactNode {
 
   return (
     <>
-      <Text size="title" aria-live="polite">{isLate ? text.leaveNow : text.leaveBy(time(leaveBy))}</Text>
+      <Text size="title" aria-live="polite">
+        {isLate ? text.leaveNow : text.leaveBy(time(leaveBy))}
+      </Text>
       <BackAt day={day} time={isLate ? arrivesAt : due} />
       {children}
       {terms && (
         <BookButton
           pickupAt={terms.pickupAt}
           price={terms.fareEstimate}
-          book={(attempt) => onceShown(client, client.api.rides.book({ ...trip, ...terms }, attempt))}
+          book={(attempt) =>
+            onceShown(client, client.api.rides.book({ ...trip, ...terms }, attempt))
+          }
         />
       )}
-      {!terms && (read.error ? <Banner tone="muted" message={wordError(read.error)} /> : <Skeleton rows={1} height={56} />)}
+      {!terms &&
+        (read.error ? (
+          <Banner tone="muted" message={wordError(read.error)} />
+        ) : (
+          <Skeleton rows={1} height={56} />
+        ))}
     </>
   );
 }
@@ -112,12 +140,20 @@ export function ByBoat({ day, pickup, children }: Props): ReactNode {
   const firstTaxi = toPier ?? fromPier;
   return (
     <>
-      <Text size="title" aria-live="polite">{text.leaveBy(time(best.leaveAt))}</Text>
+      <Text size="title" aria-live="polite">
+        {text.leaveBy(time(best.leaveAt))}
+      </Text>
       <BackAt day={day} time={best.arrivesAt} />
-      <Text size="small">{text.byBoat(sailing.name, time(sailing.departsAt), priceText(best.boatFare))}</Text>
+      <Text size="small">
+        {text.byBoat(sailing.name, time(sailing.departsAt), priceText(best.boatFare))}
+      </Text>
       {children}
       {firstTaxi && (
-        <BookButton pickupAt={firstTaxi.pickupAt} price={best.total} book={(attempt) => bookPassage(client, trip, best, attempt)} />
+        <BookButton
+          pickupAt={firstTaxi.pickupAt}
+          price={best.total}
+          book={(attempt) => bookPassage(client, trip, best, attempt)}
+        />
       )}
     </>
   );

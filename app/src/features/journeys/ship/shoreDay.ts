@@ -15,7 +15,9 @@ class Ship {
 
   constructor(private readonly client: Client) {
     makeAutoObservable<this, 'day'>(this, { day: observableRef });
-    void client.storage.getItem(KEY).then((saved) => saved && this.restore(JSON.parse(saved) as ShoreDay));
+    void client.storage
+      .getItem(KEY)
+      .then((saved) => saved && this.restore(JSON.parse(saved) as ShoreDay));
   }
 
   dayAt(now: Moment): ShoreDay | null {

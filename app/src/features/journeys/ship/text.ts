@@ -7,7 +7,8 @@ export const shipText = translated({
     intro: 'We will tell you when to leave, with 60 minutes to spare.',
     port: 'Your port',
     allAboard: 'All aboard today',
-    shipTime: (now: string) => `In island time, where it is now ${now}. Your ship’s clock may differ.`,
+    shipTime: (now: string) =>
+      `In island time, where it is now ${now}. Your ship’s clock may differ.`,
     timePassed: 'That time has already passed today.',
     forget: 'Forget my ship',
     change: 'Change ship details',
@@ -20,7 +21,8 @@ export const shipText = translated({
     leaveNow: 'Leave now',
     backAt: {
       inTime: (time: string) => `Back at the port by ${time}, with an hour to spare.`,
-      tight: (time: string) => `Back at the port at about ${time}, with less than an hour to spare.`,
+      tight: (time: string) =>
+        `Back at the port at about ${time}, with less than an hour to spare.`,
       late: (time: string) =>
         `You would reach the port at about ${time}, too late for all aboard. Call your ship or its port agent.`,
     },
@@ -29,7 +31,8 @@ export const shipText = translated({
     booked: 'Your ride back is booked',
     byBoat: (name: string, time: string, fare: string) =>
       `${name} at ${time}. The price includes ${fare} for the boat, paid at the pier.`,
-    noBoat: 'Your ship is at the other island\nNo boat on our timetable gets you back with an hour to spare. Ask at the pier now.',
+    noBoat:
+      'Your ship is at the other island\nNo boat on our timetable gets you back with an hour to spare. Ask at the pier now.',
     soonestWay: 'See the soonest way back',
     slot: {
       inTime: (time: string) => `In time for your ship: back by about ${time}`,
@@ -67,7 +70,8 @@ export const shipText = translated({
     booked: 'Tu vuelta está reservada',
     byBoat: (name, time, fare) =>
       `${name} a las ${time}. El precio incluye ${fare} de la travesía, que se paga en el muelle.`,
-    noBoat: 'Tu barco está en la otra isla\nNinguna travesía de nuestro horario te deja una hora de margen. Pregunta ya en el muelle.',
+    noBoat:
+      'Tu barco está en la otra isla\nNinguna travesía de nuestro horario te deja una hora de margen. Pregunta ya en el muelle.',
     soonestWay: 'Ver la vuelta más rápida',
     slot: {
       inTime: (time) => `A tiempo para tu barco: vuelves hacia las ${time}`,

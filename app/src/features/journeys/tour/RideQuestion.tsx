@@ -13,7 +13,10 @@ interface Props {
   tourRide: TourRide;
 }
 
-function MoveOffer({ tourRide: { id, booking, ride }, pickup }: Props & { pickup: Place }): ReactNode {
+function MoveOffer({
+  tourRide: { id, booking, ride },
+  pickup,
+}: Props & { pickup: Place }): ReactNode {
   const client = useClient();
   const text = useText(tourRideText);
   const { dayAndTime } = useDates();
@@ -37,10 +40,18 @@ function MoveOffer({ tourRide: { id, booking, ride }, pickup }: Props & { pickup
     <>
       {terms && (
         <Text size="small" bold>
-          {text.newTerms(terms.pickupAt ? dayAndTime(terms.pickupAt) : text.now, priceText(terms.fareEstimate))}
+          {text.newTerms(
+            terms.pickupAt ? dayAndTime(terms.pickupAt) : text.now,
+            priceText(terms.fareEstimate),
+          )}
         </Text>
       )}
-      <ActionButton size="compact" label={text.move} blockedBy={read.error ? wordError(read.error) : !terms} action={move} />
+      <ActionButton
+        size="compact"
+        label={text.move}
+        blockedBy={read.error ? wordError(read.error) : !terms}
+        action={move}
+      />
     </>
   );
 }
@@ -55,19 +66,39 @@ export function RideQuestion({ tourRide }: Props): ReactNode {
 
   const { title, meetAddress } = booking.tour;
   const isCancelled = booking.status === 'cancelled';
-  const news = isCancelled ? text.cancelled(title) : text.moved(title, dayAndTime(booking.startsAt), meetAddress);
+  const news = isCancelled
+    ? text.cancelled(title)
+    : text.moved(title, dayAndTime(booking.startsAt), meetAddress);
 
   async function cancel(): Promise<void> {
-    await onceShown(client, client.api.rides.cancel({ id: ride.id, reason: CANCEL_REASONS.rider[0] }));
+    await onceShown(
+      client,
+      client.api.rides.cancel({ id: ride.id, reason: CANCEL_REASONS.rider[0] }),
+    );
     toast.success(text.rideCancelled);
   }
 
   return (
-    <Banner tone="warning" message={`${news} ${text.stillBooked(dayAndTime(ride.pickupAt ?? ride.requestedAt))}`}>
+    <Banner
+      tone="warning"
+      message={`${news} ${text.stillBooked(dayAndTime(ride.pickupAt ?? ride.requestedAt))}`}
+    >
       {!isCancelled && ride.pickup && <MoveOffer tourRide={tourRide} pickup={ride.pickup} />}
       <Inline wrap>
-        <ActionButton grow kind="plain" size="compact" label={text.keep} action={() => onceShown(client, client.api.journeys.tourRides.keep({ id }))} />
-        <ActionButton grow kind={isCancelled ? 'primary' : 'plain'} size="compact" label={text.cancel} action={cancel} />
+        <ActionButton
+          grow
+          kind="plain"
+          size="compact"
+          label={text.keep}
+          action={() => onceShown(client, client.api.journeys.tourRides.keep({ id }))}
+        />
+        <ActionButton
+          grow
+          kind={isCancelled ? 'primary' : 'plain'}
+          size="compact"
+          label={text.cancel}
+          action={cancel}
+        />
       </Inline>
     </Banner>
   );

@@ -11,7 +11,13 @@ import { usePassageQuotes } from '../reading';
 import { tourRideText } from './text';
 
 /** Leads to the quote for the last boat that is in time for a tour on the other island. */
-export function TourByBoat({ booking, pickup }: { booking: TourBooking; pickup: PickedPlace }): ReactNode {
+export function TourByBoat({
+  booking,
+  pickup,
+}: {
+  booking: TourBooking;
+  pickup: PickedPlace;
+}): ReactNode {
   const text = useText(tourRideText);
   const { dayAndTime } = useDates();
   const openQuote = useOpenQuote();
@@ -26,7 +32,11 @@ export function TourByBoat({ booking, pickup }: { booking: TourBooking; pickup: 
           best ? (
             <>
               <Text>{text.lastBoat(dayAndTime(best.leaveAt))}</Text>
-              <Button kind="secondary" label={text.planCrossing} onPress={() => openQuote({ ...trip, pickupAt: best.leaveAt })} />
+              <Button
+                kind="secondary"
+                label={text.planCrossing}
+                onPress={() => openQuote({ ...trip, pickupAt: best.leaveAt })}
+              />
             </>
           ) : (
             <Text tone="muted">{text.noBoat}</Text>

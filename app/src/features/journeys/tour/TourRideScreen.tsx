@@ -14,7 +14,9 @@ import { tourRideText } from './text';
 import { TourByBoat } from './TourByBoat';
 import { TourTaxiQuote } from './TourTaxiQuote';
 
-export const TourRideScreen = observer(function TourRideScreen({ route }: ScreenProps<'TourRide'>): ReactNode {
+export const TourRideScreen = observer(function TourRideScreen({
+  route,
+}: ScreenProps<'TourRide'>): ReactNode {
   const text = useText(tourRideText);
   const here = useHere();
   const pick = usePickPlace();

@@ -17,7 +17,8 @@ export function TourRides({ booking }: { booking: TourBooking }): ReactNode {
   const text = useText(tourRideText);
   const now = useNow(MINUTE);
   const { booked, unseated } = useTourRides(booking);
-  const isOffered = booking.status === 'confirmed' && millis(booking.startsAt) > now && unseated > 0;
+  const isOffered =
+    booking.status === 'confirmed' && millis(booking.startsAt) > now && unseated > 0;
   if (!booked || (booked.length === 0 && !isOffered)) return null;
 
   const offer =
@@ -26,11 +27,17 @@ export function TourRides({ booking }: { booking: TourBooking }): ReactNode {
       : { title: text.another, detail: text.withoutSeat(unseated) };
   return (
     <Section title={text.gettingThere}>
-      {booked.map((tourRide) => <RideQuestion key={tourRide.id} tourRide={tourRide} />)}
+      {booked.map((tourRide) => (
+        <RideQuestion key={tourRide.id} tourRide={tourRide} />
+      ))}
       {booked.length > 0 && <OpenRides rides={booked.map(({ ride }) => ride)} />}
       {isOffered && (
         <Card padding="rows">
-          <Row icon={CarTaxiFront} {...offer} onPress={() => navigator.navigate('TourRide', { id: booking.id })} />
+          <Row
+            icon={CarTaxiFront}
+            {...offer}
+            onPress={() => navigator.navigate('TourRide', { id: booking.id })}
+          />
         </Card>
       )}
     </Section>

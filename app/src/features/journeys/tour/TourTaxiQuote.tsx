@@ -19,7 +19,11 @@ function Timing({ quote, startsAt }: { quote: TimedQuote; startsAt: string }): R
   const { time, dayAndTime } = useDates();
   const times = [time(quote.arrivesAt), time(startsAt)] as const;
   return quote.pickupAt ? (
-    <Banner tone="muted" icon={Clock} message={`${text.pickup(dayAndTime(quote.pickupAt))}\n${text.early(...times)}`} />
+    <Banner
+      tone="muted"
+      icon={Clock}
+      message={`${text.pickup(dayAndTime(quote.pickupAt))}\n${text.early(...times)}`}
+    />
   ) : (
     <Banner tone="warning" icon={Clock} message={`${text.forNow}\n${text.tooNear(...times)}`} />
   );

@@ -40,7 +40,9 @@ export const tourRideText = translated({
     offer: 'Un taxi que llega al punto de encuentro 15 minutos antes',
     another: 'Reservar otro taxi',
     withoutSeat: (people) =>
-      people === 1 ? '1 persona de tu grupo aún no tiene plaza' : `${people} personas de tu grupo aún no tienen plaza`,
+      people === 1
+        ? '1 persona de tu grupo aún no tiene plaza'
+        : `${people} personas de tu grupo aún no tienen plaza`,
     choosePickup: 'Elegir la recogida',
     whereFrom: '¿Dónde te recoge el taxi?',
     pickup: (when) => `Recogida: ${when}`,
