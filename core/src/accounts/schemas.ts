@@ -38,6 +38,11 @@ export function hasProfile(user: Pick<User, 'fullName' | 'phone'>): boolean {
   return user.fullName !== '' && user.phone !== '';
 }
 
+/** An account has no name until its profile is set up. */
+export function nameOf({ fullName, email }: Pick<User, 'fullName' | 'email'>): string {
+  return fullName || email;
+}
+
 export const MAX_SAVED_PLACES = 50;
 
 /** A landmark for the driver: "yellow house above the church". */

@@ -12,6 +12,14 @@ export const Vehicle = type({
 });
 export type Vehicle = typeof Vehicle.infer;
 
+export function isSameVehicle(one: Vehicle, other: Vehicle): boolean {
+  return (
+    one.vehicleMake === other.vehicleMake &&
+    one.vehiclePlate === other.vehiclePlate &&
+    one.seats === other.seats
+  );
+}
+
 export const DriverStatus = type("'pending' | 'approved' | 'rejected' | 'suspended'");
 export type DriverStatus = typeof DriverStatus.infer;
 

@@ -3,6 +3,7 @@ export * from './bundled';
 export * from './contract';
 export * from './extract';
 export * from './geometry';
+export * from './kindWords';
 export * from './land';
 export * from './naming';
 export * from './refusals';

@@ -1,2 +1,4 @@
 export * from './contract';
+export * from './deadline';
 export * from './refusals';
+export * from './schemas';

@@ -18,7 +18,7 @@ create table users (
   constraint reviewers_are_not_operators check (role <> 'operator' or review_ends_at is null)
 );
 create index on users (role, seq);
-create index on users (deletion_requested_at) where deletion_requested_at is not null;
+create index on users (deletion_requested_at, seq) where deletion_requested_at is not null;
 create index on users (seq) where review_ends_at is not null;
 
 create table sessions (

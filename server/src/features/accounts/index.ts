@@ -2,4 +2,12 @@ export { once } from './idempotency';
 export { mailNow } from './mailNow';
 export { deleteAccount, exportAccount } from './personalData';
 export { startAccounts } from './routes';
-export { findOrCreateUser, lockUser, toUser, touchAccount, updateUser } from './users';
+export {
+  editProfile,
+  findOrCreateUser,
+  lockUser,
+  readUser,
+  toUser,
+  touchAccount,
+  updateUser,
+} from './users';

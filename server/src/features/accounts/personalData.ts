@@ -2,16 +2,23 @@ import type { SavedPlace, User } from '@island-ride/core/accounts';
 import type { Change } from '../../change';
 import { type Db, notFound } from '../../db';
 import { listPlaces } from './savedPlaces';
-import { toUser, touchAccount } from './users';
+import { readUser, touchAccount } from './users';
 
-export async function exportAccount(
-  db: Db,
-  userId: string,
-): Promise<{ account: User; savedPlaces: SavedPlace[] }> {
-  const query = db.selectFrom('users').selectAll().where('id', '=', userId);
+interface AccountData {
+  account: User;
+  savedPlaces: SavedPlace[];
+  devices: { lastSeenAt: Date; pushToken: string | null }[];
+}
+
+export async function exportAccount(db: Db, userId: string): Promise<AccountData> {
   return {
-    account: toUser(await query.executeTakeFirstOrThrow(notFound)),
+    account: await readUser(db, userId),
     savedPlaces: await listPlaces(db, userId),
+    devices: await db
+      .selectFrom('sessions')
+      .select(['last_seen_at as lastSeenAt', 'push_token as pushToken'])
+      .where('user_id', '=', userId)
+      .execute(),
   };
 }
 

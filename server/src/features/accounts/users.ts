@@ -8,7 +8,7 @@ import type { Language } from '@island-ride/core/language';
 import { iso } from '@island-ride/core/time';
 import type { Selectable, Updateable } from 'kysely';
 import type { Change } from '../../change';
-import { notFound } from '../../db';
+import { type Db, notFound } from '../../db';
 import { accountChanged, changed } from '../../realtime';
 import type { UsersTable } from './tables';
 
@@ -28,6 +28,12 @@ export function toUser(row: Selectable<UsersTable>): User {
   };
 }
 
+export async function readUser(db: Db, userId: string): Promise<User> {
+  const query = db.selectFrom('users').selectAll().where('id', '=', userId);
+  return toUser(await query.executeTakeFirstOrThrow(notFound));
+}
+
+/** Either way the user is locked. */
 export async function findOrCreateUser(
   tx: Change,
   email: string,
@@ -59,6 +65,7 @@ export async function lockUser(tx: Change, userId: string): Promise<User> {
 export function touchAccount(tx: Change, userId: string): void {
   tx.signal(accountChanged, { userId });
   tx.publish(`user:${userId}`, changed('accounts'));
+  tx.publish('operator', changed('accounts'));
 }
 
 export async function updateUser(

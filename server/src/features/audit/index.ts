@@ -1,2 +1,3 @@
 export { differences, logChange } from './log';
+export { exportChangesTo, forgetChangesTo } from './personalData';
 export { startAudit } from './routes';

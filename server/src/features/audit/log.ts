@@ -2,12 +2,16 @@ import type { FieldChange, LogEntry } from '@island-ride/core/audit';
 import type { Language, Translated } from '@island-ride/core/language';
 import type { Page, SearchRequest } from '@island-ride/core/protocol';
 import { iso } from '@island-ride/core/time';
+import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
 import { type Db, json, mentions, newestFirst } from '../../db';
 import { changed } from '../../realtime';
 
-/** The log outlives a deletion, so it names people by `personId` and never in its text. */
+/**
+ * The log outlives a deletion, so it names people by `personId` and never in a summary. The
+ * `changes` of an entry go with the data of its person.
+ */
 interface Deed {
   summary: Translated<string>;
   personId?: string | null;
@@ -48,6 +52,10 @@ export async function logChange(
   tx.publish('operator', changed('audit'));
 }
 
+function nameOf(user: 'operator' | 'person'): RawBuilder<string | null> {
+  return sql`coalesce(nullif(${sql.table(user)}.full_name, ''), ${sql.table(user)}.email)`;
+}
+
 export function listLog(
   db: Db,
   language: Language,
@@ -58,7 +66,7 @@ export function listLog(
     .leftJoin('users as operator', 'operator.id', 'log.operator_id')
     .leftJoin('users as person', 'person.id', 'log.person_id')
     .select(['log.seq', 'summary', 'changes', 'at'])
-    .select(['operator.full_name as operatorName', 'person.full_name as personName'])
+    .select([nameOf('operator').as('operatorName'), nameOf('person').as('personName')])
     .where(mentions(['summary', 'operator.full_name', 'person.full_name'], request.search));
   return newestFirst(query, 'log.seq', request, ({ seq, summary, at, ...entry }) => ({
     ...entry,

@@ -1,4 +1,4 @@
-export { setDriverStatus } from './applications';
+export { changeVehicle, enrolDriver, setDriverStatus, type Verdict } from './applications';
 export { goOnline, setSilentDriversOffline } from './availability';
 export { availabilityChanged, findDriver, lockDriver, readDriver, toDriver } from './drivers';
 export { startDrivers } from './routes';

@@ -1,7 +1,7 @@
-import type { DriverStatus } from '@island-ride/core/drivers';
 import type { Notice, Wording } from '../notifications';
+import type { Verdict } from './applications';
 
-const VERDICTS: Record<Exclude<DriverStatus, 'pending'>, Wording> = {
+const VERDICTS: Record<Verdict, Wording> = {
   approved: {
     en: { title: 'You are approved to drive', body: 'Go online whenever you are ready for rides.' },
     es: { title: 'Ya puedes conducir', body: 'Conéctate cuando quieras recibir viajes.' },
@@ -17,6 +17,13 @@ const VERDICTS: Record<Exclude<DriverStatus, 'pending'>, Wording> = {
       body: 'No recibirás ofertas. Llama a la oficina.',
     },
   },
+  retired: {
+    en: { title: 'You are off the list of drivers', body: 'You can still book, and apply again.' },
+    es: {
+      title: 'Ya no estás en la lista de conductores',
+      body: 'Puedes seguir reservando y volver a solicitarlo.',
+    },
+  },
 };
 
 /** These concern no one ride, and open the driver's home. */
@@ -25,8 +32,10 @@ function tell(userId: string, wording: Wording): Notice {
 }
 
 export const driverNotices = {
-  judged: (userId: string, verdict: keyof typeof VERDICTS): Notice =>
-    tell(userId, VERDICTS[verdict]),
+  judged: (userId: string, verdict: Verdict): Notice => ({
+    ...tell(userId, VERDICTS[verdict]),
+    important: true,
+  }),
 
   fellSilent: (userId: string): Notice =>
     tell(userId, {

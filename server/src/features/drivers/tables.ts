@@ -6,6 +6,8 @@ export interface DriversTable {
   user_id: string;
   seq: GeneratedAlways<number>;
   status: Generated<DriverStatus>;
+  /** Deleted from the office's list. */
+  retired: Generated<boolean>;
   vehicle_make: string;
   vehicle_plate: string;
   seats: number;

@@ -1,1 +1,2 @@
+export { isLastOperator, takeOperatorsTurn } from './operators';
 export { startOperator } from './routes';

@@ -1,0 +1,38 @@
+import { translated } from '../language';
+
+export const PLACE_KIND_WORDS = translated({
+  en: {
+    town: 'Town',
+    village: 'Village',
+    neighbourhood: 'District',
+    street: 'Street',
+    airport: 'Airport',
+    port: 'Port',
+    hotel: 'Hotel',
+    beach: 'Beach',
+    sight: 'Sight',
+    restaurant: 'Restaurant',
+    shop: 'Shop',
+    hospital: 'Hospital',
+    school: 'School',
+    church: 'Church',
+    other: 'Other',
+  },
+  es: {
+    town: 'Ciudad',
+    village: 'Pueblo',
+    neighbourhood: 'Barrio',
+    street: 'Calle',
+    airport: 'Aeropuerto',
+    port: 'Puerto',
+    hotel: 'Hotel',
+    beach: 'Playa',
+    sight: 'Atracción',
+    restaurant: 'Restaurante',
+    shop: 'Tienda',
+    hospital: 'Hospital',
+    school: 'Escuela',
+    church: 'Iglesia',
+    other: 'Otro',
+  },
+});

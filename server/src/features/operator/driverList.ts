@@ -1,0 +1,58 @@
+import type { DriverSearch, ListedDriver, Waiting } from '@island-ride/core/operator';
+import { type Page, PAGE_SIZE } from '@island-ride/core/protocol';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { type Db, newestFirst, notFound, type Tables } from '../../db';
+import { toDriver } from '../drivers';
+import { namesPerson } from './searching';
+
+type Row = Selectable<Tables['drivers']> &
+  Pick<Selectable<Tables['users']>, 'email' | 'full_name' | 'phone' | 'suspended_at'>;
+
+function listedDrivers(db: Db): SelectQueryBuilder<Tables, 'drivers' | 'users', Row> {
+  return db
+    .selectFrom('drivers')
+    .innerJoin('users', 'users.id', 'drivers.user_id')
+    .selectAll('drivers')
+    .select(['email', 'full_name', 'phone', 'suspended_at'])
+    .where('retired', '=', false);
+}
+
+function toListedDriver(row: Row): ListedDriver {
+  return {
+    ...toDriver(row),
+    email: row.email,
+    fullName: row.full_name,
+    phone: row.phone,
+    accountSuspended: row.suspended_at !== null,
+  };
+}
+
+export function searchDrivers(
+  db: Db,
+  { search, status, ...page }: DriverSearch,
+): Promise<Page<ListedDriver>> {
+  const found = listedDrivers(db).where(namesPerson(search, ['vehicle_make', 'vehicle_plate']));
+  const shown = status ? found.where('status', '=', status) : found;
+  return newestFirst(shown, 'drivers.seq', page, toListedDriver);
+}
+
+export async function findListedDriver(db: Db, userId: string): Promise<ListedDriver | undefined> {
+  const row = await listedDrivers(db).where('user_id', '=', userId).executeTakeFirst();
+  return row && toListedDriver(row);
+}
+
+export async function readListedDriver(db: Db, userId: string): Promise<ListedDriver> {
+  const driver = await findListedDriver(db, userId);
+  if (!driver) throw notFound();
+  return driver;
+}
+
+export async function driversWaiting(db: Db): Promise<Waiting['drivers']> {
+  const rows = await listedDrivers(db)
+    .select((eb) => eb.fn.countAll<number>().over().as('count'))
+    .where('status', '=', 'pending')
+    .orderBy('drivers.seq')
+    .limit(PAGE_SIZE)
+    .execute();
+  return { count: rows[0]?.count ?? 0, items: rows.map(toListedDriver) };
+}
