@@ -54,3 +54,17 @@ export function lazyScreen<Name extends string, Module extends Record<Name, Comp
 ): Module[Name] {
   return lazy(async () => ({ default: (await load())[name] as ComponentType })) as never;
 }
+
+/** Declares the operators' screens of a module that loads on demand. */
+export function consolePages<Module extends Record<keyof Module, ComponentType<never>>>(
+  load: () => Promise<Module>,
+): <Name extends keyof Module & string>(
+  name: Name,
+  path: string,
+) => { component: Module[Name]; path: string; audience: 'operator' } {
+  return (name, path) => ({
+    component: lazyScreen(load, name),
+    path: `console/${path}`,
+    audience: 'operator',
+  });
+}

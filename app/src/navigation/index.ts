@@ -1,3 +1,3 @@
-export { type Feature, lazyScreen, type ScreenProps } from './feature';
+export { consolePages, type Feature, lazyScreen, type ScreenProps } from './feature';
 export { Slot } from './slots';
 export { useNavigator, useRequireAccount } from './useNavigator';

@@ -13,7 +13,11 @@ import { accountsText } from './text';
 
 const EmailForm = type({ email: Email });
 
-export const SignInScreen = observer(function SignInScreen(): ReactNode {
+export const SignInScreen = observer(function SignInScreen({
+  mayLookAround = true,
+}: {
+  mayLookAround?: boolean;
+}): ReactNode {
   const { api, session } = useClient();
   const text = useText(accountsText);
   const form = useForm(EmailForm, { email: '' });
@@ -39,7 +43,7 @@ export const SignInScreen = observer(function SignInScreen(): ReactNode {
       footer={
         <>
           <SubmitButton form={form} label={text.sendCode} action={sendCode} />
-          {!session.isLookingAround && (
+          {mayLookAround && !session.isLookingAround && (
             <Button
               kind="plain"
               size="compact"

@@ -3,6 +3,7 @@ import { EditProfileScreen } from './EditProfileScreen';
 import { ProfileScreen } from './ProfileScreen';
 import { ReturnAfterSignIn } from './ReturnAfterSignIn';
 
+export { PersonRows } from './PersonRows';
 export { ProfileButton } from './ProfileButton';
 export { ProfileSetupScreen } from './ProfileSetupScreen';
 export { SignInScreen } from './SignInScreen';

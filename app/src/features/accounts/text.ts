@@ -2,6 +2,8 @@ import { translated } from '@island-ride/core/language';
 
 export const accountsText = translated({
   en: {
+    call: (name: string) => `Call ${name}`,
+    noProfile: 'No profile yet',
     signIn: 'Sign in',
     welcome: 'Taxis, tours and local goods on St Kitts and Nevis',
     email: 'E-mail address',
@@ -38,6 +40,8 @@ export const accountsText = translated({
     },
   },
   es: {
+    call: (name) => `Llamar a ${name}`,
+    noProfile: 'Aún sin perfil',
     signIn: 'Iniciar sesión',
     welcome: 'Taxis, excursiones y productos locales en St Kitts y Nevis',
     email: 'Correo electrónico',

@@ -1,22 +1,12 @@
-import { type Driver, MAX_SEATS, Vehicle } from '@island-ride/core/drivers';
+import { type Driver, Vehicle } from '@island-ride/core/drivers';
 import type { ReactNode } from 'react';
 import { putAnswer, useClient } from '../../api';
 import { useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
-import {
-  Banner,
-  Loaded,
-  Screen,
-  Stack,
-  Stepper,
-  SubmitButton,
-  TextField,
-  UnsavedGuard,
-  useField,
-  useForm,
-} from '../../ui';
+import { Banner, Loaded, Screen, SubmitButton, UnsavedGuard, useForm } from '../../ui';
 import { driversText } from './text';
 import { useDriver } from './useDriver';
+import { VehicleFields } from './VehicleFields';
 
 function VehicleForm({ driver }: { driver: Driver | null }): ReactNode {
   const client = useClient();
@@ -47,24 +37,7 @@ function VehicleForm({ driver }: { driver: Driver | null }): ReactNode {
       ) : (
         <Banner message={text.howItWorks} />
       )}
-      <Stack>
-        <TextField
-          form={form}
-          name="vehicleMake"
-          label={text.make}
-          hint={text.makeHint}
-          autoCapitalize="words"
-        />
-        <TextField
-          form={form}
-          name="vehiclePlate"
-          label={text.plate}
-          hint={text.plateHint}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <Stepper label={text.seats} max={MAX_SEATS} {...useField(form, 'seats')} />
-      </Stack>
+      <VehicleFields form={form} />
       <UnsavedGuard form={form} />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { VehicleScreen } from './VehicleScreen';
 export { ApplicationStatus } from './ApplicationStatus';
 export { DrivingSection } from './DrivingSection';
 export { amendDriver, useDriver } from './useDriver';
+export { VehicleFields } from './VehicleFields';
 
 declare module '../../navigation/feature' {
   interface Screens {

@@ -25,7 +25,18 @@ interface Report extends Pick<UseQueryResult, 'error' | 'refetch'> {
   data: AttentionItem[] | undefined;
 }
 
-const sizeOf = ({ count = 1 }: AttentionItem): number => count;
+function sizeOf(items: AttentionItem[]): number {
+  return items.reduce((total, { count = 1 }) => total + count, 0);
+}
+
+/** The first thing that is new, unless as many have only come out from behind a counted row. */
+function findArrival(before: AttentionItem[], now: AttentionItem[]): AttentionItem | undefined {
+  const excess = (item: AttentionItem, others: AttentionItem[]): number =>
+    Math.max(0, sizeOf([item]) - sizeOf(others.filter(({ key }) => key === item.key)));
+  const grown = now.map((item) => ({ ...item, count: excess(item, before) }));
+  const shrunk = before.map((item) => ({ ...item, count: item.count ? excess(item, now) : 0 }));
+  return sizeOf(grown) > sizeOf(shrunk) ? grown.find(({ count }) => count > 0) : undefined;
+}
 
 /** What every feature says that the office should look at. */
 class Attention {
@@ -47,7 +58,7 @@ class Attention {
   }
 
   get count(): number {
-    return this.items.reduce((total, item) => total + sizeOf(item), 0);
+    return sizeOf(this.items);
   }
 
   /** Until there is none, nobody can say that all is well. */
@@ -62,9 +73,8 @@ class Attention {
   take(source: string, report: Report): void {
     const before = this.reports.get(source)?.data;
     this.reports.set(source, report);
-    const known = new Map(before?.map((item) => [item.key, sizeOf(item)]));
-    const arrival = report.data?.find((item) => sizeOf(item) > (known.get(item.key) ?? 0));
-    if (!before || !arrival) return;
+    const arrival = before && findArrival(before, report.data ?? []);
+    if (!arrival) return;
     this.alarm.chime();
     toast.info(arrival.title);
   }

@@ -1,11 +1,22 @@
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import { type Feature, lazyScreen } from '../../navigation';
+import { consolePages, type Feature, lazyScreen } from '../../navigation';
 import { useAttentionCount } from './attention';
 import { AttentionWatcher } from './AttentionWatcher';
 
 export { type AttentionItem, useAttention } from './attention';
 
 declare module '../../navigation/feature' {
+  interface Screens {
+    ConsoleDrivers: { status?: 'pending' } | undefined;
+    ConsoleNewDriver: undefined;
+    ConsoleDriver: { userId: string };
+    ConsoleEditDriver: { userId: string };
+    ConsoleAccounts: undefined;
+    ConsoleAccount: { userId: string };
+    ConsoleReviewers: undefined;
+    ConsoleOffice: undefined;
+    ConsoleLog: undefined;
+  }
   interface Slots {
     /** Mounted for operators, whichever screen is in front. Calls `useAttention`, draws nothing. */
     consoleAttention: object;
@@ -15,6 +26,8 @@ declare module '../../navigation/feature' {
     consoleSetup: object;
   }
 }
+
+const page = consolePages(() => import('./console'));
 
 export const operator: Feature = {
   tab: {
@@ -27,5 +40,17 @@ export const operator: Feature = {
     useIsShown: (user) => user?.role === 'operator',
     useBadge: useAttentionCount,
   },
+  screens: {
+    ConsoleDrivers: page('DriversScreen', 'drivers'),
+    ConsoleNewDriver: page('NewDriverScreen', 'drivers/new'),
+    ConsoleDriver: page('DriverScreen', 'drivers/:userId'),
+    ConsoleEditDriver: page('EditDriverScreen', 'drivers/:userId/edit'),
+    ConsoleAccounts: page('AccountsScreen', 'accounts'),
+    ConsoleAccount: page('AccountScreen', 'accounts/:userId'),
+    ConsoleReviewers: page('ReviewersScreen', 'reviewers'),
+    ConsoleOffice: page('OfficeScreen', 'office'),
+    ConsoleLog: page('LogScreen', 'log'),
+  },
+  fills: { consoleAttention: lazyScreen(() => import('./console'), 'WaitingWork') },
   Watcher: AttentionWatcher,
 };

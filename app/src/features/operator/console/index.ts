@@ -1,1 +1,10 @@
+export { AccountScreen } from './accounts/AccountScreen';
+export { AccountsScreen } from './accounts/AccountsScreen';
+export { EditDriverScreen, NewDriverScreen } from './drivers/DriverFormScreens';
+export { DriverScreen } from './drivers/DriverScreen';
+export { DriversScreen } from './drivers/DriversScreen';
 export { ConsoleScreen } from './home/ConsoleScreen';
+export { WaitingWork } from './home/WaitingWork';
+export { LogScreen } from './log/LogScreen';
+export { OfficeScreen } from './office/OfficeScreen';
+export { ReviewersScreen } from './reviewers/ReviewersScreen';

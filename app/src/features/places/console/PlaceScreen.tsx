@@ -2,6 +2,7 @@ import {
   Aliases,
   islandAt,
   type ManagedPlace,
+  PLACE_KIND_WORDS,
   PLACE_KINDS,
   PlaceDetails,
   placeRefusals,
@@ -46,6 +47,7 @@ function PlaceEditor({ place }: { place?: ManagedPlace }): ReactNode {
   const client = useClient();
   const navigator = useNavigator();
   const text = useText(consoleText);
+  const kinds = useText(PLACE_KIND_WORDS);
   const { tapToMove, pinMapLabel } = useText(placesText);
   const common = useText(commonText);
   const wordError = useErrorText();
@@ -84,7 +86,7 @@ function PlaceEditor({ place }: { place?: ManagedPlace }): ReactNode {
       <TextField form={form} name="aliases" label={text.aliases} hint={text.aliasesHint} />
       <Choice
         label={text.kind}
-        options={PLACE_KINDS.map((value) => ({ value, label: text.kinds[value] }))}
+        options={PLACE_KINDS.map((value) => ({ value, label: kinds[value] }))}
         {...useField(form, 'kind')}
       />
       <Toggle label={text.rough} hint={text.roughHint} {...useField(form, 'approximate')} />

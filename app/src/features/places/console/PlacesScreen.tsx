@@ -1,3 +1,4 @@
+import { PLACE_KIND_WORDS } from '@island-ride/core/places';
 import { type ManagedPlace, whereabouts } from '@island-ride/core/places';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
@@ -21,6 +22,7 @@ function Standing({ place }: { place: ManagedPlace }): ReactNode {
 
 export function PlacesScreen(): ReactNode {
   const text = useText(consoleText);
+  const kinds = useText(PLACE_KIND_WORDS);
   const navigator = useNavigator();
   const [search, setSearch] = useState('');
   const pages = usePages('places.list', { search }, { smooth: true });
@@ -49,7 +51,7 @@ export function PlacesScreen(): ReactNode {
           }}
           columns={[
             { title: text.name, cell: ({ name }) => name, share: 2 },
-            { title: text.kind, cell: ({ kind }) => text.kinds[kind] },
+            { title: text.kind, cell: ({ kind }) => kinds[kind] },
             { title: text.where, cell: whereabouts, share: 1.5 },
             { title: text.origin, cell: ({ origin }) => text.origins[origin] },
             { title: text.pin, cell: (place) => <Standing place={place} /> },

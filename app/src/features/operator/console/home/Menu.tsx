@@ -1,10 +1,15 @@
+import Building from 'lucide-react-native/icons/building';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Compass from 'lucide-react-native/icons/compass';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useText } from '../../../../i18n';
 import { Slot, useNavigator } from '../../../../navigation';
@@ -42,6 +47,8 @@ export function Menu(): ReactNode {
         />
       </Group>
       <Group title={groups.people}>
+        <Row icon={CarTaxiFront} {...text.drivers} onPress={() => go.navigate('ConsoleDrivers')} />
+        <Row icon={UsersRound} {...text.accounts} onPress={() => go.navigate('ConsoleAccounts')} />
         <Slot name="consolePeople" with={{}} />
       </Group>
       <Group title={groups.setup}>
@@ -49,6 +56,11 @@ export function Menu(): ReactNode {
         <Row icon={LandPlot} {...text.tariff} onPress={() => go.navigate('ConsoleTariff')} />
         <Row icon={MapPin} {...text.places} onPress={() => go.navigate('ConsolePlaces')} />
         <Slot name="consoleSetup" with={{}} />
+      </Group>
+      <Group title={groups.office}>
+        <Row icon={Building} {...text.office} onPress={() => go.navigate('ConsoleOffice')} />
+        <Row icon={KeyRound} {...text.reviewers} onPress={() => go.navigate('ConsoleReviewers')} />
+        <Row icon={ScrollText} {...text.log} onPress={() => go.navigate('ConsoleLog')} />
       </Group>
     </>
   );

@@ -1,0 +1,118 @@
+import type { ListedDriver } from '@island-ride/core/operator';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useClient, useRead } from '../../../../api';
+import { useText } from '../../../../i18n';
+import { type ScreenProps, useNavigator } from '../../../../navigation';
+import {
+  ActionButton,
+  Banner,
+  Card,
+  Fact,
+  Inline,
+  Loaded,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../../../ui';
+import { PersonRows } from '../../../accounts';
+import { ApplicationStatus } from '../../../drivers';
+import { ABOUT_PEOPLE, useShown } from '../people';
+import { driversText } from './text';
+
+function Verdicts({ driver: { userId, status } }: { driver: ListedDriver }): ReactNode {
+  const { drivers } = useClient().api.operator;
+  const text = useText(driversText);
+  const shown = useShown();
+  const refusal = status === 'approved' ? 'suspend' : status === 'pending' && 'reject';
+  return (
+    <Inline align="flex-end">
+      {refusal && (
+        <ActionButton
+          key={refusal}
+          grow
+          kind="danger"
+          label={text[refusal].label}
+          confirm={text[refusal]}
+          action={() => shown(drivers[refusal]({ userId }))}
+        />
+      )}
+      {status !== 'approved' && (
+        <ActionButton
+          grow
+          icon={BadgeCheck}
+          label={text.approve}
+          action={() => shown(drivers.approve({ userId }))}
+        />
+      )}
+    </Inline>
+  );
+}
+
+function DriverRecord({ driver }: { driver: ListedDriver }): ReactNode {
+  const { api, cache } = useClient();
+  const navigator = useNavigator();
+  const text = useText(driversText);
+  const { userId } = driver;
+
+  async function remove(): Promise<void> {
+    await api.operator.drivers.delete({ userId });
+    navigator.goBack();
+    void cache.refresh('operator');
+  }
+
+  return (
+    <>
+      {driver.accountSuspended && <Banner tone="warning" message={text.accountSuspended} />}
+      <Card padding="rows">
+        <PersonRows person={driver} />
+      </Card>
+      <Card>
+        <ApplicationStatus status={driver.status} />
+        <Stack gap="none">
+          <Text size="display">{driver.vehiclePlate}</Text>
+          <Text tone="muted">{`${driver.vehicleMake} · ${text.seats(driver.seats)}`}</Text>
+        </Stack>
+        <Fact label={text.rating}>{text.stars(driver.ratingAvg, driver.ratingCount)}</Fact>
+        {driver.approved && (
+          <Fact label={text.duty}>{driver.online ? text.online : text.offline}</Fact>
+        )}
+      </Card>
+      <Card padding="rows">
+        <Row
+          icon={Pencil}
+          title={text.edit}
+          onPress={() => navigator.navigate('ConsoleEditDriver', { userId })}
+        />
+        <Row
+          icon={UserRound}
+          title={text.account}
+          onPress={() => navigator.navigate('ConsoleAccount', { userId }, { pop: true })}
+        />
+      </Card>
+      <ActionButton
+        kind="plain"
+        icon={Trash}
+        label={text.delete.label}
+        confirm={text.delete}
+        action={remove}
+      />
+    </>
+  );
+}
+
+export function DriverScreen({ route }: ScreenProps<'ConsoleDriver'>): ReactNode {
+  const read = useRead('operator.drivers.get', route.params, ABOUT_PEOPLE);
+  return (
+    <Screen
+      title={useText(driversText).driver}
+      footer={read.data && <Verdicts driver={read.data} />}
+    >
+      <Loaded read={read}>{(driver) => <DriverRecord driver={driver} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,96 @@
+import { translated } from '@island-ride/core/language';
+
+export const driversText = translated({
+  en: {
+    drivers: 'Drivers',
+    driver: 'Driver',
+    search: 'Name, phone or plate',
+    show: 'Which drivers',
+    only: { pending: 'Waiting', approved: 'Approved', suspended: 'Suspended' },
+    none: 'No drivers here',
+    noneHint: 'Riders apply from their profile, or you can add a driver yourself.',
+    vehicle: 'Vehicle',
+    seats: (count: number): string => (count === 1 ? '1 seat' : `${count} seats`),
+    status: 'Status',
+    rating: 'Rating',
+    stars: (average: number, count: number): string =>
+      count === 0 ? 'None yet' : `${average.toFixed(1)} out of 5 (${count})`,
+    duty: 'Right now',
+    online: 'Online',
+    offline: 'Offline',
+    accountSuspended: 'Their account is suspended, so they cannot drive.',
+    account: 'Open their account',
+    add: 'Add a driver',
+    addHint: 'They are approved at once and told by e-mail. They need no account yet.',
+    added: 'The driver is added',
+    email: 'E-mail address',
+    emailHint: 'If it has an account, that keeps its own name and phone.',
+    fullName: 'Full name',
+    phone: 'Phone',
+    edit: 'Edit driver',
+    approve: 'Approve',
+    reject: {
+      label: 'Reject',
+      title: 'Reject this application?',
+      message: 'They are told, and can apply again.',
+    },
+    suspend: {
+      label: 'Suspend',
+      title: 'Suspend this driver?',
+      message:
+        'They go offline now and lose the rides they reserved. A trip under way can finish. They are told.',
+    },
+    delete: {
+      label: 'Delete driver',
+      title: 'Delete this driver?',
+      message:
+        'They leave the list and get no more rides. Their account and past trips stay. They are told.',
+    },
+  },
+  es: {
+    drivers: 'Conductores',
+    driver: 'Conductor',
+    search: 'Nombre, teléfono o placa',
+    show: 'Qué conductores',
+    only: { pending: 'En espera', approved: 'Aprobados', suspended: 'Suspendidos' },
+    none: 'Aquí no hay conductores',
+    noneHint: 'Se solicita desde el perfil, o puedes añadir tú a un conductor.',
+    vehicle: 'Vehículo',
+    seats: (count) => (count === 1 ? '1 asiento' : `${count} asientos`),
+    status: 'Estado',
+    rating: 'Valoración',
+    stars: (average, count) =>
+      count === 0 ? 'Aún ninguna' : `${average.toFixed(1)} de 5 (${count})`,
+    duty: 'Ahora mismo',
+    online: 'En línea',
+    offline: 'Fuera de línea',
+    accountSuspended: 'Su cuenta está suspendida, así que no puede conducir.',
+    account: 'Abrir su cuenta',
+    add: 'Añadir conductor',
+    addHint: 'Queda aprobado al instante y se le avisa por correo. No necesita tener cuenta.',
+    added: 'Conductor añadido',
+    email: 'Correo electrónico',
+    emailHint: 'Si ya tiene cuenta, conserva su nombre y su teléfono.',
+    fullName: 'Nombre completo',
+    phone: 'Teléfono',
+    edit: 'Editar conductor',
+    approve: 'Aprobar',
+    reject: {
+      label: 'Rechazar',
+      title: '¿Rechazar esta solicitud?',
+      message: 'Se le avisa, y puede volver a solicitarlo.',
+    },
+    suspend: {
+      label: 'Suspender',
+      title: '¿Suspender a este conductor?',
+      message:
+        'Se desconecta ahora y pierde los viajes que reservó. Un viaje en curso puede terminar. Se le avisa.',
+    },
+    delete: {
+      label: 'Eliminar conductor',
+      title: '¿Eliminar a este conductor?',
+      message:
+        'Sale de la lista y no recibe más viajes. Su cuenta y sus viajes pasados se conservan. Se le avisa.',
+    },
+  },
+});

@@ -1,0 +1,2 @@
+export { DeleteAccountScreen } from './DeleteAccountScreen';
+export { PrivacyScreen } from './PrivacyScreen';
