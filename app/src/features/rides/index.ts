@@ -18,17 +18,22 @@ export { PartyChoices } from './quote/PartyChoices';
 export type { CrossingQuoteProps } from './quote/QuoteScreen';
 export { quoteText } from './quote/text';
 export { useOpenQuote, useUsualChoices } from './quote/useOpenQuote';
-export { atQuotedPrice, pricedParts } from './quote/useQuote';
+export { atQuotedPrice, pricedParts, useQuote } from './quote/useQuote';
 export { useSecondTaxiQuestion } from './quote/useSecondTaxiQuestion';
 export { RatingFields, SubmitRating, useRatingForm } from './rating/RatingForm';
 export { Stars } from './rating/Stars';
+export { PaymentBadge } from './receipt/Payment';
 export { CallButton } from './ride/CallButton';
 export { EndMarkers } from './ride/EndMarkers';
+export { hasEnds } from './ride/hasEnds';
 export { RideStatusBadge } from './ride/RideStatusBadge';
 export { rideText } from './ride/text';
 export { EndLine, TripEnds } from './ride/TripEnds';
 export { useOpenRides } from './ride/useMyRides';
 export { putRide, useRide } from './ride/useRide';
+export { MoveRideButton } from './scheduled/MoveRideButton';
+export { PickupTimeFields } from './scheduled/PickupTimeFields';
+export { type PickupTime, usePickupTime } from './scheduled/usePickupTime';
 
 declare module '../../navigation/feature' {
   interface Screens {

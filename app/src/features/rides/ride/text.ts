@@ -1,19 +1,11 @@
 import { translated } from '@island-ride/core/language';
+import { RIDE_STATUS_WORDS } from '@island-ride/core/rides';
 
 export const rideText = translated({
   en: {
     ride: 'Ride',
     named: (reference: string) => `Ride ${reference}`,
-    status: {
-      scheduled: 'Booked ahead',
-      requested: 'Finding a driver',
-      accepted: 'Driver on the way',
-      arrived: 'Driver has arrived',
-      in_progress: 'On the trip',
-      completed: 'Completed',
-      cancelled: 'Cancelled',
-      expired: 'No driver found',
-    },
+    status: RIDE_STATUS_WORDS.en,
     pickup: 'Pickup',
     dropoff: 'Drop-off',
     erased: 'Removed at the rider’s request',
@@ -36,16 +28,7 @@ export const rideText = translated({
   es: {
     ride: 'Viaje',
     named: (reference) => `Viaje ${reference}`,
-    status: {
-      scheduled: 'Programado',
-      requested: 'Buscando conductor',
-      accepted: 'Conductor en camino',
-      arrived: 'El conductor llegó',
-      in_progress: 'En viaje',
-      completed: 'Completado',
-      cancelled: 'Cancelado',
-      expired: 'Sin conductor',
-    },
+    status: RIDE_STATUS_WORDS.es,
     pickup: 'Recogida',
     dropoff: 'Destino',
     erased: 'Eliminado a petición del pasajero',

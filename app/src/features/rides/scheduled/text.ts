@@ -12,7 +12,7 @@ export const scheduledText = translated({
     move: 'Change the time',
     confirmMove: 'Move the ride',
     sameTime: 'Choose a new day or time.',
-    moved: 'Your ride was moved',
+    moved: 'The ride was moved',
   },
   es: {
     day: 'Día',
@@ -25,6 +25,6 @@ export const scheduledText = translated({
     move: 'Cambiar la hora',
     confirmMove: 'Reprogramar el viaje',
     sameTime: 'Elige otro día u otra hora.',
-    moved: 'Tu viaje se reprogramó',
+    moved: 'El viaje se reprogramó',
   },
 });
