@@ -1,4 +1,4 @@
-import { Target } from '@island-ride/core/notifications';
+import { Target, URGENT_CHANNELS } from '@island-ride/core/notifications';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 import type { Permission, Push } from '../ports';
@@ -27,7 +27,7 @@ export const push: Push | undefined = {
     for (const [channel, name] of Object.entries(channelNames)) {
       await Notifications.setNotificationChannelAsync(channel, {
         name,
-        importance: channel === 'offers' ? MAX : HIGH,
+        importance: URGENT_CHANNELS.includes(channel) ? MAX : HIGH,
         enableVibrate: true,
       });
     }

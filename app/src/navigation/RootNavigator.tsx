@@ -2,6 +2,7 @@ import { hasProfile } from '@island-ride/core/accounts';
 import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
+  getStateFromPath,
   type LinkingOptions,
   NavigationContainer,
   type NavigationState,
@@ -14,6 +15,7 @@ import { View } from 'react-native';
 import { useClient, useUser } from '../api';
 import { ClosureBanner } from '../features/closures';
 import { OfflineBanner } from '../features/office';
+import { EmergencyBanner } from '../features/safety';
 import { BannersContext, useColors, useIsWide } from '../ui';
 import type { ScreenParams } from './feature';
 import { FEATURES, firstTab, SCREENS, TABS } from './features';
@@ -27,6 +29,7 @@ const { Navigator, Screen } = createNativeStackNavigator();
 
 const BANNERS = (
   <>
+    <EmergencyBanner />
     <OfflineBanner />
     <ClosureBanner />
   </>
@@ -35,6 +38,8 @@ const BANNERS = (
 function linksFor(serverUrl: string): LinkingOptions<ScreenParams> {
   return {
     prefixes: ['islandride://', serverUrl],
+    // A secret parameter follows a link's `#`, which only a phone hands to the navigator.
+    getStateFromPath: (path, config) => getStateFromPath(path.replace(/(\?.*)?#/, '?'), config),
     config: {
       path: 'app',
       initialRouteName: 'Tabs',

@@ -9,6 +9,7 @@ import type { placeRefusals } from '../places';
 import type { privacyRefusals } from '../privacy';
 import { Refusal, type refusals } from '../protocol';
 import type { rideRefusals } from '../rides';
+import type { safetyRefusals } from '../safety';
 import type { storeRefusals } from '../store';
 import type { tourRefusals } from '../tours';
 
@@ -23,6 +24,7 @@ export type RefusalCode = keyof (typeof refusals &
   typeof placeRefusals &
   typeof privacyRefusals &
   typeof rideRefusals &
+  typeof safetyRefusals &
   typeof storeRefusals &
   typeof tourRefusals);
 

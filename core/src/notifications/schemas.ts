@@ -10,7 +10,10 @@ export const Target = type({
 export type Target = typeof Target.infer;
 
 /** Each is an Android channel, which people can silence apart from the others. */
-export type PushChannel = 'bookings' | 'chat' | 'offers';
+export type PushChannel = 'bookings' | 'chat' | 'offers' | 'emergencies';
+
+/** These break through a phone's focus modes. */
+export const URGENT_CHANNELS: readonly string[] = ['offers', 'emergencies'] satisfies PushChannel[];
 
 export const Notification = Target.merge({
   id: 'string',

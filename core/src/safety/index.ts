@@ -1,1 +1,4 @@
 export * from './contract';
+export * from './refusals';
+export * from './rules';
+export * from './schemas';

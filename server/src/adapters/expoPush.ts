@@ -1,3 +1,4 @@
+import { URGENT_CHANNELS } from '@island-ride/core/notifications';
 import { SECOND } from '@island-ride/core/time';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushMessage } from 'expo-server-sdk';
 import pTimeout from 'p-timeout';
@@ -15,7 +16,7 @@ function toMessage({ token, title, body, channel, ttlSeconds, ...target }: Push)
     priority: 'high',
     sound: 'default',
     ttl: ttlSeconds,
-    interruptionLevel: channel === 'offers' ? 'time-sensitive' : 'active',
+    interruptionLevel: URGENT_CHANNELS.includes(channel) ? 'time-sensitive' : 'active',
   };
 }
 

@@ -63,5 +63,7 @@ export const VALID_FIELDS = {
   pickupAt: '2027-01-20T14:00:00Z',
   reason: 'My plans changed',
   stars: 1,
+  subject: 'ride',
+  category: 'other',
   text: 'Hello',
 };

@@ -9,7 +9,12 @@ export const notificationsText = translated({
     readAll: 'Mark all as read',
     pushOff: 'Notifications are off, so you hear of changes only while the app is open.',
     turnOn: 'Turn on notifications',
-    channels: { bookings: 'Booking updates', chat: 'Chat messages', offers: 'Ride offers' },
+    channels: {
+      bookings: 'Booking updates',
+      chat: 'Chat messages',
+      offers: 'Ride offers',
+      emergencies: 'Emergencies',
+    },
   },
   es: {
     title: 'Notificaciones',
@@ -23,6 +28,7 @@ export const notificationsText = translated({
       bookings: 'Novedades de reservas',
       chat: 'Mensajes de chat',
       offers: 'Ofertas de viaje',
+      emergencies: 'Emergencias',
     },
   },
 });

@@ -12,6 +12,8 @@ export { CancelRideButton } from './cancel/CancelRideButton';
 export { ChatButton } from './chat/ChatButton';
 export { OpenRides } from './home/OpenRides';
 export { RideList } from './list/RideList';
+export { CarMarker, DelayBanner, Eta } from './live/tracking';
+export { useCar } from './live/useCar';
 export { MAX_NOTE_CHARACTERS } from './quote/draft';
 export { FareHeadline } from './quote/FareHeadline';
 export { PartyChoices } from './quote/PartyChoices';
@@ -24,6 +26,7 @@ export { RatingFields, SubmitRating, useRatingForm } from './rating/RatingForm';
 export { Stars } from './rating/Stars';
 export { PaymentBadge } from './receipt/Payment';
 export { CallButton } from './ride/CallButton';
+export { Plate } from './ride/Driver';
 export { EndMarkers } from './ride/EndMarkers';
 export { hasEnds } from './ride/hasEnds';
 export { RideStatusBadge } from './ride/RideStatusBadge';
@@ -55,7 +58,7 @@ declare module '../../navigation/feature' {
     liveTripActions: { ride: Ride };
     /** Icon buttons beside the title of a chat, for its rider and its driver. */
     chatActions: { ride: Ride };
-    /** At the foot of a receipt, and of a ride that was cancelled or found no driver. */
+    /** At the foot of Rate & pay, of a receipt, and of a ride that was cancelled or found no driver. */
     endedRide: { ride: Ride };
     /** What an operator can do about someone else's ride. */
     operatorRide: { ride: Ride };

@@ -1,3 +1,55 @@
-import type { Feature } from '../../navigation';
+import type { NewReport } from '@island-ride/core/safety';
+import { type Feature, lazyScreen } from '../../navigation';
+import { AlertsWatcher } from './emergency/alerts';
+import { EmergencyButton } from './emergency/EmergencyButton';
+import { EmergencyScreen } from './emergency/EmergencyScreen';
+import { ChatSafety, DriverSafety, EndedRideSafety, LiveTripSafety } from './fills';
+import { ReportScreen } from './reporting/ReportScreen';
 
-export const safety: Feature = {};
+export { EmergencyBanner } from './emergency/EmergencyBanner';
+
+declare module '../../navigation/feature' {
+  interface Screens {
+    Follow: { token: string } | undefined;
+    Emergency: { id: string };
+    Report: { id: string; subject?: NewReport['subject'] };
+    ConsoleEmergencies: undefined;
+    ConsoleReports: undefined;
+  }
+}
+
+const loadConsole = (): Promise<typeof import('./console')> => import('./console');
+
+export const safety: Feature = {
+  screens: {
+    Follow: {
+      component: lazyScreen(() => import('./sharing/FollowScreen'), 'FollowScreen'),
+      path: 'follow',
+      audience: 'public',
+    },
+    // Never lazy: it must open with no signal.
+    Emergency: { component: EmergencyScreen, path: 'rides/:id/emergency', audience: 'account' },
+    Report: { component: ReportScreen, path: 'rides/:id/report', audience: 'account' },
+    ConsoleEmergencies: {
+      component: lazyScreen(loadConsole, 'EmergenciesScreen'),
+      path: 'console/emergencies',
+      audience: 'operator',
+    },
+    ConsoleReports: {
+      component: lazyScreen(loadConsole, 'ReportsScreen'),
+      path: 'console/reports',
+      audience: 'operator',
+    },
+  },
+  fills: {
+    liveTripActions: EmergencyButton,
+    liveTrip: LiveTripSafety,
+    chatActions: ChatSafety,
+    endedRide: EndedRideSafety,
+    driverTripActions: DriverSafety,
+    operatorRide: lazyScreen(loadConsole, 'RideIncidents'),
+    consoleAttention: lazyScreen(loadConsole, 'SafetyAttention'),
+    consoleRides: lazyScreen(loadConsole, 'SafetyMenu'),
+  },
+  Watcher: AlertsWatcher,
+};

@@ -12,6 +12,7 @@ import { places } from './places';
 import { privacy } from './privacy';
 import { protocol } from './protocol';
 import { rides } from './rides';
+import { safety } from './safety';
 import { store } from './store';
 import { tours } from './tours';
 
@@ -28,6 +29,7 @@ function sentences(language: Language): Record<RefusalCode, string> {
     ...privacy[language],
     ...protocol[language],
     ...rides[language],
+    ...safety[language],
     ...store[language],
     ...tours[language],
   };

@@ -5,7 +5,8 @@ export { driversFor, isOpenTo, readCommitments, toCommitment } from './dispatch/
 export { readWork } from './dispatch/offers';
 export { takeDispatchTurn } from './dispatch/step';
 export { dismissDispute, offerRideTo, settleRide } from './interventions';
-export { isRideMember, lockRide, lockRideAs } from './members';
+export { currentLeg } from './leg';
+export { isRideMember, lockRide, lockRideAs, otherSide } from './members';
 export { logDeed } from './operatorLog';
 export { eraseRidesOf, eraseRidesOfCaller, liveRidesOf } from './personalData/erasing';
 export { exportRides } from './personalData/exporting';

@@ -1,1 +1,2 @@
+export { eraseSafetyOfCaller, exportSafety } from './personalData';
 export { startSafety } from './routes';

@@ -11,7 +11,7 @@ export const liveText = translated({
   },
   es: {
     minutes: (count) => `${count} min`,
-    toPickup: 'para recogerte',
+    toPickup: 'para la recogida',
     toDropoff: 'para llegar',
     here: 'Aquí',
     checkPlate: 'mira la placa',

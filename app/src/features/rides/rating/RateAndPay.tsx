@@ -1,6 +1,7 @@
 import type { Ride } from '@island-ride/core/rides';
 import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
+import { Slot } from '../../../navigation';
 import { Button, Card, Screen, Section, UnsavedGuard } from '../../../ui';
 import { Payment } from '../receipt/Payment';
 import { DriverRow } from '../ride/Driver';
@@ -23,6 +24,7 @@ export function RateAndPay({ ride, onSkip }: { ride: Ride; onSkip: () => void })
           <RatingFields form={form} />
         </Card>
       </Section>
+      <Slot name="endedRide" with={{ ride }} />
       <UnsavedGuard form={form} />
     </Screen>
   );

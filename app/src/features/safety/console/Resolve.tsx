@@ -1,0 +1,46 @@
+import { type Incident, Resolution } from '@island-ride/core/safety';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactNode, useState } from 'react';
+import { useClient } from '../../../api';
+import { useDates, useText } from '../../../i18n';
+import { Banner, Button, Dialog, SubmitButton, TextField, useForm } from '../../../ui';
+import { consoleText } from './text';
+
+export type IncidentKind = 'emergencies' | 'reports';
+
+/** The way to close an incident, or how it was closed. */
+export function Resolve({ kind, incident }: { kind: IncidentKind; incident: Incident }): ReactNode {
+  const { api, cache } = useClient();
+  const text = useText(consoleText);
+  const dates = useDates();
+  const form = useForm(Resolution, { outcome: '' });
+  const [isOpen, setOpen] = useState(false);
+  const { id, resolvedAt, outcome } = incident;
+
+  async function resolve(resolution: Resolution): Promise<void> {
+    await api.safety[kind].resolve({ id, ...resolution });
+    await cache.refresh('safety');
+  }
+
+  if (resolvedAt) {
+    const when = text.dealtWithAt(dates.dayAndTime(resolvedAt));
+    return <Banner icon={CircleCheck} message={outcome ? `${when}\n${outcome}` : when} />;
+  }
+  return (
+    <>
+      <Button label={text.resolve} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Dialog title={text.resolve} onClose={() => setOpen(false)}>
+          <TextField
+            form={form}
+            name="outcome"
+            label={text.outcome}
+            hint={text.officeOnly}
+            multiline
+          />
+          <SubmitButton form={form} label={text.resolve} action={resolve} />
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { translated } from '@island-ride/core/language';
+
+export const consoleText = translated({
+  en: {
+    emergencies: { title: 'Emergencies', detail: 'Alerts from riders and drivers' },
+    reports: { title: 'Reports', detail: 'Reported rides and chats' },
+    show: 'Show',
+    open: 'Open',
+    dealtWith: 'Dealt with',
+    dealtWithAt: (when: string) => `Dealt with ${when}`,
+    noneOpen: 'Nothing is waiting for you',
+    noneDealtWith: 'Nothing has been dealt with yet',
+    arrival: {
+      emergencies: 'When someone presses SOS, an alarm sounds and the alert shows here.',
+      reports: 'When someone reports a ride or a chat, it shows here.',
+    },
+    side: { rider: 'Rider', driver: 'Driver' },
+    raisedBy: { rider: 'The rider pressed SOS', driver: 'The driver pressed SOS' },
+    reportedBy: {
+      rider: { ride: 'The rider reported the ride', chat: 'The rider reported the chat' },
+      driver: { ride: 'The driver reported the ride', chat: 'The driver reported the chat' },
+    },
+    toRead: (count: number): string =>
+      count === 1 ? '1 report to read' : `${count} reports to read`,
+    openRide: 'Open the ride',
+    readChat: 'Read the chat',
+    map: 'Where the alert came from',
+    resolve: 'Mark as dealt with',
+    outcome: 'What was done? (optional)',
+    officeOnly: 'Only the office sees this.',
+    silence: (minutes: number) => `Silence for ${minutes} minutes`,
+  },
+  es: {
+    emergencies: { title: 'Emergencias', detail: 'Avisos de pasajeros y conductores' },
+    reports: { title: 'Reportes', detail: 'Viajes y chats reportados' },
+    show: 'Mostrar',
+    open: 'Pendientes',
+    dealtWith: 'Casos atendidos',
+    dealtWithAt: (when) => `Atendido el ${when}`,
+    noneOpen: 'No tienes nada pendiente',
+    noneDealtWith: 'Aún no hay casos atendidos',
+    arrival: {
+      emergencies: 'Cuando alguien pulsa SOS, suena una alarma y el aviso aparece aquí.',
+      reports: 'Cuando alguien reporta un viaje o un chat, aparece aquí.',
+    },
+    side: { rider: 'Pasajero', driver: 'Conductor' },
+    raisedBy: { rider: 'El pasajero pulsó SOS', driver: 'El conductor pulsó SOS' },
+    reportedBy: {
+      rider: { ride: 'El pasajero reportó el viaje', chat: 'El pasajero reportó el chat' },
+      driver: { ride: 'El conductor reportó el viaje', chat: 'El conductor reportó el chat' },
+    },
+    toRead: (count) => (count === 1 ? '1 reporte por leer' : `${count} reportes por leer`),
+    openRide: 'Abrir el viaje',
+    readChat: 'Leer el chat',
+    map: 'De dónde vino el aviso',
+    resolve: 'Marcar como atendido',
+    outcome: '¿Qué se hizo? (opcional)',
+    officeOnly: 'Solo lo ve la oficina.',
+    silence: (minutes) => `Silenciar ${minutes} minutos`,
+  },
+});

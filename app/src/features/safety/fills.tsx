@@ -1,0 +1,58 @@
+import type { Ride } from '@island-ride/core/rides';
+import { canReport } from '@island-ride/core/safety';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { useText } from '../../i18n';
+import { useNavigator } from '../../navigation';
+import { Button, type Glyph, IconButton, Inline } from '../../ui';
+import { EmergencyButton } from './emergency/EmergencyButton';
+import { reportText } from './reporting/text';
+import { ShareButton } from './sharing/ShareButton';
+
+interface Props {
+  ride: Ride;
+}
+
+function useReportButton(
+  { id }: Ride,
+  subject: 'ride' | 'chat',
+): { icon: Glyph; label: string; onPress: () => void } {
+  const navigator = useNavigator();
+  const label = useText(reportText).title[subject];
+  return { icon: Flag, label, onPress: () => navigator.navigate('Report', { id, subject }) };
+}
+
+export function LiveTripSafety({ ride }: Props): ReactNode {
+  return (
+    <Inline>
+      <ShareButton ride={ride} />
+      <IconButton {...useReportButton(ride, 'ride')} />
+    </Inline>
+  );
+}
+
+export function ChatSafety({ ride }: Props): ReactNode {
+  const report = useReportButton(ride, 'chat');
+  return canReport(ride) && <IconButton {...report} />;
+}
+
+export function EndedRideSafety({ ride }: Props): ReactNode {
+  const report = useReportButton(ride, 'ride');
+  if (!canReport(ride)) return null;
+  return (
+    <Inline>
+      <Button kind="plain" grow {...report} />
+      <EmergencyButton ride={ride} />
+    </Inline>
+  );
+}
+
+export function DriverSafety({ ride }: Props): ReactNode {
+  const report = useReportButton(ride, 'ride');
+  return (
+    <>
+      {canReport(ride) && <IconButton {...report} />}
+      <EmergencyButton ride={ride} />
+    </>
+  );
+}
