@@ -10,6 +10,7 @@ await build({
   entryPoints: ['src/main.ts'],
   outdir: 'dist',
   bundle: true,
+  sourcemap: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

@@ -59,6 +59,8 @@ export interface Deployment {
   server: BuiltServer;
   url: string;
   databaseUrl: string;
+  /** What every one of its servers is started with. */
+  settings: Environment;
   /** What arrived by SMTP. */
   mail: Mailbox;
   pushes: ExpoMessage[];
@@ -112,5 +114,15 @@ export async function startDeployment(given: Environment = {}): Promise<Deployme
     return signUp({ url, mail }, { email, fullName: 'Office Desk', phone: '4650000' });
   }
 
-  return { server, url, databaseUrl: database.url, mail, pushes, addServer, addOperator, close };
+  return {
+    server,
+    url,
+    databaseUrl: database.url,
+    settings: shared,
+    mail,
+    pushes,
+    addServer,
+    addOperator,
+    close,
+  };
 }

@@ -26,6 +26,13 @@ function inputReader({ input, method }: ListedRoute): (request: FastifyRequest) 
     validate(schema, coercer.coerce(shape, { ...(query as object), ...(params as object) }));
 }
 
+/** Compiling these is most of a server's start, so servers in one process share them. */
+const ROUTES = listRoutes().map((route) => ({
+  ...route,
+  readInput: inputReader(route),
+  output: route.output?.onDeepUndeclaredKey('delete'),
+}));
+
 function readAttempt(
   { caller, headers, routeOptions }: FastifyRequest,
   input: unknown,
@@ -58,14 +65,12 @@ export function registerRoutes(
   handlers: Handlers<Contract>,
   authenticate: Authenticate,
 ): void {
-  for (const route of listRoutes()) {
-    const { access, method, path, maxBytes, keys, cache = 'no-store' } = route;
+  for (const route of ROUTES) {
+    const { access, method, path, maxBytes, keys, readInput, output, cache = 'no-store' } = route;
     const handle = keys.reduce<object>(
       (group, key) => Reflect.get(group, key) as object,
       handlers,
     ) as Handler;
-    const readInput = inputReader(route);
-    const output = route.output?.onDeepUndeclaredKey('delete');
 
     http.route({
       method,

@@ -1,4 +1,5 @@
 import { type Contract, contract } from '@island-ride/core/api';
+import { refusals } from '@island-ride/core/protocol';
 import { OpenAPIGenerator } from '@orpc/openapi';
 import { sql } from 'kysely';
 import type { Db } from '../db';
@@ -21,7 +22,9 @@ export function serviceRoutes(db: Db, { publicUrl }: Settings): Handlers<Contrac
   let description: Promise<object> | undefined;
   return {
     async health() {
-      await sql`select`.execute(db);
+      await sql`select`.execute(db).catch(() => {
+        throw refusals.UNAVAILABLE();
+      });
       return { status: 'ok' };
     },
     openapi: () => (description ??= describeApi(publicUrl)),

@@ -19,6 +19,7 @@ export function startRideJobs(services: Services, tracker: Tracker): void {
   }
 
   jobs.repeat('store fixes', SECOND / 2, tracker.flush);
+  jobs.atStop('store fixes', tracker.flush);
   const dispatchNow = repeat('dispatch', SECOND, dispatch);
   bus.on(dispatchDue, dispatchNow);
   bus.on(availabilityChanged, dispatchNow);
