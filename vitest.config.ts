@@ -11,6 +11,7 @@ export default defineConfig({
   test: {
     // Each test runs a server with a pool of its own, and PostgreSQL allows 100 connections.
     maxWorkers: 2,
+    globalSetup: 'tests/support/databases.ts',
     projects: [
       {
         test: {

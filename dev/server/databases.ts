@@ -13,7 +13,7 @@ export function databaseUrl(name: string): string {
   return url.href;
 }
 
-async function administer(statement: string, values?: string[]): Promise<pg.QueryResult> {
+export async function administer(statement: string, values?: string[]): Promise<pg.QueryResult> {
   const connectionString = databaseUrl('postgres');
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   try {

@@ -12,6 +12,8 @@ const ES_MODULES =
 
 module.exports = {
   preset: 'jest-expo',
+  globalSetup: '<rootDir>/support/beforeRun.cjs',
+  globalTeardown: '<rootDir>/support/afterRun.cjs',
   testEnvironment: '<rootDir>/support/environment.cjs',
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

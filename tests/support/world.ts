@@ -1,4 +1,3 @@
-import { createScratchDatabase } from '@island-ride/dev/server/databases';
 import { apiAt, makeOperator, signUp } from '@island-ride/dev/server/people';
 import { createMailbox, createPushBox } from '@island-ride/dev/server/standIns';
 import { createLog } from '@island-ride/server/adapters/log';
@@ -7,12 +6,15 @@ import { change } from '@island-ride/server/change';
 import { createServer } from '@island-ride/server/createServer';
 import { serveWebClient } from '@island-ride/server/http/index';
 import { createMovableClock } from './clock';
+import { createTestDatabase } from './databases';
 import { PORT_ZANTE } from './places';
 import { openSocket } from './socket';
 
+export { lastDrop } from './databases';
+
 /** A real server on a database of its own, with the people and the clock of one test. */
 export async function startWorld({ ticking = false, webClient, ports, settings } = {}) {
-  const database = await createScratchDatabase();
+  const database = await createTestDatabase();
   const clock = createMovableClock({ ticking });
   const [mail, push, logs] = [createMailbox(), createPushBox(), []];
   const servers = [];
@@ -139,12 +141,17 @@ export async function startWorld({ ticking = false, webClient, ports, settings }
       return socket;
     },
 
-    async close() {
+    /** Stops every server, and leaves the database. */
+    async stop() {
       for (const { http } of servers) {
         const closing = http.close();
         http.server.closeAllConnections();
         await closing;
       }
+    },
+
+    async close() {
+      await world.stop();
       await database.drop();
     },
   };
