@@ -1,5 +1,5 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import { type Feature, lazyScreen } from '../../navigation';
+import { consolePages, type Feature } from '../../navigation';
 import { CartScreen } from './cart/CartScreen';
 import { OrdersWatcher } from './orders/keeping';
 import { OrderScreen } from './orders/OrderScreen';
@@ -24,15 +24,7 @@ declare module '../../navigation/feature' {
   }
 }
 
-type Console = typeof import('./console');
-
-function consolePage<Name extends keyof Console>(
-  name: Name,
-  path: string,
-): { component: Console[Name]; path: string; audience: 'operator' } {
-  const component = lazyScreen(() => import('./console'), name);
-  return { component, path: `console/${path}`, audience: 'operator' };
-}
+const consolePage = consolePages(() => import('./console'));
 
 export const store: Feature = {
   tab: {

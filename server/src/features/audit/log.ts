@@ -5,8 +5,9 @@ import { iso } from '@island-ride/core/time';
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
-import { type Db, json, mentions, newestFirst } from '../../db';
+import { type Db, json, mentions, newestFirst, type Tables } from '../../db';
 import { changed } from '../../realtime';
+import type { LoggedChanges } from './tables';
 
 /**
  * The log outlives a deletion, so it names people by `personId` and never in a summary. The
@@ -15,7 +16,7 @@ import { changed } from '../../realtime';
 interface Deed {
   summary: Translated<string>;
   personId?: string | null;
-  changes?: FieldChange[];
+  changes?: LoggedChanges;
 }
 
 type Fields = Partial<Record<string, string | number | boolean | null>>;
@@ -52,6 +53,19 @@ export async function logChange(
   tx.publish('operator', changed('audit'));
 }
 
+export type WordedDeed = Pick<LogEntry, 'summary' | 'changes' | 'at'>;
+
+export function wordDeed(
+  { summary, changes, at }: Pick<Tables['operator_log'], keyof WordedDeed>,
+  language: Language,
+): WordedDeed {
+  return {
+    summary: summary[language],
+    changes: Array.isArray(changes) ? changes : changes[language],
+    at: iso(at),
+  };
+}
+
 function nameOf(user: 'operator' | 'person'): RawBuilder<string | null> {
   return sql`coalesce(nullif(${sql.table(user)}.full_name, ''), ${sql.table(user)}.email)`;
 }
@@ -68,10 +82,9 @@ export function listLog(
     .select(['log.seq', 'summary', 'changes', 'at'])
     .select([nameOf('operator').as('operatorName'), nameOf('person').as('personName')])
     .where(mentions(['summary', 'operator.full_name', 'person.full_name'], request.search));
-  return newestFirst(query, 'log.seq', request, ({ seq, summary, at, ...entry }) => ({
+  return newestFirst(query, 'log.seq', request, ({ seq, ...entry }) => ({
     ...entry,
+    ...wordDeed(entry, language),
     id: String(seq),
-    summary: summary[language],
-    at: iso(at),
   }));
 }

@@ -1,25 +1,20 @@
-import type { LogEntry } from '@island-ride/core/audit';
 import type { Language } from '@island-ride/core/language';
-import { iso } from '@island-ride/core/time';
 import type { Change } from '../../change';
 import { type Db, json } from '../../db';
+import { wordDeed, type WordedDeed } from './log';
 
 export async function exportChangesTo(
   db: Db,
   personId: string,
   language: Language,
-): Promise<Pick<LogEntry, 'summary' | 'changes' | 'at'>[]> {
+): Promise<WordedDeed[]> {
   const entries = await db
     .selectFrom('operator_log')
     .select(['summary', 'changes', 'at'])
     .where('person_id', '=', personId)
     .orderBy('seq')
     .execute();
-  return entries.map(({ summary, changes, at }) => ({
-    summary: summary[language],
-    changes,
-    at: iso(at),
-  }));
+  return entries.map((entry) => wordDeed(entry, language));
 }
 
 /** What was done stays in the log, without the names, numbers and plates that it changed. */

@@ -2,6 +2,9 @@ import type { FieldChange } from '@island-ride/core/audit';
 import type { Translated } from '@island-ride/core/language';
 import type { GeneratedAlways } from 'kysely';
 
+/** In each language where they are already put into words. */
+export type LoggedChanges = FieldChange[] | Translated<FieldChange[]>;
+
 declare module '../../db/tables' {
   interface Tables {
     operator_log: {
@@ -9,7 +12,7 @@ declare module '../../db/tables' {
       operator_id: string | null;
       person_id: string | null;
       summary: Translated<string>;
-      changes: FieldChange[];
+      changes: LoggedChanges;
       at: Date;
     };
   }

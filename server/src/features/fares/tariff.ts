@@ -9,6 +9,7 @@ import {
   type Tariffs,
   withFares,
 } from '@island-ride/core/fares';
+import type { Language, Translated } from '@island-ride/core/language';
 import type { Currency, SheetProblem } from '@island-ride/core/spreadsheets';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
@@ -29,10 +30,13 @@ function lockTariffs({ db }: Change): Promise<Tariffs> {
   return db.selectFrom('tariffs').select(FIELDS).forNoKeyUpdate().executeTakeFirstOrThrow();
 }
 
-function changesToLog(before: Tariff, after: Tariff): TariffChange[] {
-  const changes = tariffChanges(before, after, 'en');
-  const rest = changes.splice(MAX_LOGGED_CHANGES);
-  return rest.length > 0 ? [...changes, { field: '…', from: '', to: `+${rest.length}` }] : changes;
+function changesToLog(before: Tariff, after: Tariff): Translated<TariffChange[]> {
+  function wordedIn(language: Language): TariffChange[] {
+    const changes = tariffChanges(before, after, language);
+    const rest = changes.splice(MAX_LOGGED_CHANGES).length;
+    return rest > 0 ? [...changes, { field: '…', from: '', to: `+${rest}` }] : changes;
+  }
+  return { en: wordedIn('en'), es: wordedIn('es') };
 }
 
 async function writeDraft(

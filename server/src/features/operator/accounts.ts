@@ -4,10 +4,9 @@ import type { Page } from '@island-ride/core/protocol';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
 import { type Db, newestFirst } from '../../db';
-import { lockUser, readUser, toUser, updateUser } from '../accounts';
+import { isUser, lockUser, readUser, toUser, updateUser } from '../accounts';
 import { logChange } from '../audit';
 import { findListedDriver } from './driverList';
-import { namesPerson } from './searching';
 
 export function searchAccounts(
   db: Db,
@@ -16,7 +15,7 @@ export function searchAccounts(
   const found = db
     .selectFrom('users')
     .selectAll()
-    .where(namesPerson(search))
+    .where(isUser(search))
     .$if(only === 'operators', (query) => query.where('role', '=', 'operator'))
     .$if(only === 'suspended', (query) => query.where('suspended_at', 'is not', null));
   return newestFirst(found, 'seq', page, toUser);

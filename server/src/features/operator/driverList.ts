@@ -1,9 +1,12 @@
 import type { DriverSearch, ListedDriver, Waiting } from '@island-ride/core/operator';
 import { type Page, PAGE_SIZE } from '@island-ride/core/protocol';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import { type Db, newestFirst, notFound, type Tables } from '../../db';
+import { type Db, mentions, newestFirst, notFound, type Tables } from '../../db';
+import { isUser } from '../accounts';
 import { toDriver } from '../drivers';
-import { namesPerson } from './searching';
+
+/** Where "TA482" and "TA-482" come apart, so that either finds the plate however it is stored. */
+const IN_A_PLATE = /-|(?<=\p{L})(?=\d)/gu;
 
 type Row = Selectable<Tables['drivers']> &
   Pick<Selectable<Tables['users']>, 'email' | 'full_name' | 'phone' | 'suspended_at'>;
@@ -31,7 +34,8 @@ export function searchDrivers(
   db: Db,
   { search, status, ...page }: DriverSearch,
 ): Promise<Page<ListedDriver>> {
-  const found = listedDrivers(db).where(namesPerson(search, ['vehicle_make', 'vehicle_plate']));
+  const byVehicle = mentions(['vehicle_make', 'vehicle_plate'], search?.replace(IN_A_PLATE, ' '));
+  const found = listedDrivers(db).where((eb) => eb.or([isUser(search), byVehicle]));
   const shown = status ? found.where('status', '=', status) : found;
   return newestFirst(shown, 'drivers.seq', page, toListedDriver);
 }

@@ -4,6 +4,7 @@ import type { Db } from '../../db';
 import { deleteAccount, exportAccount } from '../accounts';
 import { exportChangesTo, forgetChangesTo } from '../audit';
 import { findDriver } from '../drivers';
+import { exportJourneys } from '../journeys';
 import { exportNotifications } from '../notifications';
 import { eraseRidesOf, eraseRidesOfCaller, exportRides } from '../rides';
 import { eraseOrders, ordersForDownload } from '../store';
@@ -18,6 +19,7 @@ export async function exportPerson(db: Db, { id, language }: User): Promise<obje
     ...(await exportAccount(db, id)),
     driver: await findDriver(db, id),
     ...(await exportRides(db, id)),
+    ...(await exportJourneys(db, id)),
     tourBookings: await exportTourBookings(db, id),
     orders: await ordersForDownload(db, { userId: id }),
     notifications: await exportNotifications(db, id),

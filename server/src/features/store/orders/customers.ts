@@ -1,8 +1,7 @@
 import type { User } from '@island-ride/core/accounts';
 import type { Page, SearchRequest } from '@island-ride/core/protocol';
-import { type Db, mentions, newestFirst } from '../../../db';
-import { toUser } from '../../accounts';
-import { joinPhoneDigits } from '../searching';
+import { type Db, newestFirst } from '../../../db';
+import { isUser, toUser } from '../../accounts';
 
 export function findCustomers(db: Db, { search, ...page }: SearchRequest): Promise<Page<User>> {
   const accounts = db
@@ -11,6 +10,6 @@ export function findCustomers(db: Db, { search, ...page }: SearchRequest): Promi
     .where('suspended_at', 'is', null)
     .where('full_name', '<>', '')
     .where('phone', '<>', '')
-    .where(mentions(['full_name', 'email', 'phone'], joinPhoneDigits(search)));
+    .where(isUser(search));
   return newestFirst(accounts, 'seq', page, toUser);
 }
