@@ -111,5 +111,14 @@ async function rides(world, { desk, fares }) {
   await desk.storm.reopen({ id: closure.id });
 }
 
+async function incidents(world, { safety }) {
+  const { rider, id } = await rideAt(world, 'in_progress');
+  await rider.api.safety.emergencies.raise({ id });
+  await rider.api.safety.reports.file({ id, subject: 'ride', category: 'other' });
+  for (const kind of [safety.emergencies, safety.reports]) {
+    await kind.resolve({ id: (await kind.list({})).items[0].id });
+  }
+}
+
 /** Between them, these make every change that only an operator can. */
-export const OFFICE_DAY = [people, store, tours, rides, faresAndPlaces];
+export const OFFICE_DAY = [people, store, tours, incidents, rides, faresAndPlaces];

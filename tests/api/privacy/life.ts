@@ -7,14 +7,24 @@ import { buy, openShop, orderOf } from '../store/shop';
 
 const HOME = { lat: 17.29811, lon: -62.72177, address: 'Mango Cottage' };
 const WORK = { lat: 17.28533, lon: -62.68711, address: 'Tamarind Clinic' };
+const RANK = { lat: 17.30127, lon: -62.71944, address: 'Breadfruit Corner' };
 const ON_THE_WAY = { lat: 17.29834, lon: -62.72107 };
 const CHAT = ['Blue hat, Winston', 'Coming, Annabel'];
 const COMMENTS = { byRider: 'Winston was kind', byDriver: 'Annabel was prompt' };
+const REPORTS = { byRider: 'He drove too fast', byDriver: 'She slammed the door' };
 
 const inWords = (...places) => places.flatMap(Object.values).map(String);
 
+async function raiseConcerns(id, { api: { safety } }, details) {
+  await safety.emergencies.raise({ id, position: ON_THE_WAY });
+  await safety.reports.file({ id, subject: 'ride', category: 'other', details });
+}
+
 async function takeRides(world, rider, driver) {
   const trip = { pickup: HOME, dropoff: WORK };
+  const cancelled = await rideAt(world, 'accepted', { ...trip, rider, driver });
+  await driver.api.rides.cancel({ id: cancelled.id, reason: 'Winston cannot find Annabel' });
+
   const { id } = await rideAt(world, 'arrived', {
     ...trip,
     rider,
@@ -28,14 +38,17 @@ async function takeRides(world, rider, driver) {
   await world.pass(5 * SECOND);
   await driver.api.rides.start({ id });
   await driver.moveTo(ON_THE_WAY);
+  await rider.api.safety.link.share({ id });
+  await raiseConcerns(id, rider, REPORTS.byRider);
+  await raiseConcerns(id, driver, REPORTS.byDriver);
   await driver.api.rides.complete({ id });
   await driver.api.rides.recordPayment({ id, paymentState: 'paid' });
   await rider.api.rides.rate({ id, stars: 5, comment: COMMENTS.byRider });
   await driver.api.rides.rate({ id, stars: 4, comment: COMMENTS.byDriver });
 
-  const cancelled = await rideAt(world, 'accepted', { ...trip, rider, driver });
-  await driver.api.rides.cancel({ id: cancelled.id, reason: 'Winston cannot find Annabel' });
-  const ahead = await bookAhead(world, rider, DAY, trip);
+  // Since the reports, the two are never matched again.
+  await bookAhead(world, rider, DAY, trip);
+  const ahead = await bookAhead(world, await world.rider(), DAY, { dropoff: AIRPORT });
   await driver.api.rides.reserve({ id: ahead.id });
   return { id, ahead };
 }
@@ -74,7 +87,7 @@ export async function liveALife(world) {
     vehiclePlate: 'TX 77',
   });
   await rider.api.accounts.places.save({ ...BRIMSTONE_HILL, label: 'Auntie', note: 'Green gate' });
-  await driver.api.accounts.places.save({ ...AIRPORT, label: 'My rank' });
+  await driver.api.accounts.places.save({ ...RANK, label: 'My rank' });
   await rider.api.accounts.setPushToken({ pushToken: 'ExponentPushToken[hers]' });
   await driver.api.accounts.setPushToken({ pushToken: 'ExponentPushToken[his]' });
   const rides = await takeRides(world, rider, driver);
@@ -89,18 +102,18 @@ export async function liveALife(world) {
       own: [
         ...identity(rider),
         ...['Annabel', 'Liburd', 'Granny', '4651234', 'By the arch', 'AA 318', '[hers]'],
-        ...['Auntie', 'Green gate', 'Guava', 'seasick', COMMENTS.byRider, ...CHAT],
+        ...['Auntie', 'Green gate', 'Guava', 'seasick', COMMENTS.byRider, REPORTS.byRider, ...CHAT],
         ...inWords(HOME, WORK, BRIMSTONE_HILL, FRIGATE_BAY, OUALIE),
       ],
-      others: ['Soursop', 'liburd', COMMENTS.byDriver],
+      others: ['Soursop', 'liburd', COMMENTS.byDriver, REPORTS.byDriver],
     },
     driver: {
       own: [
         ...identity(driver),
         ...['Winston', 'Brown', 'TX 76', 'TX 77', 'HiAce', '[his]', 'My rank'],
-        ...[COMMENTS.byDriver, ...CHAT, ...inWords(AIRPORT, ON_THE_WAY)],
+        ...[COMMENTS.byDriver, REPORTS.byDriver, ...CHAT, ...inWords(RANK, ON_THE_WAY)],
       ],
-      others: [COMMENTS.byRider],
+      others: [COMMENTS.byRider, REPORTS.byRider],
     },
   };
   return { rider, driver, traces, tour, honeyInStock, ...rides };

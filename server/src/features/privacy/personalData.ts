@@ -7,6 +7,7 @@ import { findDriver } from '../drivers';
 import { exportJourneys } from '../journeys';
 import { exportNotifications } from '../notifications';
 import { eraseRidesOf, eraseRidesOfCaller, exportRides } from '../rides';
+import { eraseSafetyOfCaller, exportSafety } from '../safety';
 import { eraseOrders, ordersForDownload } from '../store';
 import { eraseTourBookings, exportTourBookings } from '../tours';
 import { accountObstacles, callerObstacles, tourObstacle, waitFor } from './obstacles';
@@ -20,6 +21,7 @@ export async function exportPerson(db: Db, { id, language }: User): Promise<obje
     driver: await findDriver(db, id),
     ...(await exportRides(db, id)),
     ...(await exportJourneys(db, id)),
+    ...(await exportSafety(db, id)),
     tourBookings: await exportTourBookings(db, id),
     orders: await ordersForDownload(db, { userId: id }),
     notifications: await exportNotifications(db, id),
@@ -27,7 +29,7 @@ export async function exportPerson(db: Db, { id, language }: User): Promise<obje
   };
 }
 
-/** The user is locked, so nothing can be booked meanwhile. */
+/** The user is locked, so nothing can be booked meanwhile. What is not named here goes with their row. */
 export async function erasePerson(tx: Change, userId: string): Promise<void> {
   waitFor(await accountObstacles(tx.db, userId));
   await eraseRidesOf(tx, userId);
@@ -41,5 +43,7 @@ export async function erasePerson(tx: Change, userId: string): Promise<void> {
 /** Returns how many bookings were under the number. */
 export async function eraseCaller(tx: Change, phone: string): Promise<number> {
   waitFor(await callerObstacles(tx.db, phone));
+  // First, since it finds its rides by the number.
+  await eraseSafetyOfCaller(tx, phone);
   return (await eraseRidesOfCaller(tx, phone)) + (await eraseOrders(tx, { phone }));
 }
