@@ -1,4 +1,5 @@
-import { type ApiClient, createApiClient, type Room } from '@island-ride/core/api';
+import { type ApiClient, createApiClient, type Room, type Topic } from '@island-ride/core/api';
+import { coalesce } from '@island-ride/core/tasks';
 import { SECOND } from '@island-ride/core/time';
 import { QueryObserver } from '@tanstack/react-query';
 import { reaction, when } from 'mobx';
@@ -136,11 +137,15 @@ export class Client {
       ),
     );
 
-    const follow = (room: Room): Stop =>
-      socket.join(
-        room,
-        (message) => message.type === 'changed' && void cache.refresh(message.topic),
-      );
+    const follow = (room: Room, refresh = (topic: Topic) => cache.refresh(topic)): Stop =>
+      socket.join(room, (message) => message.type === 'changed' && void refresh(message.topic));
+    // The office hears of every step of every ride, which on a busy day is several a second.
+    const refreshRides = coalesce(async () => {
+      await cache.refresh('rides');
+      await new Promise<void>((resolve) => this.ports.clock.after(3 * SECOND, resolve));
+    });
+    const refreshOffice = (topic: Topic): Promise<void> =>
+      topic === 'rides' ? refreshRides() : cache.refresh(topic);
     this.untilClosed(follow('everyone'));
     this.untilClosed(follow(`user:${session.user.id}`));
     let leaveOffice: Stop | undefined;
@@ -149,7 +154,7 @@ export class Client {
         () => session.user?.role === 'operator',
         (isOperator) => {
           leaveOffice?.();
-          if (isOperator) leaveOffice = follow('operator');
+          if (isOperator) leaveOffice = follow('operator', refreshOffice);
         },
         { fireImmediately: true },
       ),
