@@ -1,7 +1,6 @@
 import type { User } from '@island-ride/core/accounts';
 import { accounts } from '../features/accounts';
 import { bookings } from '../features/bookings';
-import { closures } from '../features/closures';
 import { desk } from '../features/desk';
 import { drivers } from '../features/drivers';
 import { duty } from '../features/duty';
@@ -23,7 +22,6 @@ export const FEATURES: readonly Feature[] = [
   notifications,
   places,
   fares,
-  closures,
   drivers,
   duty,
   rides,

@@ -72,6 +72,11 @@ export const deskContract = {
       input: ById.merge({ driverId: Id }),
       output: Ride,
     }),
+    reserve: route('operator', 'POST /operator/rides/{id}/reservation', {
+      summary: 'Reserve a scheduled ride for a chosen driver',
+      input: ById.merge({ driverId: Id }),
+      output: Ride,
+    }),
     settle: route('operator', 'POST /operator/rides/{id}/settle', {
       summary: 'Complete a stuck or disputed ride at its estimate',
       input: ById.merge({ reason: CancelReason }),

@@ -62,7 +62,7 @@ export type NearDriver = typeof NearDriver.infer;
 export const RideStanding = type({
   concern: ConcernOrNone,
   offeredTo: DriverOnDuty.or('null'),
-  /** Those who could be offered it now, nearest first. */
+  /** Those who could take it, nearest first. */
   freeDrivers: NearDriver.array(),
 });
 export type RideStanding = typeof RideStanding.infer;

@@ -1,5 +1,2 @@
-import type { Feature } from '../../navigation';
-
-export const closures: Feature = {};
-
-export const ClosureBanner = (): null => null;
+export { ClosureBanner } from './ClosureBanner';
+export { useClosureHeadline } from './useClosureHeadline';

@@ -72,7 +72,7 @@ export async function readStanding(
   const { db, now } = reader;
   const ride = await readRide(db, operator, id);
   const concern = concernAbout({ ...ride, lastFixAt: ride.driverPosition?.at ?? null }, now);
-  if (ride.status !== 'requested') return { concern, offeredTo: null, freeDrivers: [] };
+  if (ride.driverId || ride.endedAt) return { concern, offeredTo: null, freeDrivers: [] };
 
   const drivers = db
     .selectFrom('drivers')

@@ -4,7 +4,7 @@ import { type Change, change } from '../../change';
 import { wholeList } from '../../db';
 import type { Handlers } from '../../http';
 import type { Services } from '../../services';
-import { changingRide, dismissDispute, offerRideTo, settleRide } from '../rides';
+import { changingRide, dismissDispute, offerRideTo, reserveRideFor, settleRide } from '../rides';
 import type { TourHooks } from '../tours';
 import { readAttention, readBoard } from './board';
 import { bookForCaller, lastRideFor } from './callers';
@@ -40,6 +40,7 @@ export function startDesk(
       book: (call) => bookForCaller(services, call),
       standing: ({ caller, input }) => readStanding(present(), caller, input),
       offer: changing(offerRideTo),
+      reserve: changing(reserveRideFor),
       settle: changing(settleRide),
       dismissDispute: changing(dismissDispute),
     },

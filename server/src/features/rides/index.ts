@@ -1,10 +1,11 @@
 export { blockPair } from './blocking';
 export { bookRide } from './booking';
 export { callOffRide, endAsCancelled } from './cancelling';
-export { driversFor, isOpenTo, readCommitments, toCommitment } from './dispatch/candidates';
+export { isOpenTo, readCommitments, toCommitment } from './dispatch/candidates';
+export { driversFor } from './dispatch/choices';
 export { readWork } from './dispatch/offers';
 export { takeDispatchTurn } from './dispatch/step';
-export { dismissDispute, offerRideTo, settleRide } from './interventions';
+export { dismissDispute, offerRideTo, reserveRideFor, settleRide } from './interventions';
 export { currentLeg } from './leg';
 export { isRideMember, lockRide, lockRideAs, otherSide } from './members';
 export { logDeed } from './operatorLog';

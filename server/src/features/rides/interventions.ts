@@ -1,11 +1,16 @@
 import { matchRides, rideRefusals } from '@island-ride/core/rides';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
+import { lockUser } from '../accounts';
+import { notify } from '../notifications';
 import { isBarred, readFreeDrivers, toWaitingRide } from './dispatch/candidates';
+import { driversFor } from './dispatch/choices';
 import { closeAssignments, makeOffers, readWork } from './dispatch/offers';
 import { takeDispatchTurn } from './dispatch/step';
 import { lockRide } from './members';
+import { scheduleNotices } from './notices/schedule';
 import { logDeed } from './operatorLog';
+import { reserveRide } from './reservations';
 import { dispatchDue } from './signals';
 import { chargeRide } from './steps';
 import type { OpenRideRow } from './tables';
@@ -35,6 +40,23 @@ export async function offerRideTo(
   if ((await makeOffers(tx, matches)) === 0) throw rideRefusals.DRIVER_UNAVAILABLE();
   await logDeed(tx, operator, ride, 'offered');
   tx.signal(dispatchDue, null);
+}
+
+/** For a driver who has agreed by phone. The rules are those of reserving it themselves. */
+export async function reserveRideFor(
+  tx: Change,
+  operator: Operator,
+  { id, driverId }: { id: string; driverId: string },
+): Promise<void> {
+  const driver = await lockUser(tx, driverId);
+  const ride = await lockRide(tx, id);
+  if (ride.reserved_by === driverId) return;
+  if (ride.status !== 'scheduled') throw rideRefusals.WRONG_RIDE_STATUS({ status: ride.status });
+  if (!(await driversFor(tx, id)).has(driverId)) throw rideRefusals.DRIVER_UNAVAILABLE();
+
+  await reserveRide(tx, driver, id);
+  await notify(tx, scheduleNotices.reservedForYou(ride, driverId));
+  await logDeed(tx, operator, ride, 'offered');
 }
 
 /** Completes a stuck or disputed ride at its estimate. */

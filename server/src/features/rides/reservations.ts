@@ -11,7 +11,11 @@ import { scheduleNotices } from './notices/schedule';
 import type { OpenRideRow, RideRow } from './tables';
 import { updateRide } from './writing';
 
-export async function reserveRide(tx: Change, caller: Caller, rideId: string): Promise<void> {
+export async function reserveRide(
+  tx: Change,
+  caller: Pick<Caller, 'id' | 'fullName' | 'suspended'>,
+  rideId: string,
+): Promise<void> {
   const ride = await lockRide(tx, rideId);
   if (ride.reserved_by === caller.id) return;
   const driver = await lockDriver(tx, caller.id);

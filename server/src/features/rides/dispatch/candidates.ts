@@ -3,7 +3,6 @@ import {
   ASK_AGAIN_AFTER,
   type Commitment,
   type FreeDriver,
-  matchRides,
   type WaitingRide,
 } from '@island-ride/core/rides';
 import { earlier } from '@island-ride/core/time';
@@ -62,7 +61,7 @@ export async function readFreeDrivers(tx: Pick<Change, 'db' | 'now'>): Promise<F
 }
 
 /** The drivers who may never have a ride: its own rider, those it skips, and those blocked. */
-const BARRED_DRIVERS = sql`array_remove(rides.skipped_drivers || rides.rider_id, null) || array(
+export const BARRED_DRIVERS = sql`array_remove(rides.skipped_drivers || rides.rider_id, null) || array(
   select blocked_id from blocks where blocks.user_id = rides.rider_id
   union all select blocks.user_id from blocks where blocked_id = rides.rider_id)`;
 
@@ -93,23 +92,4 @@ export async function readUnwanted(tx: Change, rides: RideRow[]): Promise<Map<st
 
 export function toWaitingRide(ride: OpenRideRow, notFor: string[] = []): OpenRideRow & WaitingRide {
   return { ...ride, pickupAt: ride.pickup_at, durationMin: ride.duration_min, notFor };
-}
-
-/** The free drivers whom the office may offer a ride, each with their metres from its pickup. */
-export async function driversFor(
-  { db, now }: Pick<Change, 'db' | 'now'>,
-  rideId: string,
-): Promise<Map<string, number>> {
-  const rides = await db
-    .selectFrom('rides')
-    .selectAll()
-    .select(BARRED_DRIVERS.$castTo<string[]>().as('barred'))
-    .where('id', '=', rideId)
-    .where('status', '=', 'requested')
-    .$narrowType<{ pickup: NotNull; dropoff: NotNull }>()
-    .execute();
-  const waiting = rides.map((ride) => toWaitingRide(ride, ride.barred));
-  const free = await readFreeDrivers({ db, now });
-  const matches = free.flatMap((driver) => matchRides(waiting, [driver], now));
-  return new Map(matches.map(({ driver, metres }) => [driver.id, metres]));
 }

@@ -44,6 +44,12 @@ export const scheduleNotices = {
     about: id,
   }),
 
+  reservedForYou: (ride: RideRow, driverId: string): Notice =>
+    tell(driverId, ride, {
+      en: ['The office reserved a ride for you', 'Give it back if you cannot take it.'],
+      es: ['La oficina te reservó un viaje', 'Devuélvelo si no puedes hacerlo.'],
+    }),
+
   givenBack: (ride: RideRow): Notice =>
     tell(ride.rider_id, ride, {
       en: ['Your ride needs another driver', 'It is still booked, and we are looking for one.'],

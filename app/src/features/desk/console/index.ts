@@ -1,0 +1,9 @@
+export { DeskScreen } from './board/DeskScreen';
+export { BookingScreen } from './booking/BookingScreen';
+export { DeskAttention } from './DeskAttention';
+export { DeskMenu } from './DeskMenu';
+export { FiguresScreen } from './records/FiguresScreen';
+export { RidesScreen } from './records/RidesScreen';
+export { RideActions } from './ride/RideActions';
+export { CloseScreen } from './storm/CloseScreen';
+export { StormScreen } from './storm/StormScreen';
