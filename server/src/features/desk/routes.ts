@@ -16,10 +16,7 @@ import { listCalls, markTold } from './storm/calls';
 import { enforceClosures, previewClosure } from './storm/cancelling';
 import { closeIslands, reopenIslands } from './storm/switching';
 
-export function startDesk(
-  services: Services,
-  tourHooks: TourHooks = {},
-): Handlers<Contract['desk']> {
+export function startDesk(services: Services, tourHooks: TourHooks): Handlers<Contract['desk']> {
   const { db, clock, jobs } = services;
   const present = (): Pick<Change, 'db' | 'now'> => ({ db, now: clock.now() });
   const changing = changingRide(services);

@@ -14,18 +14,22 @@ const FILTERS = {
   unpaid: sql<boolean>`status = 'completed' and payment_state <> 'paid'`,
 };
 
+/** Digits make one number, of at least five, since nearly everyone's starts with 1869. */
+function wordsOf(search: string): string[] {
+  if (/\p{L}/u.test(search)) return search.split(/\s+/);
+  return search.replace(/\D/g, '').match(/\d{5,}/g) ?? [];
+}
+
 /** True where each word of the search starts a word of the person's name, or their number. */
 function isPerson(
   name: RawBuilder<unknown>,
   phone: RawBuilder<unknown>,
   search: string,
 ): Condition {
-  const isNumber = /^[\d\s()+.-]+$/.test(search);
-  const words = isNumber ? [search.replace(/\D/g, '')] : search.split(/\s+/);
-  const tests = words.map(
+  const tests = wordsOf(search).map(
     (word) => sql`person_words(${name}, ${phone}) like '%' || plain_words(${word}) || '%'`,
   );
-  return /[\p{L}\p{N}]/u.test(search) ? sql`${sql.join(tests, sql` and `)}` : sql`false`;
+  return tests.length > 0 ? sql`${sql.join(tests, sql` and `)}` : sql`false`;
 }
 
 /** A page's worth of rides from each way of matching, so that none is read in full. */
