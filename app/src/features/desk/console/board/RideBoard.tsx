@@ -5,7 +5,18 @@ import { memo, type ReactNode, useState } from 'react';
 import { useRead } from '../../../../api';
 import { commonText, useDates, useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
-import { Button, Card, EmptyState, Inline, Loaded, Section, Status, Text } from '../../../../ui';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Inline,
+  Loaded,
+  Section,
+  space,
+  Status,
+  Text,
+  Touchable,
+} from '../../../../ui';
 import { RideStatusBadge, rideText } from '../../../rides';
 import { CONCERN_LOOKS } from '../concerns';
 import { driverName, rideName, RideSummary } from '../RideSummary';
@@ -20,22 +31,27 @@ const BoardCard = memo(function BoardCard({ ride }: { ride: BoardRide }): ReactN
   const when = useDates().dayAndTime(ride.pickupAt ?? ride.requestedAt);
   const { id, concern } = ride;
   const standing = concern ? concerns[concern] : status[ride.status];
+  const ends = [ride.pickup?.address, ride.dropoff?.address];
+  const spoken = [standing, when, rideName(ride), ...ends, driverName(ride)];
   return (
-    <Card
-      label={`${rideName(ride)}, ${standing}, ${when}`}
-      onPress={() => navigator.navigate('Ride', { id })}
-    >
-      <Inline spread wrap>
-        {concern ? (
-          <Status label={standing} {...CONCERN_LOOKS[concern]} />
-        ) : (
-          <RideStatusBadge status={ride.status} />
-        )}
-        <Text size="caption" tone="muted">
-          {when}
-        </Text>
-      </Inline>
-      <RideSummary ride={ride} remark={driverName(ride)} />
+    <Card>
+      <Touchable
+        label={spoken.filter(Boolean).join(', ')}
+        onPress={() => navigator.navigate('Ride', { id })}
+        style={{ gap: space.sm }}
+      >
+        <Inline spread wrap>
+          {concern ? (
+            <Status label={standing} {...CONCERN_LOOKS[concern]} />
+          ) : (
+            <RideStatusBadge status={ride.status} />
+          )}
+          <Text size="caption" tone="muted">
+            {when}
+          </Text>
+        </Inline>
+        <RideSummary ride={ride} remark={driverName(ride)} />
+      </Touchable>
     </Card>
   );
 });

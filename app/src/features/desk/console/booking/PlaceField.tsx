@@ -73,6 +73,12 @@ export const PlaceField = observer(function PlaceField({
     onDone();
   }
 
+  function enter(): void {
+    if (marked) take(marked);
+    else if (place) onDone();
+    else void form.trigger(end).then(() => form.setFocus(end));
+  }
+
   return (
     <Field
       label={label}
@@ -88,13 +94,13 @@ export const PlaceField = observer(function PlaceField({
             invalid={invalid}
             autoComplete="off"
             autoCorrect={false}
-            selectTextOnFocus
+            selectTextOnFocus={place !== undefined}
             enterKeyHint="next"
             maxLength={200}
             value={place?.address ?? typed}
             onChangeText={search}
             onKeyPress={({ nativeEvent }) => setPosition(position + (ARROWS[nativeEvent.key] ?? 0))}
-            onSubmitEditing={() => (marked ? take(marked) : onDone())}
+            onSubmitEditing={enter}
           />
         </Stack>
         <IconButton
