@@ -33,7 +33,7 @@ const RATINGS = [
 ];
 const FIX_SPACING = 20 * SECOND;
 
-async function book(
+export async function book(
   rider: Person,
   [pickup, dropoff]: Trip,
   more?: Partial<NewRide>,
@@ -52,14 +52,23 @@ function asDriven(line: Line): Line {
 }
 
 /** Only this driver is online, so the offer is theirs. */
-async function takeRide(stage: Stage, { api }: Person, { id }: Ride, from: Place): Promise<void> {
+export async function takeRide(
+  stage: Stage,
+  { api }: Person,
+  { id }: Ride,
+  from: Place,
+): Promise<void> {
   await api.rides.sendFixes({ fixes: [{ lat: from.lat, lon: from.lon, at: iso(stage.now()) }] });
   await api.drivers.setOnline({ online: true });
   await stage.pass(8 * SECOND);
   await api.rides.accept({ id });
 }
 
-async function driveRide(stage: Stage, { api }: Person, { id, durationMin }: Ride): Promise<void> {
+export async function driveRide(
+  stage: Stage,
+  { api }: Person,
+  { id, durationMin }: Ride,
+): Promise<void> {
   await api.rides.arrive({ id });
   await stage.pass(MINUTE);
   await api.rides.start({ id });
