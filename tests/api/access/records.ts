@@ -1,4 +1,5 @@
 import { DAY } from '@island-ride/core/time';
+import { addFerry, bookPassage, bookTourRide } from '../../support/journeys';
 import { AIRPORT, FRIGATE_BAY } from '../../support/places';
 import { bookAhead, bookRide, rideAt } from '../../support/rides';
 import { scheduleTour } from '../../support/tours';
@@ -47,6 +48,15 @@ export const OWNED_RECORDS = {
     return [await (await scheduleTour(world)).book(owner)];
   },
 
+  async '/tour-rides/{id}'(world, owner) {
+    return [await bookTourRide(owner, await (await scheduleTour(world)).book(owner))];
+  },
+
+  async '/passages/{id}'(world, owner) {
+    await addFerry(world);
+    return [await bookPassage(owner, { pickupAt: '2027-01-13T14:00:00Z' })];
+  },
+
   async '/orders/{id}'(world, owner) {
     return [await buy(owner, [await (await openShop(world)).add(), 1])];
   },
@@ -57,13 +67,19 @@ export const OWNED_RECORDS = {
 
 /** Valid for every route on an owned record, so that none is refused only for its input. */
 export const VALID_FIELDS = {
+  category: 'other',
+  crossingId: '00000000-0000-4000-8000-000000000000',
+  departsAt: '2027-01-13T17:00:00Z',
   fareEstimate: '39.54',
   label: 'Mine now',
+  passengers: 1,
+  paymentMethod: 'cash',
   paymentState: 'paid',
+  pickup: AIRPORT,
   pickupAt: '2027-01-20T14:00:00Z',
   reason: 'My plans changed',
   stars: 1,
+  startsAt: '2027-01-14T13:00:00Z',
   subject: 'ride',
-  category: 'other',
   text: 'Hello',
 };

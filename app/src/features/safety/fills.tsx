@@ -1,6 +1,6 @@
 import type { Ride } from '@island-ride/core/rides';
 import { canReport } from '@island-ride/core/safety';
-import Flag from 'lucide-react-native/icons/flag';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import type { ReactNode } from 'react';
 import { useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
@@ -19,14 +19,20 @@ function useReportButton(
 ): { icon: Glyph; label: string; onPress: () => void } {
   const navigator = useNavigator();
   const label = useText(reportText).title[subject];
-  return { icon: Flag, label, onPress: () => navigator.navigate('Report', { id, subject }) };
+  return {
+    icon: MessageSquareWarning,
+    label,
+    onPress: () => navigator.navigate('Report', { id, subject }),
+  };
 }
 
 export function LiveTripSafety({ ride }: Props): ReactNode {
+  const report = useReportButton(ride, 'ride');
+  const label = useText(reportText).report;
   return (
-    <Inline>
+    <Inline wrap align="flex-end">
       <ShareButton ride={ride} />
-      <IconButton {...useReportButton(ride, 'ride')} />
+      <Button kind="plain" size="compact" {...report} label={label} />
     </Inline>
   );
 }

@@ -1,7 +1,7 @@
 import { formatPhone } from '@island-ride/core/accounts';
 import type { Emergency, Incident, Report, Side } from '@island-ride/core/safety';
 import { useRoute } from '@react-navigation/native';
-import Flag from 'lucide-react-native/icons/flag';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ import { consoleText } from './text';
 
 const LOOKS = {
   emergencies: { icon: Siren, tone: 'danger' },
-  reports: { icon: Flag, tone: 'warning' },
+  reports: { icon: MessageSquareWarning, tone: 'warning' },
 } as const;
 
 function PersonRow({ incident, side }: { incident: Incident; side: Side }): ReactNode {

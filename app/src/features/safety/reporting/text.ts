@@ -2,6 +2,7 @@ import { translated } from '@island-ride/core/language';
 
 export const reportText = translated({
   en: {
+    report: 'Report',
     title: { ride: 'Report this ride', chat: 'Report this chat' },
     category: 'What went wrong?',
     categories: {
@@ -20,6 +21,7 @@ export const reportText = translated({
     sent: 'Your report is with the office',
   },
   es: {
+    report: 'Reportar',
     title: { ride: 'Reportar este viaje', chat: 'Reportar este chat' },
     category: '¿Qué salió mal?',
     categories: {
