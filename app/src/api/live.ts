@@ -17,6 +17,7 @@ export function useRoom(room: Room | null, listener: (message: RoomMessage) => v
 export function useNow(interval: number): number {
   const { ports, serverClock } = useClient();
   const [now, setNow] = useState(() => serverClock.now());
+  useEffect(() => serverClock.onCorrected(() => setNow(serverClock.now())), [serverClock]);
   useEffect(
     () => every(ports.clock, interval, () => setNow(serverClock.now())),
     [ports, serverClock, interval],

@@ -1,5 +1,5 @@
 import { SECOND } from '@island-ride/core/time';
-import type { Clock, Storage } from '../ports';
+import type { Clock, Stop, Storage } from '../ports';
 
 const KEY = 'clockOffset';
 /** A smaller difference is the network's delay and not the phone's error. */
@@ -8,6 +8,7 @@ const TOLERANCE = SECOND / 2;
 /** The server's time, however wrong the phone's clock is. */
 export class ServerClock {
   private offset = 0;
+  private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly phone: Clock,
@@ -28,6 +29,12 @@ export class ServerClock {
     if (this.offset >= least - TOLERANCE && this.offset <= most + TOLERANCE) return;
     this.offset = Math.round((least + most) / 2);
     void this.storage.setItem(KEY, String(this.offset));
+    for (const listener of this.listeners) listener();
+  }
+
+  onCorrected(listener: () => void): Stop {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
   }
 
   /** A driver may restart the app where there is no signal. */
