@@ -65,6 +65,13 @@ export const DemoPanel = observer(function DemoPanel({ demo, onDone }: Props): R
                 onPress={inApp(() => demo.signInAs(role))}
               />
             ))}
+            <Button
+              kind="secondary"
+              size="compact"
+              grow
+              label="Cruise visitor"
+              onPress={inApp(() => demo.signInFromShip())}
+            />
           </Inline>
           <Text size="caption" tone="muted">
             Each browser tab has its own session. Open another to be rider and driver at once.

@@ -5,6 +5,8 @@ import type { Point } from '@island-ride/core/places';
 import { SECOND } from '@island-ride/core/time';
 import { observable, runInAction } from 'mobx';
 import { PANEL_PATH, type PanelNews, type SentCode, type Switches } from '../demo/panel';
+import { ST_KITTS } from '../demo/places';
+import { sampleShoreDay } from '../demo/shoreDay';
 import type { Host } from './hosts';
 import { PushTray } from './pushTray';
 import { SimulatedGps } from './simulatedGps';
@@ -45,18 +47,27 @@ export class Demo {
   }
 
   /** Closes the app, leaves a session where it looks for one, and opens it again. */
-  async signInAs(role: Role): Promise<void> {
+  async signInAs(role: Role, kept: Record<string, object> = {}): Promise<void> {
     const { storage, tokenStore } = this.ports;
     this.set({ run: null });
     try {
       const answer = await this.post('sign-in', { role });
       const { token, user } = (await answer.json()) as { token: string; user: User };
       await Promise.all([storage.clear(), this.tray.port.dismissAll()]);
-      await Promise.all([storage.setItem('user', JSON.stringify(user)), tokenStore.write(token)]);
+      for (const [key, value] of Object.entries({ ...kept, user })) {
+        await storage.setItem(key, JSON.stringify(value));
+      }
+      await tokenStore.write(token);
       this.host.forgetPage?.();
     } finally {
       this.set({ run: 0 });
     }
+  }
+
+  /** The rider, up at the fortress on a day ashore. */
+  signInFromShip(): Promise<void> {
+    this.gps.jumpTo(ST_KITTS.brimstoneHill);
+    return this.signInAs('rider', { shoreDay: sampleShoreDay(Date.now()) });
   }
 
   /** The app reads its position and permission as it opens, so it is opened anew. */

@@ -24,7 +24,6 @@ const Departures = type({
   weekdays: type('1 <= number.integer <= 7').array().atLeastLength(1).atMostLength(7),
   times: TimeOfDay.array().atLeastLength(1).atMostLength(150),
 });
-export type Departures = typeof Departures.infer;
 
 /** A pier, and the boats that leave from it. */
 const Shore = type({
@@ -77,7 +76,7 @@ export const Sailing = type({
 });
 export type Sailing = typeof Sailing.infer;
 
-export type SailingKey = Pick<Sailing, 'crossingId' | 'departsAt'>;
+type SailingKey = Pick<Sailing, 'crossingId' | 'departsAt'>;
 
 export function isSameSailing(one: SailingKey, other: SailingKey): boolean {
   return one.crossingId === other.crossingId && one.departsAt === other.departsAt;

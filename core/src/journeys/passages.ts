@@ -63,7 +63,7 @@ export function connections(
     .filter(({ leaveAt }) => millis(leaveAt) >= millis(from));
 }
 
-export interface TimedTrip extends Ends {
+interface TimedTrip extends Ends {
   /** The earliest that the rider can leave. */
   pickupAt?: Moment;
   arriveBy?: Moment;

@@ -26,7 +26,7 @@ export function dueAtPort({ allAboardAt }: ShipCall): string {
 }
 
 /** `tight` is before all aboard, but inside the margin. */
-export type Punctuality = 'inTime' | 'tight' | 'late';
+type Punctuality = 'inTime' | 'tight' | 'late';
 
 export function punctuality(call: ShipCall, backAt: Moment): Punctuality {
   if (millis(backAt) <= millis(dueAtPort(call))) return 'inTime';

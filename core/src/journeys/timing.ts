@@ -15,7 +15,7 @@ export function isWalk(from: Point, to: Point): boolean {
   return metresBetween(from, to) < WALK_METRES;
 }
 
-export interface Timing {
+interface Timing {
   /** The latest time to set off, which may have passed. */
   leaveBy: string;
   /** Null where that is too near to book ahead, so the ride is for now. */

@@ -14,7 +14,6 @@ export { OpenRides } from './home/OpenRides';
 export { RideList } from './list/RideList';
 export { CarMarker, DelayBanner, Eta } from './live/tracking';
 export { useCar } from './live/useCar';
-export { MAX_NOTE_CHARACTERS } from './quote/draft';
 export { FareHeadline } from './quote/FareHeadline';
 export { PartyChoices } from './quote/PartyChoices';
 export type { CrossingQuoteProps } from './quote/QuoteScreen';

@@ -12,12 +12,13 @@ import {
   timeToArrive,
 } from '@island-ride/core/journeys';
 import { sum, times } from '@island-ride/core/money';
-import { islandOfTrip, type Place } from '@island-ride/core/places';
+import { islandOfTrip, ISLANDS, type Place } from '@island-ride/core/places';
 import { Refusal } from '@island-ride/core/protocol';
 import { checkPickupTime } from '@island-ride/core/rides';
 import { MINUTE } from '@island-ride/core/time';
 import type { Change } from '../../change';
 import type { Router } from '../../ports';
+import { checkIslandOpen } from '../closures';
 import { quoteTrip } from '../fares';
 import { listCrossings } from './crossings';
 
@@ -60,6 +61,7 @@ export async function priceConnection(
     return { ...leg, ...(await quoteTrip(at, router, { ...leg, passengers })) };
   }
 
+  for (const island of ISLANDS) await checkIslandOpen(at.db, island, sailing.departsAt);
   const toPier = await taxi(trip.pickup, sailing.from, leaveAt);
   const fromPier = await taxi(sailing.to, trip.dropoff, meetsBoatAt(sailing));
   const boatFare = times(sailing.price, passengers);

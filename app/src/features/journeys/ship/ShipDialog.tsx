@@ -35,6 +35,7 @@ export function ShipDialog({ day, onClose }: { day?: ShoreDay; onClose: () => vo
         {text.intro}
       </Text>
       <Choice
+        fill
         label={text.port}
         options={CRUISE_PORTS.map((value) => ({ value, label: value.address }))}
         value={port}

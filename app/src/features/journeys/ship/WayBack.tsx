@@ -8,7 +8,8 @@ import { every, useClient, useNow } from '../../../api';
 import { useText } from '../../../i18n';
 import { Button, Text } from '../../../ui';
 import { type PickedPlace, useHere, usePickPlace } from '../../places';
-import { EndLine, useOpenRides } from '../../rides';
+import { useOpenRides } from '../../rides';
+import { FixedDestination } from '../FixedDestination';
 import { useJourneys } from '../reading';
 import { BackAt, ByBoat, ByRoad } from './offers';
 import type { ShoreDay } from './shoreDay';
@@ -65,7 +66,7 @@ export const WayBack = observer(function WayBack({ day }: { day: ShoreDay }): Re
   const Offer = islandAt(pickup) === islandAt(day.port) ? ByRoad : ByBoat;
   return (
     <Offer day={day} pickup={pickup}>
-      <EndLine end="pickup" place={pickup} onPress={choose} />
+      <FixedDestination pickup={pickup} dropoff={day.port} onChangePickup={choose} />
     </Offer>
   );
 });

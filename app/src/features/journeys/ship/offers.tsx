@@ -18,7 +18,13 @@ import {
 } from '../../../ui';
 import { usePushes } from '../../notifications';
 import type { PickedPlace } from '../../places';
-import { putRide, quoteText, useOpenQuote, useUsualChoices } from '../../rides';
+import {
+  putRide,
+  quoteText,
+  useOpenQuote,
+  useSecondTaxiQuestion,
+  useUsualChoices,
+} from '../../rides';
 import { bookPassage } from '../narrows/bookPassage';
 import { onceShown, useArrivalQuote, usePassageQuotes } from '../reading';
 import type { ShoreDay } from './shoreDay';
@@ -50,6 +56,7 @@ function BookButton({ pickupAt, price, book }: BookProps): ReactNode {
   const text = useText(shipText);
   const { signInToBook } = useText(quoteText);
   const { time } = useDates();
+  const question = useSecondTaxiQuestion({ pickupAt });
   const amount = usePriceText()(price);
 
   async function bookAndOpen(attempt: Attempt): Promise<void> {
@@ -63,6 +70,7 @@ function BookButton({ pickupAt, price, book }: BookProps): ReactNode {
   return (
     <ActionButton
       label={pickupAt ? text.bookFor(time(pickupAt), amount) : text.bookNow(amount)}
+      confirm={question}
       action={bookAndOpen}
     />
   );
@@ -80,6 +88,7 @@ export function ByRoad({ day, pickup, children }: Props): ReactNode {
   const client = useClient();
   const text = useText(shipText);
   const { time } = useDates();
+  const wordError = useErrorText();
   const now = useNow(15 * SECOND);
   const trip = { ...useUsualChoices(), pickup, dropoff: day.port, passengers: day.passengers };
   const due = dueAtPort(day);
@@ -87,7 +96,6 @@ export function ByRoad({ day, pickup, children }: Props): ReactNode {
   const drive = read.data ? read.data.durationMin * MINUTE : drivingTime(pickup, day.port);
   const { leaveBy, arrivesAt } = timeToArrive(due, drive, now);
   const isLate = millis(leaveBy) <= now;
-  const wordError = useErrorText();
 
   return (
     <>

@@ -4,7 +4,7 @@ export const shipText = translated({
   en: {
     invitation: 'Here on a cruise?',
     title: 'Back to the ship',
-    intro: 'We will tell you when to leave, with 60 minutes to spare.',
+    intro: 'See when to leave, with 60 minutes to spare.',
     port: 'Your port',
     allAboard: 'All aboard today',
     shipTime: (now: string) =>
@@ -20,7 +20,7 @@ export const shipText = translated({
     leaveBy: (time: string) => `Leave by ${time}`,
     leaveNow: 'Leave now',
     backAt: {
-      inTime: (time: string) => `Back at the port by ${time}, with an hour to spare.`,
+      inTime: (time: string) => `Back by ${time}, with an hour to spare.`,
       tight: (time: string) =>
         `Back at the port at about ${time}, with less than an hour to spare.`,
       late: (time: string) =>
@@ -45,7 +45,7 @@ export const shipText = translated({
   es: {
     invitation: '¿Vienes en crucero?',
     title: 'De vuelta al barco',
-    intro: 'Te diremos cuándo salir, con 60 minutos de margen.',
+    intro: 'Mira cuándo salir, con 60 minutos de margen.',
     port: 'Tu puerto',
     allAboard: 'Todos a bordo hoy',
     shipTime: (now) => `En hora de las islas, donde son las ${now}. La de tu barco puede ser otra.`,
@@ -60,7 +60,7 @@ export const shipText = translated({
     leaveBy: (time) => `Sal a las ${time}`,
     leaveNow: 'Sal ya',
     backAt: {
-      inTime: (time) => `Llegas al puerto a las ${time}, con una hora de margen.`,
+      inTime: (time) => `Llegas a las ${time}, con una hora de margen.`,
       tight: (time) => `Llegas al puerto hacia las ${time}, con menos de una hora de margen.`,
       late: (time) =>
         `Llegarías al puerto hacia las ${time}, tarde para embarcar. Llama a tu barco o a su agente portuario.`,

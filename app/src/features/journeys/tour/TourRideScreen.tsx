@@ -7,9 +7,9 @@ import { type ReactNode, useState } from 'react';
 import { useRead } from '../../../api';
 import { useText } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation';
-import { Banner, Button, EmptyState, Loaded, Screen, Stack } from '../../../ui';
+import { Banner, Button, EmptyState, Loaded, Screen } from '../../../ui';
 import { LocationBanner, type PickedPlace, useHere, usePickPlace } from '../../places';
-import { EndLine } from '../../rides';
+import { FixedDestination } from '../FixedDestination';
 import { tourRideText } from './text';
 import { TourByBoat } from './TourByBoat';
 import { TourTaxiQuote } from './TourTaxiQuote';
@@ -35,10 +35,7 @@ export const TourRideScreen = observer(function TourRideScreen({
   const dropoff = meetingPoint(booking.tour);
   const choosePickup = (): void => pick({ purpose: 'pickup', near: dropoff, onPicked: setPicked });
   const ends = pickup && (
-    <Stack gap="none">
-      <EndLine end="pickup" place={pickup} onPress={choosePickup} />
-      <EndLine end="dropoff" place={dropoff} />
-    </Stack>
+    <FixedDestination pickup={pickup} dropoff={dropoff} onChangePickup={choosePickup} />
   );
 
   const isAcross = pickup && islandAt(pickup) !== booking.tour.island;

@@ -9,7 +9,13 @@ import { useNavigator } from '../../../navigation';
 import { ActionButton, Banner, Loaded, MapScreen, Skeleton, toast } from '../../../ui';
 import { usePushes } from '../../notifications';
 import type { PickedPlace } from '../../places';
-import { EndMarkers, FareHeadline, PartyChoices, rideText } from '../../rides';
+import {
+  EndMarkers,
+  FareHeadline,
+  PartyChoices,
+  rideText,
+  useSecondTaxiQuestion,
+} from '../../rides';
 import { onceShown, useArrivalQuote } from '../reading';
 import { tourRideText } from './text';
 import { useTourRides } from './useTourRides';
@@ -51,6 +57,7 @@ export function TourTaxiQuote({ booking, pickup, ends }: Props): ReactNode {
   const party = { ...usual, ...changes };
   const trip = { ...party, pickup, dropoff: meetingPoint(tour) };
   const { read, terms } = useArrivalQuote({ ...trip, arriveBy: dueAtTour(startsAt) });
+  const question = useSecondTaxiQuestion({ pickupAt: terms?.pickupAt });
 
   async function book(attempt: Attempt): Promise<void> {
     if (!terms) return;
@@ -66,7 +73,14 @@ export function TourTaxiQuote({ booking, pickup, ends }: Props): ReactNode {
       title={text.title}
       map={{ label: useText(rideText).map, focus: [pickup, trip.dropoff], line: read.data?.line }}
       markers={<EndMarkers trip={trip} />}
-      footer={<ActionButton label={useText(commonText).confirm} blockedBy={!terms} action={book} />}
+      footer={
+        <ActionButton
+          label={useText(commonText).confirm}
+          blockedBy={!terms}
+          confirm={question}
+          action={book}
+        />
+      }
     >
       {ends}
       <Loaded read={read} skeleton={<Skeleton rows={2} height={76} />}>
