@@ -1,4 +1,4 @@
-import type { NewPassage, PassageQuote } from '@island-ride/core/journeys';
+import { journeyRefusals, type NewPassage, type PassageQuote } from '@island-ride/core/journeys';
 import type { Ride } from '@island-ride/core/rides';
 import type { Attempt, Client } from '../../../api';
 import { onceShown } from '../reading';
@@ -15,5 +15,7 @@ export async function bookPassage(
     attempt,
   );
   const { toPier, fromPier } = await onceShown(client, booking);
-  return (toPier ?? fromPier) as Ride;
+  const first = toPier ?? fromPier;
+  if (!first) throw journeyRefusals.NO_TAXI_NEEDED();
+  return first;
 }
