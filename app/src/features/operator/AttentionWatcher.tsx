@@ -1,18 +1,34 @@
 import { type ReactNode, Suspense } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
-import { observer } from 'mobx-react-lite';
-import { useAccount, useClient } from '../../api';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useAccount } from '../../api';
 import { Slot } from '../../navigation';
+import { type Read, useAttention } from './attention';
+import { useWaiting } from './useWaiting';
 
-export const AttentionWatcher = observer(function AttentionWatcher(): ReactNode {
-  const { isOnline } = useClient().connectivity;
-  if (useAccount().role !== 'operator') return null;
+/** Keeps the console from saying that all is well while nothing is watching. */
+function NotWatching(read: Omit<Read<never>, 'data'>): null {
+  useAttention({ ...read, data: undefined }, () => []);
+  return null;
+}
+
+function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+  return <NotWatching error={error as Error} refetch={resetErrorBoundary} />;
+}
+
+function Watching(): ReactNode {
+  const { data, error, refetch } = useWaiting();
+  const notYet = <NotWatching error={error} refetch={refetch} />;
+  // React never fetches a lazy component twice, so none is asked for until the server answers.
+  if (!data) return notYet;
   return (
-    // A browser with no connection cannot fetch the console's code, and the rest must still work.
-    <ErrorBoundary fallback={null} resetKeys={[isOnline]}>
-      <Suspense>
+    <ErrorBoundary FallbackComponent={Crashed}>
+      <Suspense fallback={notYet}>
         <Slot name="consoleAttention" with={{}} />
       </Suspense>
     </ErrorBoundary>
   );
-});
+}
+
+export function AttentionWatcher(): ReactNode {
+  return useAccount().role === 'operator' && <Watching />;
+}

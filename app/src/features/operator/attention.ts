@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { makeAutoObservable, observableShallow, reaction } from 'mobx';
 import { useCallback, useEffect, useId, useSyncExternalStore } from 'react';
 import { defineStore } from '../../api';
@@ -20,10 +19,14 @@ export interface AttentionItem {
   onPress: () => void;
 }
 
-interface Report extends Pick<UseQueryResult, 'error' | 'refetch'> {
+export interface Read<Answer> {
   /** Undefined until the server has answered. */
-  data: AttentionItem[] | undefined;
+  data: Answer | undefined;
+  error: Error | null;
+  refetch: () => unknown;
 }
+
+type Report = Read<AttentionItem[]>;
 
 function sizeOf(items: AttentionItem[]): number {
   return items.reduce((total, { count = 1 }) => total + count, 0);
@@ -76,7 +79,7 @@ class Attention {
     const arrival = before && findArrival(before, report.data ?? []);
     if (!arrival) return;
     this.alarm.chime();
-    toast.info(arrival.title);
+    toast.info(arrival.title, { id: 'attention' });
   }
 
   drop(source: string): void {
@@ -88,7 +91,7 @@ export const useAttentionStore = defineStore(({ ports }) => new Attention(ports.
 
 /** Puts what a read finds on the console's home. For a component that fills `consoleAttention`. */
 export function useAttention<Answer>(
-  { data, error, refetch }: Pick<UseQueryResult<Answer>, 'data' | 'error' | 'refetch'>,
+  { data, error, refetch }: Read<Answer>,
   toItems: (answer: Answer) => AttentionItem[],
 ): void {
   const attention = useAttentionStore();

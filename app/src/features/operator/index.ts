@@ -4,6 +4,7 @@ import { useAttentionCount } from './attention';
 import { AttentionWatcher } from './AttentionWatcher';
 
 export { type AttentionItem, useAttention } from './attention';
+export { type Remove, unlessGone, useRemoval } from './removal';
 
 declare module '../../navigation/feature' {
   interface Screens {

@@ -10,7 +10,7 @@ export function PrivacyLinks(): ReactNode {
   const text = useText(privacyText);
   const isSigningInToDelete = useRoute().name === 'DeleteAccount';
   return (
-    <Inline wrap gap="none">
+    <Inline wrap gap="none" style={{ justifyContent: 'center' }}>
       <Button
         kind="plain"
         size="compact"

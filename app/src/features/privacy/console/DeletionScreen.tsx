@@ -1,20 +1,19 @@
 import { nameOf } from '@island-ride/core/accounts';
 import type { DeletionCase } from '@island-ride/core/privacy';
-import { Refusal } from '@island-ride/core/protocol';
 import { type ReactNode, useState } from 'react';
 import { useClient, useRead } from '../../../api';
 import { useDates, useText } from '../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../navigation';
+import type { ScreenProps } from '../../../navigation';
 import { ActionButton, Card, Fact, Loaded, Screen, Status, Text, toast, Toggle } from '../../../ui';
 import { PersonRows } from '../../accounts';
+import { type Remove, unlessGone, useRemoval } from '../../operator';
 import { useDeadline } from './deadlines';
 import { Obstacles } from './Obstacles';
 import { consoleText } from './text';
 
-function Deletion({ request }: { request: DeletionCase }): ReactNode {
+function Deletion({ request, remove }: { request: DeletionCase; remove: Remove }): ReactNode {
   const { userId, asCaller } = request;
-  const { api, cache } = useClient();
-  const navigator = useNavigator();
+  const { api } = useClient();
   const text = useText(consoleText);
   const dates = useDates();
   const deadline = useDeadline();
@@ -22,10 +21,8 @@ function Deletion({ request }: { request: DeletionCase }): ReactNode {
   const obstacles = [...request.obstacles, ...(erasesCaller ? asCaller.obstacles : [])];
 
   async function complete(): Promise<void> {
-    await api.privacy.requests.complete({ userId, keepCallerRecords: !erasesCaller });
+    await remove(() => api.privacy.requests.complete({ userId, keepCallerRecords: !erasesCaller }));
     toast.success(text.erased);
-    navigator.goBack();
-    void cache.refresh('accounts');
   }
 
   return (
@@ -70,14 +67,17 @@ function Deletion({ request }: { request: DeletionCase }): ReactNode {
 
 export function DeletionScreen({ route }: ScreenProps<'ConsoleDeletion'>): ReactNode {
   const text = useText(consoleText);
-  const { data, error, refetch } = useRead('privacy.requests.get', route.params, {
-    alsoOn: ['accounts', 'rides', 'store', 'tours'],
-  });
-  // Once a request is withdrawn or completed, the earlier answer must not stay on screen.
-  if (data && !(error instanceof Refusal)) return <Deletion request={data} />;
+  const { isRemoving, remove } = useRemoval();
+  const read = unlessGone(
+    useRead('privacy.requests.get', route.params, {
+      alsoOn: ['accounts', 'rides', 'store', 'tours'],
+      enabled: !isRemoving,
+    }),
+  );
+  if (read.data) return <Deletion request={read.data} remove={remove} />;
   return (
     <Screen title={text.request}>
-      <Loaded read={{ data: undefined, error, refetch }} />
+      <Loaded read={read} />
     </Screen>
   );
 }

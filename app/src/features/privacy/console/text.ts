@@ -3,6 +3,9 @@ import { translated } from '@island-ride/core/language';
 const counted = (count: number, thing: string): string =>
   `${count} ${thing}${count === 1 ? '' : 's'}`;
 
+const allCounted = (things: Record<string, number>): string[] =>
+  Object.entries(things).flatMap(([thing, count]) => (count > 0 ? counted(count, thing) : []));
+
 export const consoleText = translated({
   en: {
     requests: 'Deletion requests',
@@ -23,7 +26,7 @@ export const consoleText = translated({
       'Their rides are anonymised and everything else is deleted. Open bookings are cancelled, and the seats and stock go back. They are signed out and told by e-mail.',
     alsoAsCaller: 'Also erase bookings under this number',
     records: (rides: number, orders: number) =>
-      `${counted(rides, 'ride')} and ${counted(orders, 'order')}`,
+      allCounted({ ride: rides, order: orders }).join(' and '),
     complete: 'Complete deletion',
     completeQuestion: (name: string) => ({
       title: `Delete ${name}?`,
@@ -64,7 +67,7 @@ export const consoleText = translated({
     whatHappens:
       'Sus viajes se anonimizan y todo lo demás se elimina. Las reservas abiertas se cancelan y se liberan las plazas y existencias. Se cierra su sesión y se le avisa por correo.',
     alsoAsCaller: 'Borrar también lo reservado con este número',
-    records: (rides, orders) => `${counted(rides, 'viaje')} y ${counted(orders, 'pedido')}`,
+    records: (rides, orders) => allCounted({ viaje: rides, pedido: orders }).join(' y '),
     complete: 'Completar la eliminación',
     completeQuestion: (name) => ({
       title: `¿Eliminar a ${name}?`,

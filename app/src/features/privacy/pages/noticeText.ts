@@ -16,7 +16,7 @@ export const noticeText = translated({
           ],
           [
             'Your rides',
-            'Pickup and drop-off, times, fares, notes, flight numbers, chat and ratings, and the name and number of anyone you book for. Also any report or emergency alert that you send, with its position.',
+            'Pickup and drop-off, times, fares, notes, flight numbers, boats, chat and ratings, and the name and number of anyone you book for. Also any report about a ride, and any emergency alert with its position.',
           ],
           [
             'Tours and orders',
@@ -49,7 +49,7 @@ export const noticeText = translated({
           ],
           [
             'Whoever you share a trip with',
-            'The link shows the car and the trip until it ends, with no phone number or chat.',
+            'The link shows who is riding and driving, the car and the trip until it ends, with no phone number or chat.',
           ],
           [
             'Services that carry it',
@@ -104,7 +104,7 @@ export const noticeText = translated({
           ],
           [
             'Tus viajes',
-            'Origen y destino, horas, tarifas, notas, números de vuelo, chat y valoraciones, y el nombre y teléfono de la persona para quien reserves. También los reportes y las alertas de emergencia que envíes, con su posición.',
+            'Origen y destino, horas, tarifas, notas, números de vuelo, barcos, chat y valoraciones, y el nombre y teléfono de la persona para quien reserves. También los reportes sobre un viaje y las alertas de emergencia, con su posición.',
           ],
           [
             'Tours y pedidos',
@@ -137,7 +137,7 @@ export const noticeText = translated({
           ],
           [
             'Con quien compartas un viaje',
-            'El enlace muestra el auto y el viaje hasta que termina, sin teléfonos ni chat.',
+            'El enlace muestra quién viaja y quién conduce, el auto y el viaje hasta que termina, sin teléfonos ni chat.',
           ],
           [
             'Los servicios que los transportan',

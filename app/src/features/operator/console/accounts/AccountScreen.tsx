@@ -8,6 +8,7 @@ import { useDates, useText } from '../../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../../navigation';
 import { ActionButton, Card, Fact, Loaded, Row, Screen, Stack } from '../../../../ui';
 import { PersonRows } from '../../../accounts';
+import { unlessGone } from '../../removal';
 import { ABOUT_PEOPLE, useShown } from '../people';
 import { Standing } from './Standing';
 import { accountsText } from './text';
@@ -105,7 +106,7 @@ function AccountRecord({ account }: { account: Account }): ReactNode {
 }
 
 export function AccountScreen({ route }: ScreenProps<'ConsoleAccount'>): ReactNode {
-  const read = useRead('operator.accounts.get', route.params, ABOUT_PEOPLE);
+  const read = unlessGone(useRead('operator.accounts.get', route.params, ABOUT_PEOPLE));
   return (
     <Screen
       title={useText(accountsText).account}

@@ -41,7 +41,7 @@ export function AccountsScreen(): ReactNode {
       share: 2,
       cell: (user) => <TwoLines first={nameOf(user)} second={user.fullName && user.email} />,
     },
-    { title: text.phone, cell: ({ phone }) => formatPhone(phone) },
+    { title: text.phone, cell: ({ phone }) => formatPhone(phone) || '–' },
     { title: text.joined, cell: ({ createdAt }) => dates.date(createdAt) },
     { title: text.standing, cell: (user) => <Standing user={user} /> },
   ];

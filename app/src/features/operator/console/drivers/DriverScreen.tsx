@@ -21,6 +21,7 @@ import {
 } from '../../../../ui';
 import { PersonRows } from '../../../accounts';
 import { ApplicationStatus } from '../../../drivers';
+import { type Remove, unlessGone, useRemoval } from '../../removal';
 import { ABOUT_PEOPLE, useShown } from '../people';
 import { driversText } from './text';
 
@@ -53,18 +54,11 @@ function Verdicts({ driver: { userId, status } }: { driver: ListedDriver }): Rea
   );
 }
 
-function DriverRecord({ driver }: { driver: ListedDriver }): ReactNode {
-  const { api, cache } = useClient();
+function DriverRecord({ driver, remove }: { driver: ListedDriver; remove: Remove }): ReactNode {
+  const { api } = useClient();
   const navigator = useNavigator();
   const text = useText(driversText);
   const { userId } = driver;
-
-  async function remove(): Promise<void> {
-    await api.operator.drivers.delete({ userId });
-    navigator.goBack();
-    void cache.refresh('operator');
-  }
-
   return (
     <>
       {driver.accountSuspended && <Banner tone="warning" message={text.accountSuspended} />}
@@ -99,20 +93,23 @@ function DriverRecord({ driver }: { driver: ListedDriver }): ReactNode {
         icon={Trash}
         label={text.delete.label}
         confirm={text.delete}
-        action={remove}
+        action={() => remove(() => api.operator.drivers.delete({ userId }))}
       />
     </>
   );
 }
 
 export function DriverScreen({ route }: ScreenProps<'ConsoleDriver'>): ReactNode {
-  const read = useRead('operator.drivers.get', route.params, ABOUT_PEOPLE);
+  const { isRemoving, remove } = useRemoval();
+  const read = unlessGone(
+    useRead('operator.drivers.get', route.params, { ...ABOUT_PEOPLE, enabled: !isRemoving }),
+  );
   return (
     <Screen
       title={useText(driversText).driver}
       footer={read.data && <Verdicts driver={read.data} />}
     >
-      <Loaded read={read}>{(driver) => <DriverRecord driver={driver} />}</Loaded>
+      <Loaded read={read}>{(driver) => <DriverRecord driver={driver} remove={remove} />}</Loaded>
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ import { ABOUT_PEOPLE } from '../people';
 import { TwoLines } from '../TwoLines';
 import { driversText } from './text';
 
-const FILTERS = ['pending', 'approved', 'suspended'] as const;
+const FILTERS = ['pending', 'suspended'] as const;
 
 export function DriversScreen({ route }: ScreenProps<'ConsoleDrivers'>): ReactNode {
   const navigator = useNavigator();

@@ -5,16 +5,18 @@ import { AttentionList } from './AttentionList';
 import { Menu } from './Menu';
 import { homeText } from './text';
 
+const PANEL_WIDTH = 375;
+
 export function ConsoleScreen(): ReactNode {
   const isWide = useIsWide();
   const Panes = isWide ? Inline : Stack;
   return (
     <Screen title={useText(homeText).console} wide>
       <Panes gap="xl" align="stretch">
-        <Stack grow={isWide}>
+        <Stack style={isWide && { width: PANEL_WIDTH }}>
           <AttentionList />
         </Stack>
-        <Stack gap="xl" grow={isWide}>
+        <Stack grow={isWide}>
           <Menu />
         </Stack>
       </Panes>

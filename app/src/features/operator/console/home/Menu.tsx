@@ -13,8 +13,11 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useText } from '../../../../i18n';
 import { Slot, useNavigator } from '../../../../navigation';
-import { Card, Row, Section } from '../../../../ui';
+import { Card, Inline, Row, Section, Stack } from '../../../../ui';
 import { menuText } from './menuText';
+
+/** Side by side where there is room for both. */
+const COLUMN = { flexBasis: 300, flexGrow: 1, flexShrink: 1 };
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
@@ -28,40 +31,60 @@ export function Menu(): ReactNode {
   const { groups, ...text } = useText(menuText);
   const go = useNavigator();
   return (
-    <>
-      <Group title={groups.rides}>
-        <Slot name="consoleRides" with={{}} />
-      </Group>
-      <Group title={groups.selling}>
-        <Row icon={Package} {...text.orders} onPress={() => go.navigate('ConsoleOrders')} />
-        <Row icon={ShoppingBag} {...text.products} onPress={() => go.navigate('ConsoleProducts')} />
-        <Row
-          icon={CalendarDays}
-          {...text.slots}
-          onPress={() => go.navigate('ConsoleTours', { view: 'slots' })}
-        />
-        <Row
-          icon={Compass}
-          {...text.tours}
-          onPress={() => go.navigate('ConsoleTours', { view: 'tours' })}
-        />
-      </Group>
-      <Group title={groups.people}>
-        <Row icon={CarTaxiFront} {...text.drivers} onPress={() => go.navigate('ConsoleDrivers')} />
-        <Row icon={UsersRound} {...text.accounts} onPress={() => go.navigate('ConsoleAccounts')} />
-        <Slot name="consolePeople" with={{}} />
-      </Group>
-      <Group title={groups.setup}>
-        <Row icon={Calculator} {...text.fares} onPress={() => go.navigate('ConsoleFares')} />
-        <Row icon={LandPlot} {...text.tariff} onPress={() => go.navigate('ConsoleTariff')} />
-        <Row icon={MapPin} {...text.places} onPress={() => go.navigate('ConsolePlaces')} />
-        <Slot name="consoleSetup" with={{}} />
-      </Group>
-      <Group title={groups.office}>
-        <Row icon={Building} {...text.office} onPress={() => go.navigate('ConsoleOffice')} />
-        <Row icon={KeyRound} {...text.reviewers} onPress={() => go.navigate('ConsoleReviewers')} />
-        <Row icon={ScrollText} {...text.log} onPress={() => go.navigate('ConsoleLog')} />
-      </Group>
-    </>
+    <Inline wrap gap="xl" align="flex-start">
+      <Stack gap="xl" style={COLUMN}>
+        <Group title={groups.rides}>
+          <Slot name="consoleRides" with={{}} />
+        </Group>
+        <Group title={groups.selling}>
+          <Row icon={Package} {...text.orders} onPress={() => go.navigate('ConsoleOrders')} />
+          <Row
+            icon={ShoppingBag}
+            {...text.products}
+            onPress={() => go.navigate('ConsoleProducts')}
+          />
+          <Row
+            icon={CalendarDays}
+            {...text.slots}
+            onPress={() => go.navigate('ConsoleTours', { view: 'slots' })}
+          />
+          <Row
+            icon={Compass}
+            {...text.tours}
+            onPress={() => go.navigate('ConsoleTours', { view: 'tours' })}
+          />
+        </Group>
+      </Stack>
+      <Stack gap="xl" style={COLUMN}>
+        <Group title={groups.people}>
+          <Row
+            icon={CarTaxiFront}
+            {...text.drivers}
+            onPress={() => go.navigate('ConsoleDrivers')}
+          />
+          <Row
+            icon={UsersRound}
+            {...text.accounts}
+            onPress={() => go.navigate('ConsoleAccounts')}
+          />
+          <Slot name="consolePeople" with={{}} />
+        </Group>
+        <Group title={groups.setup}>
+          <Row icon={Calculator} {...text.fares} onPress={() => go.navigate('ConsoleFares')} />
+          <Row icon={LandPlot} {...text.tariff} onPress={() => go.navigate('ConsoleTariff')} />
+          <Row icon={MapPin} {...text.places} onPress={() => go.navigate('ConsolePlaces')} />
+          <Slot name="consoleSetup" with={{}} />
+        </Group>
+        <Group title={groups.office}>
+          <Row icon={Building} {...text.office} onPress={() => go.navigate('ConsoleOffice')} />
+          <Row
+            icon={KeyRound}
+            {...text.reviewers}
+            onPress={() => go.navigate('ConsoleReviewers')}
+          />
+          <Row icon={ScrollText} {...text.log} onPress={() => go.navigate('ConsoleLog')} />
+        </Group>
+      </Stack>
+    </Inline>
   );
 }

@@ -3,12 +3,12 @@ import Building from 'lucide-react-native/icons/building';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Package from 'lucide-react-native/icons/package';
-import { useRead } from '../../../../api';
 import { useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
 import { usePriceText } from '../../../../ui';
 import { useOffice } from '../../../office';
 import { type AttentionItem, useAttention } from '../../attention';
+import { useWaiting } from '../../useWaiting';
 import { homeText } from './text';
 
 type Look = Pick<AttentionItem, 'icon' | 'urgency'>;
@@ -32,9 +32,6 @@ export function WaitingWork(): null {
   const go = useNavigator();
   const text = useText(homeText);
   const price = usePriceText();
-  const read = useRead('operator.waiting', undefined, {
-    alsoOn: ['accounts', 'drivers', 'store', 'tours'],
-  });
   const lacksPhone = useOffice()?.phone === '';
   const addPhone: AttentionItem = {
     ...text.noOfficePhone,
@@ -44,7 +41,7 @@ export function WaitingWork(): null {
     onPress: () => go.navigate('ConsoleOffice'),
   };
 
-  useAttention(read, (waiting) => [
+  useAttention(useWaiting(), (waiting) => [
     ...rowsFor(waiting.orders, {
       icon: Package,
       urgency: 'now',
