@@ -1,5 +1,3 @@
-import { oc, type ProcedureContract, type Schema } from '@orpc/contract';
-import { openapi } from '@orpc/openapi';
 import type { Type } from 'arktype';
 
 /**
@@ -34,12 +32,10 @@ export interface RouteSpec<Who extends Access = Access> extends RouteDetails<Typ
 }
 
 /** `Sent` is the input as a client writes it, and `Received` as its handler gets it. */
-export interface Route<Who extends Access, Sent, Received, Answer> extends ProcedureContract<
-  Schema<Sent, Received>,
-  Schema<Answer>,
-  Record<string, never>
-> {
+export interface Route<Who extends Access, Sent, Received, Answer> {
   spec: RouteSpec<Who>;
+  /** Only for the type checker. */
+  types?: { sent: Sent; received: Received; answer: Answer };
 }
 
 interface Shape<In = unknown, Out = In> {
@@ -63,17 +59,5 @@ export function route(
   details: RouteDetails<Shape, Shape>,
 ): object {
   const [method, path] = address.split(' ');
-  const spec = { access, method, path, maxBytes: MAX_BODY_BYTES, ...details } as RouteSpec;
-  const addressed = oc.meta(
-    openapi({
-      method: spec.method,
-      path: spec.path,
-      summary: spec.summary,
-      description: `Access: ${access}.`,
-      successStatus: spec.output ? 200 : 204,
-      spec: (operation) => (access === 'anyone' ? { ...operation, security: [] } : operation),
-    }),
-  );
-  const withInput = spec.input ? addressed.input(spec.input) : addressed;
-  return Object.assign(spec.output ? withInput.output(spec.output) : withInput, { spec });
+  return { spec: { access, method, path, maxBytes: MAX_BODY_BYTES, ...details } };
 }

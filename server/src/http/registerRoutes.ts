@@ -52,8 +52,6 @@ function readAttempt(
 async function sendBlob(reply: FastifyReply, blob: Blob): Promise<Buffer> {
   if (blob instanceof File) {
     reply.header('content-disposition', `attachment; filename="${encodeURIComponent(blob.name)}"`);
-    // Tells the typed client to hand over a file even where its type is JSON.
-    reply.header('standard-server', 'file');
   }
   reply.type(blob.type);
   return Buffer.from(await blob.arrayBuffer());
