@@ -9,7 +9,7 @@ import { useClient } from '../api';
 import { ProfileSetupScreen, SignInScreen } from '../features/accounts';
 import { commonText, useText } from '../i18n';
 import { Button, EmptyState, Screen, Skeleton } from '../ui';
-import type { Audience } from './feature';
+import { type Audience, forgetFailedLoads } from './feature';
 import { navigationText } from './text';
 import { useNavigator } from './useNavigator';
 
@@ -64,7 +64,7 @@ export const Gate = observer(function Gate({
     </Screen>
   );
   return (
-    <ErrorBoundary FallbackComponent={Crashed}>
+    <ErrorBoundary FallbackComponent={Crashed} onError={forgetFailedLoads}>
       <Suspense fallback={loading}>{children}</Suspense>
     </ErrorBoundary>
   );

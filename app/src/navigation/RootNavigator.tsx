@@ -10,12 +10,14 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
-import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ComponentType, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Platform, View } from 'react-native';
 import { useClient, useUser } from '../api';
 import { ClosureBanner } from '../features/closures';
 import { OfflineBanner } from '../features/office';
 import { EmergencyBanner } from '../features/safety';
+import { useLanguage } from '../i18n';
 import { BannersContext, useColors, useIsWide } from '../ui';
 import type { ScreenParams } from './feature';
 import { FEATURES, firstTab, SCREENS, TABS } from './features';
@@ -80,7 +82,15 @@ const Frame = observer(function Frame({
 function Watchers(): ReactNode {
   const user = useUser();
   if (!user || !hasProfile(user)) return null;
-  return FEATURES.map(({ Watcher }, index) => Watcher && <Watcher key={index} />);
+  // A watcher lies outside every screen, so its crash would otherwise blank the whole app.
+  return FEATURES.map(
+    ({ Watcher }, index) =>
+      Watcher && (
+        <ErrorBoundary key={index} fallback={null}>
+          <Watcher />
+        </ErrorBoundary>
+      ),
+  );
 }
 
 /** After a sign-out `opensLink` is off, so the next person does not land on the last one's page. */
@@ -89,6 +99,11 @@ export function RootNavigator({ opensLink }: { opensLink: boolean }): ReactNode 
   const { background } = useColors();
   const [isReady, setReady] = useState(false);
   const linking = useMemo(() => linksFor(serverUrl), [serverUrl]);
+  const language = useLanguage();
+  useEffect(() => {
+    // A screen reader picks its voice by this.
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
   return (
     <FeaturesContext value={FEATURES}>
       <BannersContext value={BANNERS}>

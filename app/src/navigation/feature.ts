@@ -1,7 +1,7 @@
 import type { User } from '@island-ride/core/accounts';
 import type { Translated } from '@island-ride/core/language';
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { type ComponentType, lazy } from 'react';
+import { type ComponentType, createElement, lazy } from 'react';
 import type { Glyph } from '../ui';
 
 export type TabName = 'Drive' | 'Home' | 'Tours' | 'Store' | 'Bookings' | 'Console';
@@ -47,12 +47,29 @@ export interface Feature {
   Watcher?: ComponentType;
 }
 
+const renewals = new Set<() => void>();
+
+/** React remembers a failed load for good. Once that has been shown, the next visit tries afresh. */
+export function forgetFailedLoads(): void {
+  for (const renew of renewals) renew();
+  renewals.clear();
+}
+
 /** A screen whose code a browser fetches when it is first opened. */
 export function lazyScreen<Name extends string, Module extends Record<Name, ComponentType<never>>>(
   load: () => Promise<Module>,
   name: Name,
 ): Module[Name] {
-  return lazy(async () => ({ default: (await load())[name] as ComponentType })) as never;
+  let Loaded = lazy(fetchScreen);
+  async function fetchScreen(): Promise<{ default: ComponentType }> {
+    try {
+      return { default: (await load())[name] as ComponentType };
+    } catch (error) {
+      renewals.add(() => (Loaded = lazy(fetchScreen)));
+      throw error;
+    }
+  }
+  return ((props: object) => createElement(Loaded, props)) as never;
 }
 
 /** Declares the operators' screens of a module that loads on demand. */

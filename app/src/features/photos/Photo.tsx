@@ -1,11 +1,11 @@
 import type { PhotoSize } from '@island-ride/core/photos';
-import { Image } from 'expo-image';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useClient } from '../../api';
 import { type Glyph, Icon, makeStyles, radius, useColors } from '../../ui';
+import { Picture } from './Picture';
 
 export interface PhotoProps {
   /** Empty where there is none. */
@@ -46,12 +46,9 @@ export const Photo = observer(function Photo({
   return (
     <View aria-hidden style={[styles.frame, rounded && styles.rounded, { aspectRatio: ratio }]}>
       {url && failedAttempt !== attempt ? (
-        <Image
-          source={`${ports.serverUrl}${url}?size=${size}`}
-          alt=""
-          recyclingKey={url}
+        <Picture
+          uri={`${ports.serverUrl}${url}?size=${size}`}
           onError={() => setFailedAttempt(attempt)}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <>
