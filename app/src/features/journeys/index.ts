@@ -1,4 +1,4 @@
-import { type Feature, lazyScreen } from '../../navigation';
+import { consolePages, type Feature, lazyScreen } from '../../navigation';
 import { JourneyOfRide, PressingJourneys } from './fills';
 import { CrossingQuote } from './narrows/CrossingQuote';
 import { ShipLink } from './ship/ShipCard';
@@ -17,25 +17,14 @@ declare module '../../navigation/feature' {
 }
 
 const loadConsole = (): Promise<typeof import('./console')> => import('./console');
+const consolePage = consolePages(loadConsole);
 
 export const journeys: Feature = {
   screens: {
     TourRide: { component: TourRideScreen, path: 'tour-bookings/:id/ride', audience: 'account' },
-    ConsoleCrossings: {
-      component: lazyScreen(loadConsole, 'CrossingsScreen'),
-      path: 'console/crossings',
-      audience: 'operator',
-    },
-    ConsoleNewCrossing: {
-      component: lazyScreen(loadConsole, 'NewCrossingScreen'),
-      path: 'console/crossings/new',
-      audience: 'operator',
-    },
-    ConsoleCrossing: {
-      component: lazyScreen(loadConsole, 'EditCrossingScreen'),
-      path: 'console/crossings/:id',
-      audience: 'operator',
-    },
+    ConsoleCrossings: consolePage('CrossingsScreen', 'crossings'),
+    ConsoleNewCrossing: consolePage('NewCrossingScreen', 'crossings/new'),
+    ConsoleCrossing: consolePage('EditCrossingScreen', 'crossings/:id'),
   },
   fills: {
     homeLead: PressingJourneys,

@@ -1,6 +1,6 @@
 import type { Tour, TourBooking, TourSlot } from '@island-ride/core/tours';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import { type Feature, lazyScreen } from '../../navigation';
+import { consolePages, type Feature } from '../../navigation';
 import { TourBookingScreen } from './TourBookingScreen';
 import { TourBookingsWatcher } from './tourBookings';
 import { TourScreen } from './TourScreen';
@@ -28,15 +28,7 @@ declare module '../../navigation/feature' {
   }
 }
 
-type ConsoleScreens = typeof import('./console');
-
-function consolePage<Name extends keyof ConsoleScreens>(
-  name: Name,
-  path: string,
-): { component: ConsoleScreens[Name]; path: string; audience: 'operator' } {
-  const component = lazyScreen<Name, ConsoleScreens>(() => import('./console'), name);
-  return { component, path: `console/${path}`, audience: 'operator' };
-}
+const consolePage = consolePages(() => import('./console'));
 
 export const tours: Feature = {
   tab: {

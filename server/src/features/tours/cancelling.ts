@@ -44,7 +44,7 @@ async function cancelBookings(
     );
   }
   await notify(tx, ...cancelled.map(tourNotices.cancelled));
-  await hooks.onPlansChanged?.(tx, cancelled);
+  await hooks.onPlansChanged(tx, cancelled);
 }
 
 export async function cancelBooking(

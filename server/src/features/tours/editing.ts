@@ -68,7 +68,7 @@ export async function editTour(
       openBookings(tx).where('tour_id', '=', id).where('starts_at', '>', tx.now),
     );
     await notify(tx, ...booked.map(tourNotices.relocated));
-    if (booked.length > 0) await hooks.onPlansChanged?.(tx, booked);
+    if (booked.length > 0) await hooks.onPlansChanged(tx, booked);
   }
   await logChange(tx, operator, {
     summary: { en: `Edited the tour “${row.title}”`, es: `Editó la excursión «${row.title}»` },

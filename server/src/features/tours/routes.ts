@@ -16,7 +16,7 @@ import { addSeries, addSlot, deleteSlot, editSlot } from './scheduling';
 import { listSlots, readSlot } from './slots';
 import type { TourHooks } from './writing';
 
-export function startTours(services: Services, hooks: TourHooks = {}): Handlers<Contract['tours']> {
+export function startTours(services: Services, hooks: TourHooks): Handlers<Contract['tours']> {
   const { db, clock, jobs } = services;
   jobs.repeat('complete tours', MINUTE, () => change(services, completeEndedTours));
   jobs.repeat('remind guests', MINUTE, () => change(services, remindGuests));

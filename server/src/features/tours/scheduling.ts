@@ -132,7 +132,7 @@ export async function editSlot(
   if (moved.length > 0) {
     await updateBookings(tx, moved, { was_moved: true, remind_at: reminderTime(startsAt, tx.now) });
     await notify(tx, ...moved.map(tourNotices.moved));
-    await hooks.onPlansChanged?.(tx, moved);
+    await hooks.onPlansChanged(tx, moved);
   }
   await logChange(tx, operator, {
     summary: deed({ en: 'Edited', es: 'Editó' }, slot),

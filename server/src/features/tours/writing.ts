@@ -10,7 +10,7 @@ import { type Bookings, bookings, toBooking } from './reading';
 /** How features above this one take part in its transactions. */
 export interface TourHooks {
   /** Bookings as they now are: cancelled, or with a new start or meeting point. Never empty. */
-  onPlansChanged?: (tx: Change, bookings: TourBooking[]) => Promise<void>;
+  onPlansChanged: (tx: Change, bookings: TourBooking[]) => Promise<void>;
 }
 
 /** For `catch`: where the database holds a rule, this words its refusal. */
