@@ -28,11 +28,12 @@ function toFailure({ details }: ExpoPushErrorReceipt): PushOutcome {
 }
 
 export function createExpoPush(): PushSender {
-  const expo = new Expo();
+  // A client allows six requests at once, and one that hangs keeps its place after our timeout.
+  const expo = (): Expo => new Expo();
 
   async function send(pushes: Push[]): Promise<PushOutcome[]> {
     try {
-      const sending = expo.sendPushNotificationsAsync(pushes.map(toMessage));
+      const sending = expo().sendPushNotificationsAsync(pushes.map(toMessage));
       return (await pTimeout(sending, TIMEOUT)).map((ticket) =>
         ticket.status === 'ok' ? { status: 'accepted', ticket: ticket.id } : toFailure(ticket),
       );
@@ -49,7 +50,7 @@ export function createExpoPush(): PushSender {
   return {
     send,
     async receipts(tickets) {
-      const receipts = await pTimeout(expo.getPushNotificationReceiptsAsync(tickets), TIMEOUT);
+      const receipts = await pTimeout(expo().getPushNotificationReceiptsAsync(tickets), TIMEOUT);
       return tickets.map((ticket) => {
         const receipt = receipts[ticket];
         if (!receipt) return { status: 'accepted', ticket };

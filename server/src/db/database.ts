@@ -3,6 +3,7 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { SetupError } from '../settings';
+import { closeDeadConnections } from './deadConnections';
 import { migrate } from './migrate';
 import type { Tables } from './tables';
 
@@ -35,6 +36,7 @@ export async function openDatabase(url: string, log: Logger): Promise<Db> {
   const onLost = (err: Error): void => log.warn({ err }, 'A database connection was lost');
   // The pool listens only to idle connections; an error on a borrowed one would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', onLost));
+  closeDeadConnections(pool, url);
 
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   await sql`select`.execute(db).catch((cause: unknown) => {

@@ -38,7 +38,7 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
 
   const peers = await openPeerLink(databaseUrl, log, {
     onMessage: deliver,
-    onRestored: () => deliver(announcementsMissed.name, 'null'),
+    onMissed: () => deliver(announcementsMissed.name, 'null'),
   });
 
   return {

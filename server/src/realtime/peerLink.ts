@@ -11,10 +11,14 @@ const MAX_PAYLOAD_BYTES = 7900;
 const MAX_BACKLOG = 50_000;
 const CHECK_INTERVAL = 2 * SECOND;
 const TIMEOUT = 5 * SECOND;
+/** On this channel a process says at each check that it is `here`, and at the end that it has `left`. */
+const ROLL_CALL = 'roll-call';
+const SILENT_CHECKS_BEFORE_LOST = 3;
 
 interface PeerEvents {
   onMessage: (channel: string, json: string) => void;
-  onRestored: () => void;
+  /** This link was down, or another process was lost, perhaps with messages still unsent. */
+  onMissed: () => void;
 }
 
 interface PeerLink {
@@ -50,14 +54,37 @@ export async function openPeerLink(
   const self = randomUUID();
   let backlog: string[] = [];
   let batchTimer: NodeJS.Timeout | undefined;
+  let client: pg.Client | undefined;
   let closed = false;
+  const silentChecks = new Map<string, number>();
+
+  function send(channel: string, json: string): void {
+    backlog.push(`${channel} ${json}`);
+    if (client) batchTimer ??= setTimeout(() => void exchange(), BATCH_DELAY);
+  }
 
   function receive({ payload = '' }: pg.Notification): void {
     if (payload.startsWith(self)) return;
-    for (const line of payload.split('\n').slice(1)) {
+    const [peer = '', ...lines] = payload.split('\n');
+    // A process that has just started must know of this one, in order to miss it.
+    if (!silentChecks.has(peer)) send(ROLL_CALL, 'here');
+    silentChecks.set(peer, 0);
+    for (const line of lines) {
       const space = line.indexOf(' ');
-      events.onMessage(line.slice(0, space), line.slice(space + 1));
+      if (line === `${ROLL_CALL} left`) silentChecks.delete(peer);
+      else events.onMessage(line.slice(0, space), line.slice(space + 1));
     }
+  }
+
+  function callRoll(): void {
+    for (const [peer, checks] of silentChecks) {
+      silentChecks.set(peer, checks + 1);
+      if (checks + 1 < SILENT_CHECKS_BEFORE_LOST) continue;
+      log.warn('Another server process has gone silent');
+      silentChecks.delete(peer);
+      events.onMissed();
+    }
+    send(ROLL_CALL, 'here');
   }
 
   async function connect(): Promise<pg.Client> {
@@ -76,9 +103,6 @@ export async function openPeerLink(
     return fresh;
   }
 
-  let client: pg.Client | undefined = await connect();
-
-  /** With nothing to send, this still proves that the connection is alive. */
   const exchange = coalesce(async () => {
     if (closed) return;
     const lines = backlog;
@@ -87,7 +111,8 @@ export async function openPeerLink(
     try {
       if (!client) {
         client = await connect();
-        events.onRestored();
+        silentChecks.forEach((_, peer) => silentChecks.set(peer, 0));
+        events.onMissed();
       }
       await client.query("select pg_notify('island_ride', unnest($1::text[]))", [
         pack(self, lines),
@@ -99,15 +124,16 @@ export async function openPeerLink(
       backlog = [...lines, ...backlog].slice(-MAX_BACKLOG);
     }
   });
-  const checkTimer = setInterval(() => void exchange(), CHECK_INTERVAL);
+
+  client = await connect();
+  callRoll();
+  const checkTimer = setInterval(() => (client ? callRoll() : void exchange()), CHECK_INTERVAL);
 
   return {
-    send(channel, json) {
-      backlog.push(`${channel} ${json}`);
-      if (client) batchTimer ??= setTimeout(() => void exchange(), BATCH_DELAY);
-    },
+    send,
     async close() {
       clearInterval(checkTimer);
+      send(ROLL_CALL, 'left');
       await exchange();
       closed = true;
       await client?.end();

@@ -12,7 +12,7 @@ export const accountChanged: Signal<{ userId: string }> = {
   reach: 'every process',
 };
 
-/** The link to other processes was down, so anything that they announced meanwhile is lost. */
+/** Another process died, or the link to it was down, so what it announced may be lost. */
 export const announcementsMissed: Signal<null> = {
   name: 'announcementsMissed',
   reach: 'this process',

@@ -16,6 +16,7 @@ const error = (code) => ({
 const TICKETS = { dead: error('DeviceNotRegistered'), hasty: error('MessageRateExceeded') };
 const RECEIPTS = { good: { status: 'ok' }, uninstalled: error('DeviceNotRegistered') };
 const received = [];
+const hanging = [];
 
 /** Expo's push service as its SDK reads it. A token names what happens to it, and its ticket. */
 function answer(path, body) {
@@ -34,6 +35,7 @@ function answer(path, body) {
 const standIn = createServer(async (request, response) => {
   const isZipped = request.headers['content-encoding'] === 'gzip';
   const sent = await json(isZipped ? request.pipe(createGunzip()) : request);
+  if (sent[0]?.to === 'hanging') return void hanging.push(response);
   const [status, body] = answer(request.url, sent);
   response.writeHead(status).end(JSON.stringify(body));
 });
@@ -111,4 +113,12 @@ test("another project's token does not hold back the rest of a full batch", asyn
   received.length = 0;
   expect((await send(...tokens)).map(({ ticket }) => ticket)).toEqual(tokens);
   expect(received).toHaveLength(100);
+});
+
+test('requests that hang do not hold up the next', async () => {
+  const stuck = Promise.allSettled(many(8, () => send('hanging')));
+  expect(await send('good')).toEqual([{ status: 'accepted', ticket: 'good' }]);
+  await expect.poll(() => hanging, { timeout: 5000 }).toHaveLength(8);
+  for (const response of hanging) response.destroy();
+  await stuck;
 });
