@@ -134,7 +134,7 @@ async function eraseData({ world, tab, check }) {
 async function readTheLog({ tab, check }) {
   await tab.tap(/^Log of changes, /);
   await tab.sees("Erased a caller's data");
-  await tab.type('Operator, person or change', 'edited');
+  await tab.type('Person or change', 'edited');
   await tab.page.getByText("Erased a caller's data").waitFor({ state: 'hidden' });
   await tab.sees('Plate: T 638 → T 639');
   await tab.sees('Phone: None → +1 869 555 0100');

@@ -24,7 +24,7 @@ export function PersonRows({
         <Row
           icon={Phone}
           title={formatPhone(person.phone)}
-          detail={text.call(name)}
+          detail={text.call}
           onPress={() => dial(person.phone)}
         />
       )}

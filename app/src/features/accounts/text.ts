@@ -2,7 +2,7 @@ import { translated } from '@island-ride/core/language';
 
 export const accountsText = translated({
   en: {
-    call: (name: string) => `Call ${name}`,
+    call: 'Call',
     noProfile: 'No profile yet',
     signIn: 'Sign in',
     welcome: 'Taxis, tours and local goods on St Kitts and Nevis',
@@ -40,7 +40,7 @@ export const accountsText = translated({
     },
   },
   es: {
-    call: (name) => `Llamar a ${name}`,
+    call: 'Llamar',
     noProfile: 'Aún sin perfil',
     signIn: 'Iniciar sesión',
     welcome: 'Taxis, excursiones y productos locales en St Kitts y Nevis',

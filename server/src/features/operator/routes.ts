@@ -39,7 +39,9 @@ export function startOperator(services: Services): Handlers<Contract['operator']
       get: ({ input }) => readListedDriver(db, input.userId),
       create: ({ caller, input }) => change(services, (tx) => addDriver(tx, caller, input)),
       edit: ({ caller, input }) => change(services, (tx) => editDriver(tx, caller, input)),
-      delete: async (call) => void (await judge('retired', call)),
+      delete: async (call) => {
+        await judge('retired', call);
+      },
       approve: (call) => judge('approved', call),
       reject: (call) => judge('rejected', call),
       suspend: (call) => judge('suspended', call),

@@ -29,7 +29,7 @@ export async function exportPerson(db: Db, { id, language }: User): Promise<obje
   };
 }
 
-/** The user is locked, so nothing can be booked meanwhile. What is not named here goes with their row. */
+/** The user is locked, so they can book nothing meanwhile. The rest goes with their row. */
 export async function erasePerson(tx: Change, userId: string): Promise<void> {
   waitFor(await accountObstacles(tx.db, userId));
   await eraseRidesOf(tx, userId);

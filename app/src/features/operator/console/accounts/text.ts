@@ -45,7 +45,7 @@ export const accountsText = translated({
   es: {
     accounts: 'Cuentas',
     account: 'Cuenta',
-    search: 'Nombre, correo o teléfono',
+    search: 'Nombre, correo o tel.',
     show: 'Qué cuentas',
     only: { operators: 'Operadores', suspended: 'Suspendidas' },
     noneHint: 'Prueba con menos palabras o mira todas las cuentas.',

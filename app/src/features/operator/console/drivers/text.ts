@@ -50,7 +50,7 @@ export const driversText = translated({
   es: {
     drivers: 'Conductores',
     driver: 'Conductor',
-    search: 'Nombre, teléfono o placa',
+    search: 'Nombre, tel. o placa',
     show: 'Qué conductores',
     only: { pending: 'En espera', suspended: 'Suspendidos' },
     none: 'Aquí no hay conductores',

@@ -35,7 +35,7 @@ function Change({ field, from, to }: FieldChange): ReactNode {
   const { empty } = useText(logText);
   const wordings = useWordings();
   const known = LOGGED_FIELDS.get(field);
-  const word: Wording = known?.kind ? wordings[known.kind] : String;
+  const word = known?.kind ? wordings[known.kind] : String;
   return (
     <Text size="small">
       <Text size="small" tone="muted">{`${known?.[language] ?? field}: `}</Text>

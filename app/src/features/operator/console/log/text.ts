@@ -3,7 +3,7 @@ import { translated } from '@island-ride/core/language';
 export const logText = translated({
   en: {
     title: 'Log of changes',
-    search: 'Operator, person or change',
+    search: 'Person or change',
     what: 'Change',
     who: 'Operator',
     when: 'When',
@@ -18,7 +18,7 @@ export const logText = translated({
   },
   es: {
     title: 'Registro de cambios',
-    search: 'Operador, persona o cambio',
+    search: 'Persona o cambio',
     what: 'Cambio',
     who: 'Operador',
     when: 'Cuándo',
