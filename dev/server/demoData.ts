@@ -1,6 +1,7 @@
 import { atIslandTime, DAY, islandDay, later, millis } from '@island-ride/core/time';
 import { createServer } from '@island-ride/server/createServer';
 import type { Clock, Ports } from '@island-ride/server/ports';
+import { accountChanged } from '@island-ride/server/realtime/index';
 import type { Settings } from '@island-ride/server/settings';
 import { STORIES } from '../demo/stories';
 import { HISTORY_DAYS, type Stage } from '../demo/story';
@@ -48,9 +49,11 @@ export async function loadDemoData(ports: Ports, settings: Settings): Promise<vo
   // Reading each evening leaves only today's news unread, and keeps the operator's session alive.
   const readers = [cast.rider, cast.driver, cast.operator];
   for (let fromToday = -HISTORY_DAYS; fromToday < 0; fromToday += 1) {
-    stage.at(day(fromToday, '22:00'), () =>
-      Promise.all(readers.map(({ api }) => api.notifications.readAll({}))),
-    );
+    stage.at(day(fromToday, '22:00'), () => {
+      // No job runs to empty the server's memory of sessions, and one that it remembers is not renewed.
+      services.bus.signal(accountChanged, { userId: cast.operator.id });
+      return Promise.all(readers.map(({ api }) => api.notifications.readAll({})));
+    });
   }
   for (let scene = scenes.shift(); scene; scene = scenes.shift()) {
     await stage.pass(Math.max(scene.due - time, 0));

@@ -20,7 +20,7 @@ async function emergencyDealtWith(stage: Stage): Promise<void> {
 
 /** The last scene of all, since these two can share no ride after it. */
 async function reportToRead({ customers, driver }: Stage): Promise<void> {
-  const { api } = pick(customers, 1);
+  const { api } = pick(customers, 2);
   const { items } = await api.rides.list({ limit: 100 });
   const ride = items.find(
     ({ fareFinal, driverId }) => fareFinal !== null && driverId !== driver.id,
