@@ -1,4 +1,4 @@
-import { HOUR, iso, later, MINUTE } from '@island-ride/core/time';
+import { HOUR, iso, later, MINUTE, SECOND } from '@island-ride/core/time';
 import { expect } from 'vitest';
 import { mailedTo, toldTo } from '../../support/people';
 import { AIRPORT, FRIGATE_BAY, PORT_ZANTE } from '../../support/places';
@@ -20,7 +20,7 @@ test('an alert reaches every operator once, stays until dealt with, and tells th
     rider.api.safety.emergencies.raise({ id, position: AIRPORT }, { context: { idempotencyKey } });
 
   await Promise.all(many(4, (index) => raise(`press-${index % 2}`)));
-  await world.settle();
+  await world.pass(SECOND);
   const title = `Emergency on ride ${ride.reference}`;
   expect(world.push.sent).toMatchObject([{ title, channel: 'emergencies' }]);
   expect(mailedTo(world, onLaptop)).toEqual([title]);

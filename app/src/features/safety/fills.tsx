@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
 import { Button, type Glyph, IconButton, Inline } from '../../ui';
+import { useCar } from '../rides';
 import { EmergencyButton } from './emergency/EmergencyButton';
 import { reportText } from './reporting/text';
 import { ShareButton } from './sharing/ShareButton';
@@ -54,6 +55,8 @@ export function EndedRideSafety({ ride }: Props): ReactNode {
 }
 
 export function DriverSafety({ ride }: Props): ReactNode {
+  // Followed from here, so that the emergency screen has a position the moment it opens.
+  useCar(ride);
   const report = useReportButton(ride, 'ride');
   return (
     <>
