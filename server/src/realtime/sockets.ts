@@ -22,7 +22,15 @@ export async function registerSockets(
     for (const connection of connections) connection.askToReconnect();
   }
 
-  await http.register(websocket, { options: SOCKET_OPTIONS, preClose: askAllToReconnect });
+  await http.register(websocket, {
+    options: SOCKET_OPTIONS,
+    preClose: askAllToReconnect,
+    // A bad frame is its sender's fault, and a stranger must not be able to fill the log with errors.
+    errorHandler({ message }, socket) {
+      services.log.info({ reason: message }, 'A socket was closed');
+      socket.close();
+    },
+  });
   http.get('/ws', { websocket: true }, (socket) => {
     const connection = new Connection(socket, services);
     connections.add(connection);

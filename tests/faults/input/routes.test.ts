@@ -12,10 +12,14 @@ import { startWorld } from '../../support/world';
 import { badRequests, send } from './requests';
 import { sampleOf } from './samples';
 
-/** Routes that end something come last, so that the others still find it. */
-const isFinal = ({ method, path }) =>
-  method === 'DELETE' || /(cancel|complete|suspend|reject)$/.test(path);
-const rank = (route) => (route.path.endsWith('sign-out') ? 2 : Number(isFinal(route)));
+/** Routes that can close, end or delete something come later, so that the others still find it. */
+function rank({ method, path, access }) {
+  if (path.endsWith('sign-out')) return 3;
+  if (method === 'DELETE' || /(cancel|closures|complete|reject|settle|suspend)$/.test(path))
+    return 2;
+  return Number(access === 'operator');
+}
+
 const routes = listRoutes()
   .sort((one, other) => rank(one) - rank(other))
   .map((route) => [`${route.method} ${route.path}`, route]);
