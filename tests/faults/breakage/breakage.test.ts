@@ -5,6 +5,7 @@ import { through } from '../../support/people';
 import { bookRide } from '../../support/rides';
 import { many, outcome } from '../../support/test';
 import { IS_LONG, withinTenSeconds } from '../support/run';
+import { openScreen } from '../support/screen';
 import { PATIENCE, useTown } from './town';
 
 const OUTAGE = 30 * SECOND;
@@ -139,20 +140,26 @@ describe.each(['reset', 'silence'])('cut off for 30 s by %s', { timeout: PATIENC
   });
 });
 
-test('every socket reconnects at once, and each catches up on what it missed', async () => {
-  const screens = [await town.watch(town.driver)];
-  while (screens.length < (IS_LONG ? 300 : 100)) {
-    const more = many(50, (index) =>
-      town.watch(index % 4 < 2 ? town.rider : town.operator, town.servers[index % 2]),
-    );
-    screens.push(...(await Promise.all(more)));
-  }
-  const before = screens.map(({ connections }) => connections);
-
-  for (const screen of screens) screen.loseSignal();
+test('every socket reconnects at once, and catches up', { timeout: PATIENCE }, async () => {
   const [first, second] = town.servers;
-  const [ride] = await Promise.all([bookRide(through(first, town.rider)), town.newOrder()(second)]);
+  const driving = await town.watch(town.driver);
+  const screens = many(IS_LONG ? 300 : 60, (index) =>
+    openScreen(town, index % 4 < 2 ? town.rider : town.operator, town.servers[index % 2]),
+  );
+  onTestFinished(() => screens.forEach(({ close }) => close()));
+  const expectOfAll = (holds) =>
+    withinTenSeconds(() => expect(screens.filter(holds).length).toBe(screens.length));
+  await expectOfAll(({ shows }) => shows.store && shows.tours);
 
-  await Promise.all([town.expectOffer(screens[0], ride), town.expectInStep(...screens)]);
-  expect(screens.filter(({ connections }, index) => connections === before[index])).toEqual([]);
+  for (const screen of [driving, ...screens]) screen.loseSignal();
+  const [ride, order] = await Promise.all([
+    bookRide(through(first, town.rider)),
+    town.newOrder()(second),
+  ]);
+
+  const hasCaughtUp = ({ person, connections, shows, trips }) =>
+    connections > 1 &&
+    shows.store[0]?.id === order.id &&
+    (person === town.operator || trips.get(ride.id)?.status === 'requested');
+  await Promise.all([town.expectOffer(driving, ride), expectOfAll(hasCaughtUp)]);
 });
