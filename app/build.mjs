@@ -13,7 +13,10 @@ function exportWebClient() {
   });
 }
 
-/** Keeps what the page has just loaded anyway. The map and the console are kept once opened. */
+/**
+ * Keeps what the page has just loaded anyway, and the riders' screens that features put off in an
+ * `everyday.ts`. The map, the driver's screens and the console are kept once they are opened.
+ */
 async function writeServiceWorker() {
   const page = await readFile('dist/index.html', 'utf8');
   await generateSW({
@@ -22,6 +25,7 @@ async function writeServiceWorker() {
     globPatterns: [
       '{index.html,manifest.json,favicon.ico,icons/192.png}',
       ...page.match(/_expo\/static\/[^"]+/g),
+      '_expo/static/js/web/everyday-*.js',
     ],
     dontCacheBustURLsMatching: /^_expo\//,
     maximumFileSizeToCacheInBytes: 10_000_000,

@@ -1,8 +1,6 @@
 import { type Feature, lazyScreen } from '../../navigation';
-import { PlaceOnMapScreen } from './PlaceOnMapScreen';
 import { PlaceSearchScreen } from './PlaceSearchScreen';
 import { PlacesWatcher } from './PlacesWatcher';
-import { EditSavedPlaceScreen, NewSavedPlaceScreen } from './saved/SavedPlaceScreen';
 import { SavedPlacesSection } from './saved/SavedPlacesSection';
 
 export { Car } from './Car';
@@ -29,17 +27,23 @@ declare module '../../navigation/feature' {
 
 const loadConsole = (): Promise<typeof import('./console')> => import('./console');
 
+const loadEveryday = (): Promise<typeof import('./everyday')> => import('./everyday');
+
 export const places: Feature = {
   screens: {
     PlaceSearch: { component: PlaceSearchScreen, path: 'places/search', audience: 'visitor' },
-    PlaceOnMap: { component: PlaceOnMapScreen, path: 'places/map', audience: 'visitor' },
+    PlaceOnMap: {
+      component: lazyScreen(loadEveryday, 'PlaceOnMapScreen'),
+      path: 'places/map',
+      audience: 'visitor',
+    },
     NewSavedPlace: {
-      component: NewSavedPlaceScreen,
+      component: lazyScreen(loadEveryday, 'NewSavedPlaceScreen'),
       path: 'profile/places/new',
       audience: 'account',
     },
     EditSavedPlace: {
-      component: EditSavedPlaceScreen,
+      component: lazyScreen(loadEveryday, 'EditSavedPlaceScreen'),
       path: 'profile/places/:id',
       audience: 'account',
     },

@@ -1,10 +1,6 @@
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import { consolePages, type Feature } from '../../navigation';
-import { CartScreen } from './cart/CartScreen';
+import { consolePages, type Feature, lazyScreen } from '../../navigation';
 import { OrdersWatcher } from './orders/keeping';
-import { OrderScreen } from './orders/OrderScreen';
-import { ProductScreen } from './products/ProductScreen';
-import { StoreScreen } from './products/StoreScreen';
 
 export { OrderList } from './orders/OrderList';
 
@@ -26,6 +22,8 @@ declare module '../../navigation/feature' {
 
 const consolePage = consolePages(() => import('./console'));
 
+const loadEveryday = (): Promise<typeof import('./everyday')> => import('./everyday');
+
 export const store: Feature = {
   tab: {
     name: 'Store',
@@ -33,12 +31,20 @@ export const store: Feature = {
     audience: 'visitor',
     icon: ShoppingBag,
     label: { en: 'Store', es: 'Tienda' },
-    component: StoreScreen,
+    component: lazyScreen(loadEveryday, 'StoreScreen'),
   },
   screens: {
-    Product: { component: ProductScreen, path: 'products/:id', audience: 'visitor' },
-    Cart: { component: CartScreen, path: 'cart', audience: 'visitor' },
-    Order: { component: OrderScreen, path: 'orders/:id', audience: 'account' },
+    Product: {
+      component: lazyScreen(loadEveryday, 'ProductScreen'),
+      path: 'products/:id',
+      audience: 'visitor',
+    },
+    Cart: { component: lazyScreen(loadEveryday, 'CartScreen'), path: 'cart', audience: 'visitor' },
+    Order: {
+      component: lazyScreen(loadEveryday, 'OrderScreen'),
+      path: 'orders/:id',
+      audience: 'account',
+    },
     ConsoleProducts: consolePage('ProductsScreen', 'products'),
     ConsoleNewProduct: consolePage('NewProductScreen', 'products/new'),
     ConsoleProductImport: consolePage('ImportScreen', 'products/import'),

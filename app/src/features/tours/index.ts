@@ -1,10 +1,7 @@
 import type { Tour, TourBooking, TourSlot } from '@island-ride/core/tours';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
-import { consolePages, type Feature } from '../../navigation';
-import { TourBookingScreen } from './TourBookingScreen';
+import { consolePages, type Feature, lazyScreen } from '../../navigation';
 import { TourBookingsWatcher } from './tourBookings';
-import { TourScreen } from './TourScreen';
-import { ToursScreen } from './ToursScreen';
 
 export { TourBookingList } from './TourBookingList';
 
@@ -30,6 +27,8 @@ declare module '../../navigation/feature' {
 
 const consolePage = consolePages(() => import('./console'));
 
+const loadEveryday = (): Promise<typeof import('./everyday')> => import('./everyday');
+
 export const tours: Feature = {
   tab: {
     name: 'Tours',
@@ -37,11 +36,19 @@ export const tours: Feature = {
     audience: 'visitor',
     icon: TreePalm,
     label: { en: 'Tours', es: 'Tours' },
-    component: ToursScreen,
+    component: lazyScreen(loadEveryday, 'ToursScreen'),
   },
   screens: {
-    Tour: { component: TourScreen, path: 'tours/:id', audience: 'visitor' },
-    TourBooking: { component: TourBookingScreen, path: 'tour-bookings/:id', audience: 'account' },
+    Tour: {
+      component: lazyScreen(loadEveryday, 'TourScreen'),
+      path: 'tours/:id',
+      audience: 'visitor',
+    },
+    TourBooking: {
+      component: lazyScreen(loadEveryday, 'TourBookingScreen'),
+      path: 'tour-bookings/:id',
+      audience: 'account',
+    },
     ConsoleTours: consolePage('ConsoleToursScreen', 'tours'),
     ConsoleNewTour: consolePage('NewTourScreen', 'tours/new'),
     ConsoleTour: consolePage('ConsoleTourScreen', 'tours/:id'),

@@ -1,0 +1,2 @@
+export { PlaceOnMapScreen } from './PlaceOnMapScreen';
+export { EditSavedPlaceScreen, NewSavedPlaceScreen } from './saved/SavedPlaceScreen';

@@ -1,0 +1,3 @@
+export { TourBookingScreen } from './TourBookingScreen';
+export { TourScreen } from './TourScreen';
+export { ToursScreen } from './ToursScreen';
