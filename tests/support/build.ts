@@ -8,7 +8,8 @@ export function setup() {
   // Vitest's NODE_ENV of "test" would make Babel compile the app for Jest.
   execFileSync('npm', ['run', 'build'], {
     cwd: ROOT,
-    env: { ...process.env, NODE_ENV: 'production' },
+    // Only CI waits for tree shaking, and so tests exactly what is released.
+    env: { ...process.env, NODE_ENV: 'production', QUICK_BUILD: process.env.CI ? '' : '1' },
     encoding: 'utf8',
   });
 }

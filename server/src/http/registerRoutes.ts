@@ -8,6 +8,7 @@ import { stringify } from 'safe-stable-stringify';
 import { type Authenticate, checkAccess } from '../caller';
 import { validate } from '../input';
 import type { Attempt, Call, Handlers } from './handlers';
+import { DATA_HEADERS } from './securityHeaders';
 
 type Handler = (call: Call<unknown, unknown>) => unknown;
 
@@ -57,6 +58,12 @@ async function sendBlob(reply: FastifyReply, blob: Blob): Promise<Buffer> {
   return Buffer.from(await blob.arrayBuffer());
 }
 
+/** A driver's phone gets one every 5 s, and it has no content for those headers to guard. */
+function sendNothing(reply: FastifyReply): FastifyReply {
+  for (const name of Object.keys(DATA_HEADERS)) reply.removeHeader(name);
+  return reply.status(204).send();
+}
+
 /** Gives each route of the contract its access check, size limit, validation and handler. */
 export function registerRoutes(
   http: FastifyInstance,
@@ -86,7 +93,7 @@ export function registerRoutes(
         const attempt = readAttempt(request, input);
         const answer = await handle({ input, attempt, caller: request.caller, ip: request.ip });
         reply.header('cache-control', cache);
-        if (!output) return reply.status(204).send();
+        if (!output) return sendNothing(reply);
         return answer instanceof Blob ? sendBlob(reply, answer) : output.assert(answer);
       },
     });
