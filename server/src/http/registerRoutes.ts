@@ -81,7 +81,6 @@ export function registerRoutes(
       method,
       url: path.replace(/\{(\w+)\}/g, ':$1'),
       bodyLimit: maxBytes,
-      config: { multipartOptions: { limits: { fileSize: maxBytes } } },
       // This runs before the body is read, so a stranger cannot make the server take an upload.
       async onRequest(request) {
         if (access === 'anyone') return;
