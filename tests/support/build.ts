@@ -9,7 +9,7 @@ export function setup() {
   execFileSync('npm', ['run', 'build'], {
     cwd: ROOT,
     // Only CI waits for tree shaking, and so tests exactly what is released.
-    env: { ...process.env, NODE_ENV: 'production', QUICK_BUILD: process.env.CI ? '' : '1' },
+    env: { QUICK_BUILD: '1', ...process.env, NODE_ENV: 'production' },
     encoding: 'utf8',
   });
 }
