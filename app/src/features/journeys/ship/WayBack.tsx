@@ -35,7 +35,10 @@ export const WayBack = observer(function WayBack({ day }: { day: ShoreDay }): Re
   const located = useFollowedPlace();
   const [picked, setPicked] = useState<PickedPlace>();
   const { rides = [] } = useOpenRides();
-  const booked = bookedWayBack(day, rides, useJourneys().data?.passages ?? [], useNow(MINUTE));
+  const { tourRides = [], passages = [] } = useJourneys().data ?? {};
+  // Many tours meet at the port, and a ride to one of them is not the way back.
+  const others = rides.filter(({ id }) => !tourRides.some(({ ride }) => ride.id === id));
+  const booked = bookedWayBack(day, others, passages, useNow(MINUTE));
   if (booked) {
     return (
       <>
