@@ -36,7 +36,7 @@ export const deskContract = {
     input: ById,
     output: DeskDriver,
   }),
-  caller: route('operator', 'GET /operator/desk/caller', {
+  lastCall: route('operator', 'GET /operator/desk/caller', {
     summary: 'The last ride that was booked for a phone number',
     input: type({ phone: Phone }),
     output: type({ lastRide: Ride.or('null') }),

@@ -80,12 +80,12 @@ test('a caller is booked once, remembered, and rung back when no driver comes', 
   world,
 }) => {
   const { desk } = (await world.operator()).api;
-  expect(await desk.caller({ phone: '4652521' })).toEqual({ lastRide: null });
+  expect(await desk.lastCall({ phone: '4652521' })).toEqual({ lastRide: null });
   const attempt = { context: { idempotencyKey: 'call' } };
   const ride = await bookForCaller(world, {}, attempt);
   expect((await bookForCaller(world, {}, attempt)).id).toBe(ride.id);
   expect(await logged(world, /R100/)).toEqual(['Took a call and booked ride R1001']);
-  expect((await desk.caller({ phone: '+1 (869) 465 2521' })).lastRide).toMatchObject({
+  expect((await desk.lastCall({ phone: '+1 (869) 465 2521' })).lastRide).toMatchObject({
     riderId: null,
     rider: { fullName: 'Ivy Pemberton' },
   });

@@ -104,6 +104,7 @@ async function rides(world, { desk, fares }) {
   await desk.rides.offer({ id: (await bookForCaller()).id, driverId: further.id });
 
   const tomorrow = await bookForCaller(iso(later(at, DAY)));
+  await desk.rides.reserve({ id: tomorrow.id, driverId: driver.id });
   const storm = { islands: ['St Kitts'], endsAt: iso(later(at, 2 * DAY)), message: 'Storm' };
   const closure = await desk.storm.close(storm);
   await world.settle();

@@ -1,4 +1,4 @@
-import { type Feature, lazyScreen } from '../../navigation';
+import { consolePages, type Feature, lazyScreen } from '../../navigation';
 
 declare module '../../navigation/feature' {
   interface Screens {
@@ -12,26 +12,21 @@ declare module '../../navigation/feature' {
   }
 }
 
-type Console = typeof import('./console');
-
-function onDemand<Name extends keyof Console>(name: Name): Console[Name] {
-  return lazyScreen(() => import('./console'), name);
-}
-
-const audience = 'operator';
+const load = (): Promise<typeof import('./console')> => import('./console');
+const page = consolePages(load);
 
 export const desk: Feature = {
   screens: {
-    Desk: { component: onDemand('DeskScreen'), path: 'console/desk', audience },
-    DeskBooking: { component: onDemand('BookingScreen'), path: 'console/desk/book', audience },
-    ConsoleRides: { component: onDemand('RidesScreen'), path: 'console/rides', audience },
-    ConsoleFigures: { component: onDemand('FiguresScreen'), path: 'console/figures', audience },
-    ConsoleClosures: { component: onDemand('StormScreen'), path: 'console/storm', audience },
-    ConsoleNewClosure: { component: onDemand('CloseScreen'), path: 'console/storm/new', audience },
+    Desk: page('DeskScreen', 'desk'),
+    DeskBooking: page('BookingScreen', 'desk/book'),
+    ConsoleRides: page('RidesScreen', 'rides'),
+    ConsoleFigures: page('FiguresScreen', 'figures'),
+    ConsoleClosures: page('StormScreen', 'storm'),
+    ConsoleNewClosure: page('CloseScreen', 'storm/new'),
   },
   fills: {
-    operatorRide: onDemand('RideActions'),
-    consoleAttention: onDemand('DeskAttention'),
-    consoleRides: onDemand('DeskMenu'),
+    operatorRide: lazyScreen(load, 'RideActions'),
+    consoleAttention: lazyScreen(load, 'DeskAttention'),
+    consoleRides: lazyScreen(load, 'DeskMenu'),
   },
 };

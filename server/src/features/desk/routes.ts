@@ -29,7 +29,9 @@ export function startDesk(services: Services, tourHooks: TourHooks): Handlers<Co
     attention: () => readAttention(present()),
     fleet: () => readFleet(present()),
     driver: ({ input }) => readDeskDriver(present(), input.id),
-    caller: async ({ caller, input }) => ({ lastRide: await lastRideFor(db, caller, input.phone) }),
+    lastCall: async ({ caller, input }) => ({
+      lastRide: await lastRideFor(db, caller, input.phone),
+    }),
     figures: async ({ input }) => wholeList(await readFigures(present(), input.days)),
     rides: {
       list: ({ caller, input }) => searchRides(db, caller, input),

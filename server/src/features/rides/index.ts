@@ -9,7 +9,7 @@ export { dismissDispute, offerRideTo, reserveRideFor, settleRide } from './inter
 export { currentLeg } from './leg';
 export { isRideMember, lockRide, lockRideAs, otherSide } from './members';
 export { logDeed } from './operatorLog';
-export { eraseRidesOf, eraseRidesOfCaller, liveRidesOf } from './personalData/erasing';
+export { eraseRidesOf, eraseRidesOfCaller } from './personalData/erasing';
 export { exportRides } from './personalData/exporting';
 export { PICKUP_TIME, readRide, rideReference, selectRides, toRide } from './reading';
 export { rescheduleRide } from './rescheduling';

@@ -4,6 +4,7 @@ import type { Ride } from '@island-ride/core/rides';
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../../caller';
 import { type Db, newestFirst } from '../../../db';
+import { isPerson } from '../../accounts';
 import { selectRides, toRide } from '../../rides';
 
 type Condition = RawBuilder<boolean>;
@@ -14,23 +15,8 @@ const FILTERS = {
   unpaid: sql<boolean>`status = 'completed' and payment_state <> 'paid'`,
 };
 
-/** Digits make one number, of at least five, since nearly everyone's starts with 1869. */
-function wordsOf(search: string): string[] {
-  if (/\p{L}/u.test(search)) return search.split(/\s+/);
-  return search.replace(/\D/g, '').match(/\d{5,}/g) ?? [];
-}
-
-/** True where each word of the search starts a word of the person's name, or their number. */
-function isPerson(
-  name: RawBuilder<unknown>,
-  phone: RawBuilder<unknown>,
-  search: string,
-): Condition {
-  const tests = wordsOf(search).map(
-    (word) => sql`person_words(${name}, ${phone}) like '%' || plain_words(${word}) || '%'`,
-  );
-  return tests.length > 0 ? sql`${sql.join(tests, sql` and `)}` : sql`false`;
-}
+/** A letter or five digits. Nearly everyone's number starts with 1869. */
+const NAMES_SOMEONE = /\p{L}|(\d\D*){5}/u;
 
 /** A page's worth of rides from each way of matching, so that none is read in full. */
 function isFound(
@@ -38,9 +24,11 @@ function isFound(
   filter: Condition,
 ): Condition {
   const [, reference = null] = /^#?r?[ -]?(\d{1,15})$/i.exec(search) ?? [];
+  if (!NAMES_SOMEONE.test(search)) return sql`${filter} and seq = ${reference}`;
+
   const page = sql`order by seq desc limit ${limit + 1}`;
   const rest = sql`${filter} ${cursor ? sql`and rides.seq < ${cursor}` : sql``} ${page}`;
-  return sql`seq = any(array(
+  return sql`${filter} and seq = any(array(
     select ${reference}::bigint
     union all (
       select seq from rides where passenger is not null

@@ -1,7 +1,7 @@
 import { LIVE, rideRefusals } from '@island-ride/core/rides';
 import { type RawBuilder, sql, type UpdateObject } from 'kysely';
 import type { Change } from '../../../change';
-import type { Db, Tables } from '../../../db';
+import type { Tables } from '../../../db';
 import { changed } from '../../../realtime';
 import { deleteQuotingNotifications } from '../../notifications';
 import { endAsCancelled } from '../cancelling';
@@ -26,19 +26,6 @@ const NOBODY_NOWHERE = {
   flight_number: '',
   skipped_drivers: [],
 };
-
-/** The references of the rides, taken or driven, that a deletion must wait for. */
-export async function liveRidesOf(db: Db, userId: string): Promise<string[]> {
-  const rides = await db
-    .selectFrom('rides')
-    .select('seq')
-    .where(involving(userId))
-    .where('ended_at', 'is', null)
-    .where('status', 'in', LIVE)
-    .orderBy('seq')
-    .execute();
-  return rides.map(rideReference);
-}
 
 /** Cancels the rides booked ahead, and refuses while one is live. */
 async function closeRides(tx: Change, which: Which): Promise<void> {

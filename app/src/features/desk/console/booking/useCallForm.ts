@@ -26,7 +26,11 @@ export function useCallForm(again?: Ride): { form: CallForm; lastRide: Ride | nu
   const { control, getValues, setValue } = form;
   const phone = Phone(useWatch({ control, name: 'passenger.phone' }));
   const isNumber = typeof phone === 'string';
-  const { data } = useRead('desk.caller', { phone: isNumber ? phone : '' }, { enabled: isNumber });
+  const { data } = useRead(
+    'desk.lastCall',
+    { phone: isNumber ? phone : '' },
+    { enabled: isNumber },
+  );
   const lastRide = data?.lastRide ?? null;
 
   useEffect(() => {
