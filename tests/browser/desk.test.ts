@@ -116,6 +116,9 @@ test('an operator runs the desk by keyboard, reads the figures and closes for a 
   await small.sees('Dónde');
   await small.check('storm-form-small');
   await small.tap('Atrás');
+  await small.tap('Reabrir ahora');
+  await small.tap('Reabrir ahora');
+  await small.sees('Hay servicio en las dos islas');
   await small.tap('Atrás');
   await small.tap('Reservar por teléfono');
   await small.type('Teléfono del cliente', '4652521');

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { type Attempt, useClient } from '../../../../api';
 import { useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
-import { Banner, Skeleton, SubmitButton, toast, useErrorText, usePriceText } from '../../../../ui';
+import { Banner, Skeleton, SubmitButton, useErrorText, usePriceText } from '../../../../ui';
 import { atQuotedPrice, FareHeadline, pricedParts, putRide, useQuote } from '../../../rides';
 import { bookingText } from './text';
 import type { Call, CallForm } from './useCallForm';
@@ -29,7 +29,6 @@ export function BookButton({ form, trip }: { form: CallForm; trip: QuoteRequest 
     const booking = { ...call, ...pricedParts(trip), fareEstimate };
     const ride = await atQuotedPrice(client, client.api.desk.rides.book(booking, attempt));
     putRide(client, ride);
-    toast.success(text.booked(ride.reference));
     navigator.replace('Ride', { id: ride.id });
   }
 

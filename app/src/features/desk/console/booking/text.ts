@@ -17,7 +17,6 @@ export const bookingText = translated({
     ahead: 'Later',
     book: 'Book the ride',
     bookAt: (fare: string) => `Book the ride · ${fare}`,
-    booked: (reference: string) => `Ride ${reference} is booked`,
   },
   es: {
     phone: 'Teléfono del cliente',
@@ -34,6 +33,5 @@ export const bookingText = translated({
     ahead: 'Más tarde',
     book: 'Reservar',
     bookAt: (fare) => `Reservar · ${fare}`,
-    booked: (reference) => `Viaje ${reference} reservado`,
   },
 });

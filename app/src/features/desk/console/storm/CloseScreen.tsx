@@ -3,7 +3,7 @@ import { type Island, ISLANDS } from '@island-ride/core/places';
 import { atIslandTime, DAY, HOUR, islandDay, islandTime, iso } from '@island-ride/core/time';
 import { type ReactNode, useState } from 'react';
 import { useClient } from '../../../../api';
-import { useText } from '../../../../i18n';
+import { useDates, useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
 import {
   ActionButton,
@@ -28,6 +28,7 @@ interface MomentProps {
 }
 
 function MomentFields({ labels, value, onChange }: MomentProps): ReactNode {
+  const dates = useDates();
   const [day, time] = [islandDay(value), islandTime(value)];
   const set = (...parts: [day: string, time: string]): void =>
     onChange(iso(atIslandTime(...parts)));
@@ -36,6 +37,7 @@ function MomentFields({ labels, value, onChange }: MomentProps): ReactNode {
       <WhenPicker
         mode="date"
         label={labels.day}
+        hint={dates.date(value)}
         value={day}
         onChange={(picked) => set(picked, time)}
       />
