@@ -1,4 +1,5 @@
-import type { Socket } from 'node:net';
+import assert from 'node:assert';
+import { Socket } from 'node:net';
 import { SECOND } from '@island-ride/core/time';
 import pg from 'pg';
 
@@ -7,8 +8,6 @@ const PROBE_TIMEOUT = 3 * SECOND;
 
 /** pg's types leave out the id of the process that serves a connection. */
 type Client = pg.PoolClient & { processID?: number };
-
-const socketOf = (client: Client): Socket => client.connection.stream as Socket;
 
 /** Asks, on a new connection, whether PostgreSQL is still working on this one's statement. */
 async function isBeingServed(url: string, { processID }: Client): Promise<boolean> {
@@ -45,20 +44,21 @@ export function closeDeadConnections(pool: pg.Pool, url: string): void {
   pool.on('remove', (client) => idle.delete(client));
 
   pool.on('connect', (client) => {
-    const socket = socketOf(client);
+    const socket = client.connection.stream;
+    assert(socket instanceof Socket);
     let answered = socket.bytesWritten;
     client.on('drain', () => (answered = socket.bytesWritten));
 
-    async function investigate(): Promise<void> {
+    const investigate = async (): Promise<void> => {
       if (socket.bytesWritten === answered) return;
       const heard = socket.bytesRead;
       if ((await isBeingServed(url, client)) || socket.bytesRead > heard) {
         socket.setTimeout(SUSPECT_AFTER);
       } else {
         // The idle ones have most likely gone the same way, and are cheap to replace.
-        for (const dead of [client, ...idle]) socketOf(dead).destroy();
+        for (const dead of [client, ...idle]) dead.connection.stream.destroy();
       }
-    }
+    };
     socket.setTimeout(SUSPECT_AFTER).on('timeout', () => void investigate());
   });
 }
