@@ -7,7 +7,7 @@ const transform = [
   { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
 ];
 
-const ES_MODULES = 'arktype|mobx|lucide-react-native|sonner-native';
+const ES_MODULES = 'arktype|cheap-ruler|mobx|lucide-react-native|sonner-native';
 
 module.exports = {
   preset: 'jest-expo',

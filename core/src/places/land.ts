@@ -1,6 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { pointToPolygonDistance } from '@turf/point-to-polygon-distance';
-import type { FeatureCollection, Polygon } from 'geojson';
+import CheapRuler from 'cheap-ruler';
+import type { Feature, FeatureCollection, Polygon } from 'geojson';
 import airportZones from './data/airport-zones.geo.json';
 import coastline from './data/land.geo.json';
 import { toPosition } from './geometry';
@@ -14,6 +14,14 @@ export const ISLANDS_BOX = { west: -62.9, south: 17.05, east: -62.5, north: 17.4
 /** Piers and beach bars lie outside the simplified coastline. */
 const SHORE_TOLERANCE_KM = 0.1;
 
+/** Over so few kilometres, flat geometry is right to about a part in a thousand. */
+const RULER = new CheapRuler((ISLANDS_BOX.south + ISLANDS_BOX.north) / 2);
+
+function isOnShore(position: [number, number], { geometry }: Feature<Polygon>): boolean {
+  const coast = geometry.coordinates[0] as [number, number][];
+  return RULER.pointOnLine(coast, position).dist <= SHORE_TOLERANCE_KM;
+}
+
 export function isNearIslands({ lat, lon }: Point): boolean {
   const { west, south, east, north } = ISLANDS_BOX;
   return lon >= west && lon <= east && lat >= south && lat <= north;
@@ -25,7 +33,7 @@ export function islandAt(point: Point): Island | null {
   const position = toPosition(point);
   const land =
     LAND.features.find((island) => booleanPointInPolygon(position, island)) ??
-    LAND.features.find((island) => pointToPolygonDistance(position, island) <= SHORE_TOLERANCE_KM);
+    LAND.features.find((island) => isOnShore(position, island));
   return land?.properties.island ?? null;
 }
 

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { SetupError } from '../settings';
 import { closeDeadConnections } from './deadConnections';
 import { migrate } from './migrate';
+import { preparing } from './preparing';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
@@ -38,7 +39,7 @@ export async function openDatabase(url: string, log: Logger): Promise<Db> {
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', onLost));
   closeDeadConnections(pool, url);
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparing(pool) }) });
   await sql`select`.execute(db).catch((cause: unknown) => {
     throw unreachableDatabase(url, cause);
   });

@@ -3,12 +3,14 @@ import type { Authenticate, Caller } from '../../caller';
 import { accountChanged } from '../../realtime';
 import type { Services } from '../../services';
 import { readSession } from './sessions';
+import { tokenReader } from './tokens';
 
 /** Bounds how long a process could trust an ended session if it missed the signal. */
 const MEMORY = 5 * SECOND;
 
 /** Remembers sessions briefly, so that the burst of requests from one screen costs one look-up. */
 export function createAuthenticator(services: Services): Authenticate {
+  const sessionIn = tokenReader(services.settings);
   let known = new Map<string, Caller>();
   // Replaced and not cleared, so that a look-up under way cannot put back what was forgotten.
   const forget = (): void => void (known = new Map<string, Caller>());
@@ -17,7 +19,10 @@ export function createAuthenticator(services: Services): Authenticate {
 
   return async (token) => {
     const memory = known;
-    const caller = memory.get(token) ?? (await readSession(services, token));
+    const remembered = memory.get(token);
+    if (remembered) return remembered;
+    const sessionId = sessionIn(token);
+    const caller = sessionId ? await readSession(services, sessionId) : null;
     if (caller) memory.set(token, caller);
     return caller;
   };

@@ -1,11 +1,11 @@
 import { DAY, earlier, HOUR } from '@island-ride/core/time';
-import { jwtVerify, SignJWT } from 'jose';
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
 import { accountChanged } from '../../realtime';
 import type { Services } from '../../services';
 import type { Settings } from '../../settings';
+import { signToken } from './tokens';
 import { toUser } from './users';
 
 const IDLE_LIFETIME = 90 * DAY;
@@ -19,30 +19,21 @@ function hasLapsed(now: Date): RawBuilder<boolean> {
     else ${earlier(now, IDLE_LIFETIME)} end)`;
 }
 
-/** Returns the token. It names its session and carries no expiry: the row decides. */
+/** Returns the token. */
 export async function openSession(tx: Change, settings: Settings, userId: string): Promise<string> {
   const session = await tx.db
     .insertInto('sessions')
     .values({ user_id: userId, last_seen_at: tx.now })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return new SignJWT({ sid: session.id })
-    .setProtectedHeader({ alg: 'HS256' })
-    .sign(Buffer.from(settings.sessionSecret));
+  return signToken(settings, session.id);
 }
 
 export async function readSession(
-  { db, clock, settings }: Services,
-  token: string,
+  { db, clock }: Services,
+  sessionId: string,
 ): Promise<Caller | null> {
-  const secret = Buffer.from(settings.sessionSecret);
-  const verified = await jwtVerify<{ sid: string }>(token, secret, { algorithms: ['HS256'] }).catch(
-    () => null,
-  );
-  if (!verified) return null;
-
   const now = clock.now();
-  const sessionId = verified.payload.sid;
   const row = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')

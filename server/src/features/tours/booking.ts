@@ -20,11 +20,11 @@ import { tourNotices } from './notices';
 import { readBooking, toBooking } from './reading';
 import { announceBookings, onViolation } from './writing';
 
+/** For a user who is locked. */
 async function makeBooking(
   tx: Change,
   { id, userId, slotId, people, ...seen }: NewTourBooking & { id: string; userId: string },
 ): Promise<TourBooking> {
-  await lockUser(tx, userId);
   const { held, ...slot } = await tx.db
     .selectFrom('tour_slots')
     .innerJoin('tours', 'tours.id', 'tour_id')
@@ -79,6 +79,8 @@ export function bookTour(
   { caller, attempt, input }: Call<NewTourBooking>,
 ): Promise<TourBooking> {
   return change(services, async (tx) => {
+    // Given a key, `once` takes this lock.
+    if (!attempt) await lockUser(tx, caller.id);
     let made: TourBooking | undefined;
     const bookingId = await once(tx, attempt, async (id) => {
       made = await makeBooking(tx, { ...input, id, userId: caller.id });
