@@ -44,9 +44,10 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
   return {
     subscribe,
     publish(room, event) {
-      const json = JSON.stringify({ ...event, room });
+      const json = JSON.stringify({ room, ...event });
       deliver(room, json);
-      peers.send(room, json);
+      // Positions are most of the traffic, and a process that is only starting can miss one.
+      if (event.type !== 'location' || !peers.isAlone()) peers.send(room, json);
     },
     signal({ name, reach }, payload) {
       const json = JSON.stringify(payload);

@@ -23,6 +23,7 @@ interface PeerEvents {
 
 interface PeerLink {
   send: (channel: string, json: string) => void;
+  isAlone: () => boolean;
   close: () => Promise<void>;
 }
 
@@ -131,6 +132,7 @@ export async function openPeerLink(
 
   return {
     send,
+    isAlone: () => silentChecks.size === 0,
     async close() {
       clearInterval(checkTimer);
       send(ROLL_CALL, 'left');

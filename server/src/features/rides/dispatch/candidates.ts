@@ -43,21 +43,28 @@ export async function readFreeDrivers(tx: Pick<Change, 'db' | 'now'>): Promise<F
     .selectFrom('drivers')
     .innerJoin('users', 'users.id', 'drivers.user_id')
     .select(['users.id', 'island', 'seats', 'last_lat as lat', 'last_lon as lon'])
+    .select(
+      sql<boolean>`users.id in (select reserved_by from rides where reserved_by is not null)`.as(
+        'hasReserved',
+      ),
+    )
     .where('online_since', 'is not', null)
     .where('users.suspended_at', 'is', null)
     .where('last_fix_at', '>', earlier(tx.now, FIX_STALE_AFTER))
     .where(sql<boolean>`not exists (select from assignments where open and driver_id = users.id)`)
     .$narrowType<{ island: NotNull; lat: NotNull; lon: NotNull }>()
     .execute();
-  if (rows.length === 0) return [];
 
-  const drivers = new Map(
-    rows.map((row) => [row.id, { ...row, reservations: [] as Commitment[] }]),
-  );
-  for (const reserved of await readCommitments(tx, [...drivers.keys()])) {
-    drivers.get(String(reserved.driverId))?.reservations.push(reserved);
-  }
-  return [...drivers.values()];
+  const reserving = rows.filter(({ hasReserved }) => hasReserved).map(({ id }) => id);
+  const reserved = reserving.length > 0 ? await readCommitments(tx, reserving) : [];
+  return rows.map(({ id, island, seats, lat, lon, hasReserved }) => ({
+    id,
+    island,
+    seats,
+    lat,
+    lon,
+    reservations: hasReserved ? reserved.filter(({ driverId }) => driverId === id) : [],
+  }));
 }
 
 /** The drivers who may never have a ride: its own rider, those it skips, and those blocked. */
