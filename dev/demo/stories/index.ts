@@ -1,4 +1,5 @@
 import type { Story } from '../story';
+import { desk } from './desk';
 import { journeys } from './journeys';
 import { officeAndPlaces } from './office';
 import { rides } from './rides';
@@ -6,4 +7,4 @@ import { safety } from './safety';
 import { store } from './store';
 import { tours } from './tours';
 
-export const STORIES: Story[] = [officeAndPlaces, rides, tours, journeys, store, safety];
+export const STORIES: Story[] = [officeAndPlaces, rides, tours, journeys, store, safety, desk];
