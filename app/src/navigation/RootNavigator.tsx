@@ -37,11 +37,20 @@ const BANNERS = (
   </>
 );
 
+const stateFromLink: typeof getStateFromPath = (path, config) => {
+  // A secret parameter follows a link's `#`, which only a phone hands to the navigator.
+  const state = getStateFromPath(path.replace(/(\?.*)?#/, '?'), config);
+  const opened = state?.routes[1];
+  const audience = SCREENS.find(({ name }) => name === opened?.name)?.audience;
+  if (!opened || audience !== 'operator') return state;
+  // The console lies under its pages, so that Back and the rail lead there after a reload.
+  return { ...state, routes: [{ name: 'Tabs', state: { routes: [{ name: 'Console' }] } }, opened] };
+};
+
 function linksFor(serverUrl: string): LinkingOptions<ScreenParams> {
   return {
     prefixes: ['islandride://', serverUrl],
-    // A secret parameter follows a link's `#`, which only a phone hands to the navigator.
-    getStateFromPath: (path, config) => getStateFromPath(path.replace(/(\?.*)?#/, '?'), config),
+    getStateFromPath: stateFromLink,
     config: {
       path: 'app',
       initialRouteName: 'Tabs',

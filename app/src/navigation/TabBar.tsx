@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../api';
 import { useText } from '../i18n';
@@ -15,6 +15,8 @@ interface Props {
   isRail?: boolean;
 }
 
+const NARROWEST_PHONE = 320;
+
 const always = (): boolean => true;
 const none = (): number => 0;
 
@@ -24,6 +26,7 @@ function TabButton({ tab, current, onOpen, isRail }: Props & { tab: Tab }): Reac
   const label = useText(tab.label);
   const isShown = useIsShown(useUser());
   const count = useBadge();
+  const room = useWindowDimensions().width / NARROWEST_PHONE;
   if (!isShown) return null;
 
   const isCurrent = tab.name === current;
@@ -47,7 +50,7 @@ function TabButton({ tab, current, onOpen, isRail }: Props & { tab: Tab }): Reac
         bold={isCurrent}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={Math.max(1, Math.min(1.3, room))}
       >
         {label}
       </Text>

@@ -16,6 +16,8 @@ export { Price, usePriceText } from './content/Price';
 export { Row } from './content/Row';
 export { Status, type StatusLook } from './content/Status';
 export { Text } from './content/Text';
+export { useFontScale } from './content/textSize';
+export { useIsLargeText } from './content/useIsLargeText';
 export { Choice } from './forms/Choice';
 export { Field } from './forms/Field';
 export { Input } from './forms/Input';

@@ -46,7 +46,10 @@ export type Ink = Tone | 'text' | 'onPrimary';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
 export const radius = { sm: 12, md: 16, lg: 24, round: 999 };
-export const height = { touch: 48, button: 56, row: 64 };
+export const height = { touch: 48, button: 56, row: 64, header: 72 };
+
+/** For the few things that a browser draws outside react-native-web, which uses the same faces. */
+export const WEB_FONT = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
 export const typeScale = {
   caption: { fontSize: 14, lineHeight: 19 },

@@ -41,6 +41,11 @@ export function nameOfPoint(point: Point, language: Language, places = BUNDLED_P
   return isThere ? place.name : wording[language].near(place.name);
 }
 
+/** An address as it reads after "to" or "at", where "Near New Road" would not. */
+export function inSentence(address: string): string {
+  return address.replace(/^Near /, 'a spot near ').replace(/^Cerca de /, 'un punto cerca de ');
+}
+
 /** What stands under a place's name: "Basseterre, St Kitts". */
 export function whereabouts({ locality, island }: KnownPlace): string {
   return `${locality}, ${island}`;

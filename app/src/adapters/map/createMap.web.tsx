@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import type { MapKit, MapMarkerProps, MapViewProps } from '../../ports';
 import { usePalette } from './style/palettes';
 import { MarkerContext } from './web/MarkerContext';
-import { SketchMap } from './web/SketchMap';
+import { SketchMap, WaitingSketch } from './web/SketchMap';
 
 const WebMap = lazy(async () =>
   document.createElement('canvas').getContext('webgl2')
@@ -17,7 +17,7 @@ function BrowserMap(props: MapViewProps & { serverUrl: string }): ReactNode {
     <div style={{ position: 'absolute', inset: 0, overflow: 'hidden', background: sea }}>
       {props.size.width > 0 && (
         <ErrorBoundary fallback={<SketchMap {...props} />}>
-          <Suspense>
+          <Suspense fallback={<WaitingSketch {...props} />}>
             <WebMap {...props} />
           </Suspense>
         </ErrorBoundary>

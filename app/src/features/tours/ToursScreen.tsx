@@ -8,7 +8,17 @@ import { useWindowDimensions } from 'react-native';
 import { usePages } from '../../api';
 import { useDates, useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
-import { Choice, EmptyState, PagedList, Screen, Skeleton, space, Text, Touchable } from '../../ui';
+import {
+  Choice,
+  EmptyState,
+  PagedList,
+  Screen,
+  Skeleton,
+  space,
+  Text,
+  Touchable,
+  useFontScale,
+} from '../../ui';
 import { Photo } from '../photos';
 import { TOUR_PHOTO } from './looks';
 import { formatDuration, toursText } from './text';
@@ -47,7 +57,7 @@ export function ToursScreen(): ReactNode {
     { island },
     { keep: true, enabled: isFocused, refetchInterval: 5 * MINUTE },
   );
-  const { width, fontScale } = useWindowDimensions();
+  const room = useWindowDimensions().width / useFontScale();
   const islands = [
     { value: undefined, label: text.bothIslands },
     ...ISLANDS.map((value) => ({ value, label: value })),
@@ -58,7 +68,7 @@ export function ToursScreen(): ReactNode {
       <PagedList
         pages={tours}
         keyOf={({ id }) => id}
-        columns={Math.min(3, Math.floor(width / fontScale / NARROWEST_CARD)) || 1}
+        columns={Math.min(3, Math.floor(room / NARROWEST_CARD)) || 1}
         gap={space.xl}
         header={
           <Choice

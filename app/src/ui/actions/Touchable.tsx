@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { KeyboardEvent, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -16,19 +17,32 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   pressedStyle?: StyleProp<ViewStyle>;
 }
 
+/** react-native-web lets Space press only a button, and not a radio, switch, checkbox or tab. */
+function pressedBySpace(onPress: () => void): object {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      if (!event.repeat && !event.currentTarget.ariaDisabled) onPress();
+    },
+  };
+}
+
 /** The base of everything tappable: labelled, large enough for a thumb, and visibly pressed. */
 export function Touchable({
   label,
   onPress,
+  role = 'button',
   style,
   pressedStyle = styles.pressed,
   ...props
 }: Props): ReactNode {
   return (
     <Pressable
-      role="button"
+      role={role}
       aria-label={label}
       onPress={() => onPress()}
+      {...(Platform.OS === 'web' && role !== 'button' && pressedBySpace(onPress))}
       {...props}
       style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
     />

@@ -5,6 +5,7 @@ import { Touchable } from '../actions/Touchable';
 import { height, space, type Tone } from '../theme';
 import { type Glyph, Icon, IconDisc } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface Props {
   title: string;
@@ -19,9 +20,10 @@ interface Props {
 }
 
 export function Row({ title, detail, icon, tone, leading, trailing, onPress }: Props): ReactNode {
+  const hasRoom = !useIsLargeText();
   const content = (
     <>
-      {icon ? <IconDisc glyph={icon} tone={tone} /> : leading}
+      {icon ? hasRoom && <IconDisc glyph={icon} tone={tone} /> : leading}
       <View style={styles.words}>
         <Text bold>{title}</Text>
         {Boolean(detail) && (

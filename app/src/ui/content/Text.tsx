@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { type Ink, typeScale, useColors } from '../theme';
+import { useEnlargement } from './textSize';
+
+/** What is large already grows less, as in the systems' own apps, so that a word still fits a line. */
+const MOST: Partial<Record<keyof typeof typeScale, number>> = { title: 1.6, display: 1.5 };
 
 export interface Props extends TextProps {
   size?: keyof typeof typeScale;
@@ -21,15 +25,20 @@ export function Text({
   ...props
 }: Props): ReactNode {
   const colors = useColors();
+  const most = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? MOST[size]);
+  const scale = Math.min(useEnlargement(), most ?? Infinity);
+  const { fontSize, lineHeight } = typeScale[size];
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
+      maxFontSizeMultiplier={most}
       style={[
         { color: colors[tone], flexShrink: 1 },
         bold && { fontWeight: '600' },
         center && { textAlign: 'center' },
         typeScale[size],
+        scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
         style,
       ]}
     />

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useEnlargement } from '../content/textSize';
 import { height, makeStyles, radius, space, typeScale, useColors } from '../theme';
 
 export interface InputProps extends TextInputProps {
@@ -12,13 +13,20 @@ export interface InputProps extends TextInputProps {
 export function Input({ label, invalid, style, ...props }: InputProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const fontSize = typeScale.body.fontSize * useEnlargement();
   return (
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
       placeholderTextColor={colors.muted}
       {...props}
-      style={[styles.input, props.multiline && styles.multiline, invalid && styles.invalid, style]}
+      style={[
+        styles.input,
+        { fontSize },
+        props.multiline && styles.multiline,
+        invalid && styles.invalid,
+        style,
+      ]}
     />
   );
 }
@@ -35,7 +43,6 @@ const useStyles = makeStyles((colors) => ({
     outlineColor: colors.primary,
     backgroundColor: colors.surface,
     color: colors.text,
-    fontSize: typeScale.body.fontSize,
   },
   multiline: { minHeight: 2 * height.touch, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useColorScheme } from 'react-native';
-import { height, radius, space, typeScale, useColors } from '../theme';
+import { useEnlargement } from '../content/textSize';
+import { height, radius, space, typeScale, useColors, WEB_FONT } from '../theme';
 import { Field } from './Field';
 import type { WhenPickerProps } from './when';
 
@@ -13,6 +14,7 @@ export function WhenPicker({
   ...field
 }: WhenPickerProps): ReactNode {
   const colors = useColors();
+  const fontSize = typeScale.body.fontSize * useEnlargement();
   const colorScheme = useColorScheme();
   // While someone types, the browser reports an empty value or a year such as 0002.
   const [unfinished, setUnfinished] = useState<string | null>(null);
@@ -44,7 +46,8 @@ export function WhenPicker({
           background: colors.surface,
           color: colors.text,
           colorScheme,
-          font: `${typeScale.body.fontSize}px -apple-system, "Segoe UI", Roboto, sans-serif`,
+          fontFamily: WEB_FONT,
+          fontSize,
         }}
       />
     </Field>

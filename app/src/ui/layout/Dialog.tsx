@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { commonText, useText } from '../../i18n';
 import { Button, type ButtonProps } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../content/Text';
 import { makeStyles, radius, space } from '../theme';
+import { SheetScroll } from './SheetScroll';
 import { Inline, Stack } from './Stack';
 
 /** Open for as long as it is rendered. */
@@ -24,7 +25,7 @@ export function Dialog({
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={styles.dialog}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <SheetScroll contentContainerStyle={styles.content}>
             <Inline spread>
               <Text size="title" heading={2}>
                 {title}
@@ -32,7 +33,7 @@ export function Dialog({
               <IconButton icon={X} label={text.close} onPress={onClose} />
             </Inline>
             {children}
-          </ScrollView>
+          </SheetScroll>
         </View>
       </KeyboardAvoidingView>
     </Modal>

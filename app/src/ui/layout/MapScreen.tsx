@@ -1,15 +1,21 @@
 import { type ReactNode, use, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { MapContent } from '../../ports';
 import { Text } from '../content/Text';
+import { useIsLargeText } from '../content/useIsLargeText';
 import { useAnnouncement } from '../states/useAnnouncement';
 import { height, makeStyles, radius, space } from '../theme';
 import { BackButton, Banners, Page, TabActionsContext, useScreenInsets } from './chrome';
 import { MapView } from './MapView';
+import { SheetScroll } from './SheetScroll';
 import { Inline } from './Stack';
 import { useIsWide } from './useIsWide';
 
 const PANEL_WIDTH = 375;
+const SHEET_HEIGHTS = {
+  most: { usual: '68%', largeText: '80%' },
+  half: { usual: '52%', largeText: '60%' },
+} as const;
 
 interface Props {
   /** The sheet's heading. Screen readers hear it change, so a status belongs here. */
@@ -38,6 +44,7 @@ export function MapScreen({
   const isWide = useIsWide();
   const { top, bottom } = useScreenInsets();
   const [sheetHeight, setSheetHeight] = useState(0);
+  const maxHeight = SHEET_HEIGHTS[sheet][useIsLargeText() ? 'largeText' : 'usual'];
   useAnnouncement(title);
 
   const inset = {
@@ -59,24 +66,20 @@ export function MapScreen({
       <View
         style={[
           styles.surface,
-          isWide ? [styles.panel, { paddingTop: top }] : [styles.sheet, styles[sheet]],
+          isWide ? [styles.panel, { paddingTop: top }] : [styles.sheet, { maxHeight }],
           { paddingBottom: bottom },
         ]}
         onLayout={({ nativeEvent }) =>
           setSheetHeight((last) => Math.round(nativeEvent.layout.height) || last)
         }
       >
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <SheetScroll tabIndex={0} contentContainerStyle={styles.content}>
           <Banners />
           <Text size="title" heading={1} aria-live="polite">
             {title}
           </Text>
           {children}
-        </ScrollView>
+        </SheetScroll>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
       <MapView {...map} inset={inset}>
@@ -95,8 +98,6 @@ const useStyles = makeStyles((colors) => ({
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
   },
-  most: { maxHeight: '68%' },
-  half: { maxHeight: '52%' },
   panel: { flex: 1, width: PANEL_WIDTH, boxShadow: `12px 0 16px -8px ${colors.shadow}` },
   content: { padding: space.lg, paddingTop: space.xl - space.xs, gap: space.md },
   footer: {

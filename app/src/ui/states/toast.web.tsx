@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { Toaster } from 'sonner';
-import { radius, typeScale, useColors } from '../theme';
+import { useEnlargement } from '../content/textSize';
+import { height, radius, typeScale, useColors, WEB_FONT } from '../theme';
 
 export { toast } from 'sonner';
+
+const BELOW_HEADER = { top: height.header };
 
 /** sonner-native would bring the gesture and animation libraries into the first download. */
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
@@ -12,13 +15,19 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     color: colors.background,
     border: 'none',
     borderRadius: radius.sm,
-    fontSize: typeScale.small.fontSize,
+    fontFamily: WEB_FONT,
+    fontSize: typeScale.small.fontSize * useEnlargement(),
     pointerEvents: 'none' as const,
   };
   return (
     <>
       {children}
-      <Toaster position="top-center" toastOptions={{ style }} />
+      <Toaster
+        position="top-center"
+        offset={BELOW_HEADER}
+        mobileOffset={BELOW_HEADER}
+        toastOptions={{ style }}
+      />
     </>
   );
 }

@@ -41,6 +41,15 @@ function SketchMarker(props: MapMarkerProps): ReactNode {
   );
 }
 
+/** The coast alone, while MapLibre is fetched and draws, which takes seconds on a cheap phone. */
+export function WaitingSketch(props: MapViewProps): ReactNode {
+  return (
+    <div aria-hidden aria-busy style={{ position: 'absolute', pointerEvents: 'none' }}>
+      <SketchMap {...props}>{null}</SketchMap>
+    </div>
+  );
+}
+
 /** For a browser without WebGL, or one that could not fetch MapLibre: the coast, the route and the markers. */
 export function SketchMap(props: MapViewProps): ReactNode {
   const { label, size, line = [], areas, dots, onPress, children } = props;

@@ -15,6 +15,7 @@ import { KeyboardSight } from './KeyboardSight';
 import { MarkerContext } from './MarkerContext';
 import { creditOf, openMap } from './openMap';
 import { MapContext, WebMarker, WebOverlay } from './parts';
+import { WaitingSketch } from './SketchMap';
 
 /** How many pixels a tap may miss a dot by. */
 const REACH = 10;
@@ -35,7 +36,8 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
   const [map, setMap] = useState<GlMap | null>(null);
   const { style, onFailure } = useMapStyle(serverUrl, props);
   const [loadedStyle, setLoadedStyle] = useState<typeof style>();
-  const [isDrawn, setDrawn] = useState(false);
+  const [drawnStyle, setDrawnStyle] = useState<typeof style>();
+  const isDrawn = drawnStyle === style;
   const [hasKeyboard, setHasKeyboard] = useState(false);
   const overlays = useOverlays(props);
   const frame = useFrame(props);
@@ -60,7 +62,7 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
     else press(event.point);
   });
   const onIdle = useEffectEvent((drawn: GlMap) => {
-    setDrawn(loadedStyle !== undefined);
+    setDrawnStyle(loadedStyle);
     props.onCredit(typeof style === 'string' ? creditOf(drawn) : '');
   });
   const onStyleLoad = useEffectEvent(() => setLoadedStyle(style));
@@ -86,6 +88,10 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
   }, [map, style]);
 
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+  useEffect(
+    () => map?.getCanvas().style.setProperty('opacity', isDrawn ? '1' : '0'),
+    [map, isDrawn],
+  );
   useEffect(() => void map?.resize(), [map, size.width, size.height]);
 
   useEffect(() => {
@@ -96,6 +102,7 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
 
   return (
     <MapContext value={map}>
+      {!isDrawn && isFollowing && <WaitingSketch {...props} />}
       <div
         ref={container}
         aria-busy={!isDrawn}

@@ -1,18 +1,19 @@
 import { translated } from '@island-ride/core/language';
+import { inSentence } from '@island-ride/core/places';
 
 export const tripText = translated({
   en: {
     title: {
-      arrive: (place: string) => `Pick up at ${place}`,
-      start: (place: string) => `Waiting at ${place}`,
-      complete: (place: string) => `Drive to ${place}`,
+      arrive: (place: string) => `Pick up at ${inSentence(place)}`,
+      start: (place: string) => `Waiting at ${inSentence(place)}`,
+      complete: (place: string) => `Drive to ${inSentence(place)}`,
     },
     step: { arrive: 'Arrived', start: 'Start', complete: 'Complete' },
     minutes: (minutes: number) => `${minutes} min to go`,
     since: (time: string) => `You arrived at ${time}`,
     note: 'Note from the rider',
     navigate: 'Navigate',
-    onTo: (place: string) => `Then to ${place}`,
+    onTo: (place: string) => `Then to ${inSentence(place)}`,
     estimate: (fare: string) => `About ${fare}`,
     fixedFare: (fare: string) => `Fixed fare of ${fare}`,
     collect: { cash: 'Collect cash', card: 'Take the card' },
@@ -37,16 +38,16 @@ export const tripText = translated({
   },
   es: {
     title: {
-      arrive: (place) => `Recoge en ${place}`,
-      start: (place) => `Esperando en ${place}`,
-      complete: (place) => `Conduce a ${place}`,
+      arrive: (place) => `Recoge en ${inSentence(place)}`,
+      start: (place) => `Esperando en ${inSentence(place)}`,
+      complete: (place) => `Conduce a ${inSentence(place)}`,
     },
     step: { arrive: 'Llegué', start: 'Iniciar', complete: 'Finalizar' },
     minutes: (minutes) => `A ${minutes} min`,
     since: (time) => `Llegada: ${time}`,
     note: 'Nota del pasajero',
     navigate: 'Navegar',
-    onTo: (place) => `Luego a ${place}`,
+    onTo: (place) => `Luego a ${inSentence(place)}`,
     estimate: (fare) => `Unos ${fare}`,
     fixedFare: (fare) => `Tarifa fija de ${fare}`,
     collect: { cash: 'Cobra en efectivo', card: 'Cobra con tarjeta' },

@@ -1,4 +1,5 @@
 import { translated } from '@island-ride/core/language';
+import { inSentence } from '@island-ride/core/places';
 
 export const narrowsText = translated({
   en: {
@@ -8,8 +9,8 @@ export const narrowsText = translated({
     boat: 'Boat',
     otherBoats: 'Other boats',
     leaving: (when: string) => `Leaves ${when}`,
-    taxiTo: (place: string) => `Taxi to ${place}`,
-    walkTo: (place: string) => `Walk to ${place}`,
+    taxiTo: (place: string) => `Taxi to ${inSentence(place)}`,
+    walkTo: (place: string) => `Walk to ${inSentence(place)}`,
     boatTo: (name: string, pier: string) => `${name} to ${pier}`,
     minutes: (count: number) => `${count} min`,
     paidAtPier: (price: string) => `${price}, paid at the pier`,
@@ -43,8 +44,8 @@ export const narrowsText = translated({
     boat: 'Barco',
     otherBoats: 'Otros barcos',
     leaving: (when) => `Sale el ${when}`,
-    taxiTo: (place) => `Taxi a ${place}`,
-    walkTo: (place) => `A pie hasta ${place}`,
+    taxiTo: (place) => `Taxi a ${inSentence(place)}`,
+    walkTo: (place) => `A pie hasta ${inSentence(place)}`,
     boatTo: (name, pier) => `${name} a ${pier}`,
     minutes: (count) => `${count} min`,
     paidAtPier: (price) => `${price}, se paga en el muelle`,

@@ -1,4 +1,5 @@
 import { translated } from '@island-ride/core/language';
+import { inSentence } from '@island-ride/core/places';
 import { RIDE_STATUS_WORDS } from '@island-ride/core/rides';
 
 export const rideText = translated({
@@ -11,7 +12,7 @@ export const rideText = translated({
     erased: 'Removed at the rider’s request',
     reference: 'Reference',
     when: 'When',
-    to: (address: string) => `To ${address}`,
+    to: (address: string) => `To ${inSentence(address)}`,
     map: 'Map of the ride',
     estimatedFare: 'Estimated fare',
     fixedFare: 'Fixed fare',
@@ -34,7 +35,7 @@ export const rideText = translated({
     erased: 'Eliminado a petición del pasajero',
     reference: 'Referencia',
     when: 'Cuándo',
-    to: (address) => `A ${address}`,
+    to: (address) => `A ${inSentence(address)}`,
     map: 'Mapa del viaje',
     estimatedFare: 'Tarifa estimada',
     fixedFare: 'Tarifa fija',

@@ -17,6 +17,7 @@ import {
   SearchInput,
   Skeleton,
   Stack,
+  useFontScale,
 } from '../../../ui';
 import { useCart } from '../cart/cart';
 import { CartButton } from '../cart/CartButton';
@@ -27,8 +28,7 @@ const TILE_WIDTH = 250;
 const NARROWEST_TWO_COLUMNS = 240;
 
 function useColumns(): number {
-  const { width, fontScale } = useWindowDimensions();
-  const room = width / fontScale;
+  const room = useWindowDimensions().width / useFontScale();
   return room < NARROWEST_TWO_COLUMNS ? 1 : Math.max(2, Math.min(5, Math.floor(room / TILE_WIDTH)));
 }
 

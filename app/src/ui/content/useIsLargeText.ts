@@ -1,0 +1,6 @@
+import { useFontScale } from './textSize';
+
+/** From here on, words need the whole width, and decoration gives way to them. */
+export function useIsLargeText(): boolean {
+  return useFontScale() >= 1.5;
+}
