@@ -1,13 +1,12 @@
 import { join } from 'node:path';
+import { accessProblems } from '@island-ride/dev/screens/audit';
+import { controlOn, signedInAs } from '@island-ride/dev/screens/browsing';
+import { PHONE } from '@island-ride/dev/screens/views';
 import { expect } from 'vitest';
 import { ROOT } from '../../support/build';
 import { PORT_ZANTE } from '../../support/places';
-import { accessProblems } from './audit';
 
-const PHONE = { width: 390, height: 844 };
-export const LAPTOP = { width: 1280, height: 800 };
-
-const CONTROL_ROLES = ['tab', 'radio', 'checkbox', 'switch', 'link'];
+export { LAPTOP } from '@island-ride/dev/screens/views';
 
 /** Opens the web client in a browser of its own, with `person` signed in if one is given. */
 export async function openTab(
@@ -43,11 +42,7 @@ export async function openTab(
   const page = await context.newPage();
   await page.goto(url + path);
 
-  const control = (name) =>
-    CONTROL_ROLES.reduce(
-      (found, role) => found.or(page.getByRole(role, { name, exact: true })),
-      page.getByRole('button', { name, exact: true }),
-    ).last();
+  const control = (name) => controlOn(page, name);
 
   return {
     page,
@@ -66,12 +61,4 @@ export async function openTab(
       expect.soft(await accessProblems(page), name).toEqual([]);
     },
   };
-}
-
-function signedInAs({ token, api: _api, ...user }, origin) {
-  const localStorage = [
-    { name: 'token', value: token },
-    { name: 'user', value: JSON.stringify(user) },
-  ];
-  return { cookies: [], origins: [{ origin, localStorage }] };
 }

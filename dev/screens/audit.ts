@@ -1,18 +1,24 @@
+/// <reference lib="dom" />
 import axe from 'axe-core';
+import type { Page } from 'playwright-core';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Runs in the page. */
-async function findProblems(tags) {
-  const { violations } = await globalThis.axe.run({
-    runOnly: tags,
+async function findViolations(runOnly: string[]): Promise<string[]> {
+  const { violations } = await (Reflect.get(window, 'axe') as typeof axe).run({
+    runOnly,
     resultTypes: ['violations'],
     preload: false,
   });
-  const problems = violations.flatMap(({ id, nodes }) =>
+  return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
   );
+}
 
+/** Runs in the page. */
+function findPoorControls(): string[] {
+  const problems = [];
   const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'].map(
     (role) => `[role=${role}]`,
   );
@@ -28,8 +34,17 @@ async function findProblems(tags) {
   return problems;
 }
 
-/** WCAG 2.2 AA violations, unlabelled controls and touch targets under 44 pt on the current screen. */
-export async function accessProblems(page) {
+async function violationsOf(page: Page, rules: string[]): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
-  return page.evaluate(findProblems, WCAG_AA);
+  return page.evaluate(findViolations, rules);
+}
+
+/** WCAG 2.2 AA violations, unlabelled controls and touch targets under 44 pt on the current screen. */
+export async function accessProblems(page: Page): Promise<string[]> {
+  return [...(await violationsOf(page, WCAG_AA)), ...(await page.evaluate(findPoorControls))];
+}
+
+/** The part of WCAG that a change of colours alone can break. */
+export function colourProblems(page: Page): Promise<string[]> {
+  return violationsOf(page, ['color-contrast', 'link-in-text-block']);
 }

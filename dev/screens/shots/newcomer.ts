@@ -1,0 +1,24 @@
+import { MINUTE } from '@island-ride/core/time';
+import { at, type Shots } from '../shot';
+
+export const signedOut: Shots = {
+  SignIn: at('ride'),
+  async 'SignIn.code'({ page, go, island }) {
+    await island.pass(MINUTE);
+    await go('ride');
+    await go('sign-in');
+    await page.getByRole('textbox').fill('noel.archibald@example.com');
+    await page.keyboard.press('Enter');
+  },
+};
+
+export const withoutProfile: Shots = {
+  'SignIn.profile': at('ride'),
+};
+
+export const withoutHistory: Shots = {
+  'Home.empty': at('ride'),
+  'Bookings.empty': at('bookings'),
+  'Notifications.empty': at('notifications'),
+  'Cart.empty': at('cart'),
+};

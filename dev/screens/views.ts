@@ -1,0 +1,36 @@
+import type { Language } from '@island-ride/core/language';
+import type { Page } from 'playwright-core';
+import { accessProblems, colourProblems } from './audit';
+import { clippedText } from './clippedText';
+
+export const PHONE = { width: 390, height: 844 };
+export const LAPTOP = { width: 1280, height: 800 };
+const SMALL_PHONE = { width: 320, height: 640 };
+
+export interface View {
+  name: string;
+  viewport: typeof PHONE;
+  colorScheme: 'light' | 'dark';
+  /** The font size in the browser's settings, which the app follows as it does a phone's. */
+  textSize: `${number}%`;
+  language: Language;
+  checks: ((page: Page) => Promise<string[]>)[];
+}
+
+export const USUAL: View = {
+  name: 'light',
+  viewport: PHONE,
+  colorScheme: 'light',
+  textSize: '100%',
+  language: 'en',
+  checks: [accessProblems, clippedText],
+};
+
+export const VIEWS: View[] = [
+  USUAL,
+  { ...USUAL, name: 'large-text', textSize: '200%', checks: [clippedText] },
+  { ...USUAL, name: 'laptop', viewport: LAPTOP, checks: [clippedText] },
+  { ...USUAL, name: 'small', viewport: SMALL_PHONE, checks: [clippedText] },
+  { ...USUAL, name: 'spanish', viewport: SMALL_PHONE, language: 'es', checks: [clippedText] },
+  { ...USUAL, name: 'dark', colorScheme: 'dark', checks: [colourProblems] },
+];
