@@ -5,3 +5,4 @@ export { useNow, useRoom } from './live';
 export { type Pages, putAnswer, usePages, useRead } from './reading';
 export { every, POLL_INTERVAL } from './timing';
 export { type Attempt, useAction } from './useAction';
+export { useShown } from './useShown';

@@ -12,6 +12,14 @@ export interface ExportColumn<Item> {
   cell: (item: Item, language: Language) => Cell;
 }
 
+export function column<Item>(
+  en: string,
+  es: string,
+  cell: ExportColumn<Item>['cell'],
+): ExportColumn<Item> {
+  return { heading: { en, es }, cell };
+}
+
 const ANSWERS = translated({ en: { yes: 'yes', no: 'no' }, es: { yes: 'sí', no: 'no' } });
 
 /** Without it, Excel reads UTF-8 as the computer's own code page. */

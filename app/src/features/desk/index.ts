@@ -12,21 +12,21 @@ declare module '../../navigation/feature' {
   }
 }
 
-const load = (): Promise<typeof import('./console')> => import('./console');
-const page = consolePages(load);
+const loadConsole = (): Promise<typeof import('./console')> => import('./console');
+const consolePage = consolePages(loadConsole);
 
 export const desk: Feature = {
   screens: {
-    Desk: page('DeskScreen', 'desk'),
-    DeskBooking: page('BookingScreen', 'desk/book'),
-    ConsoleRides: page('RidesScreen', 'rides'),
-    ConsoleFigures: page('FiguresScreen', 'figures'),
-    ConsoleClosures: page('StormScreen', 'storm'),
-    ConsoleNewClosure: page('CloseScreen', 'storm/new'),
+    Desk: consolePage('DeskScreen', 'desk'),
+    DeskBooking: consolePage('BookingScreen', 'desk/book'),
+    ConsoleRides: consolePage('RidesScreen', 'rides'),
+    ConsoleFigures: consolePage('FiguresScreen', 'figures'),
+    ConsoleClosures: consolePage('StormScreen', 'storm'),
+    ConsoleNewClosure: consolePage('CloseScreen', 'storm/new'),
   },
   fills: {
-    operatorRide: lazyScreen(load, 'RideActions'),
-    consoleAttention: lazyScreen(load, 'DeskAttention'),
-    consoleRides: lazyScreen(load, 'DeskMenu'),
+    operatorRide: lazyScreen(loadConsole, 'RideActions'),
+    consoleAttention: lazyScreen(loadConsole, 'DeskAttention'),
+    consoleRides: lazyScreen(loadConsole, 'DeskMenu'),
   },
 };

@@ -1,4 +1,4 @@
-import { type Feature, lazyScreen } from '../../navigation';
+import { consolePages, type Feature } from '../../navigation';
 
 export { FareBreakdown } from './FareBreakdown';
 
@@ -12,34 +12,14 @@ declare module '../../navigation/feature' {
   }
 }
 
-const loadConsole = (): Promise<typeof import('./console')> => import('./console');
+const consolePage = consolePages(() => import('./console'));
 
 export const fares: Feature = {
   screens: {
-    ConsoleFares: {
-      component: lazyScreen(loadConsole, 'RatesScreen'),
-      path: 'console/fares',
-      audience: 'operator',
-    },
-    ConsoleTariff: {
-      component: lazyScreen(loadConsole, 'TariffScreen'),
-      path: 'console/tariff',
-      audience: 'operator',
-    },
-    ConsoleTariffZone: {
-      component: lazyScreen(loadConsole, 'ZoneScreen'),
-      path: 'console/tariff/zone',
-      audience: 'operator',
-    },
-    ConsoleTariffImport: {
-      component: lazyScreen(loadConsole, 'ImportScreen'),
-      path: 'console/tariff/import',
-      audience: 'operator',
-    },
-    ConsoleTariffReview: {
-      component: lazyScreen(loadConsole, 'ReviewScreen'),
-      path: 'console/tariff/review',
-      audience: 'operator',
-    },
+    ConsoleFares: consolePage('RatesScreen', 'fares'),
+    ConsoleTariff: consolePage('TariffScreen', 'tariff'),
+    ConsoleTariffZone: consolePage('ZoneScreen', 'tariff/zone'),
+    ConsoleTariffImport: consolePage('ImportScreen', 'tariff/import'),
+    ConsoleTariffReview: consolePage('ReviewScreen', 'tariff/review'),
   },
 };

@@ -4,7 +4,7 @@ import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
-import { useClient, usePages } from '../../api';
+import { useClient, usePages, useShown } from '../../api';
 import { useDates, useText } from '../../i18n';
 import {
   ActionButton,
@@ -52,21 +52,25 @@ function NotificationCard({ notification }: { notification: Notification }): Rea
 }
 
 export function NotificationsScreen(): ReactNode {
-  const { api, cache } = useClient();
+  const { api } = useClient();
+  const shown = useShown('notifications');
   const text = useText(notificationsText);
   const pages = usePages('notifications.list', {});
-
-  async function readAll(): Promise<void> {
-    await api.notifications.readAll({});
-    await cache.refresh('notifications');
-  }
 
   const hasUnread = pages.data?.some(({ readAt }) => !readAt);
   return (
     <Screen
       title={text.title}
       scroll={false}
-      footer={hasUnread && <ActionButton kind="secondary" label={text.readAll} action={readAll} />}
+      footer={
+        hasUnread && (
+          <ActionButton
+            kind="secondary"
+            label={text.readAll}
+            action={() => shown(api.notifications.readAll({}))}
+          />
+        )
+      }
     >
       <PagedList
         pages={pages}

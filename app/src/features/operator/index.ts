@@ -28,7 +28,8 @@ declare module '../../navigation/feature' {
   }
 }
 
-const page = consolePages(() => import('./console'));
+const loadConsole = (): Promise<typeof import('./console')> => import('./console');
+const consolePage = consolePages(loadConsole);
 
 export const operator: Feature = {
   tab: {
@@ -37,21 +38,21 @@ export const operator: Feature = {
     audience: 'operator',
     icon: LayoutDashboard,
     label: { en: 'Console', es: 'Consola' },
-    component: lazyScreen(() => import('./console'), 'ConsoleScreen'),
+    component: lazyScreen(loadConsole, 'ConsoleScreen'),
     useIsShown: (user) => user?.role === 'operator',
     useBadge: useAttentionCount,
   },
   screens: {
-    ConsoleDrivers: page('DriversScreen', 'drivers'),
-    ConsoleNewDriver: page('NewDriverScreen', 'drivers/new'),
-    ConsoleDriver: page('DriverScreen', 'drivers/:userId'),
-    ConsoleEditDriver: page('EditDriverScreen', 'drivers/:userId/edit'),
-    ConsoleAccounts: page('AccountsScreen', 'accounts'),
-    ConsoleAccount: page('AccountScreen', 'accounts/:userId'),
-    ConsoleReviewers: page('ReviewersScreen', 'reviewers'),
-    ConsoleOffice: page('OfficeScreen', 'office'),
-    ConsoleLog: page('LogScreen', 'log'),
+    ConsoleDrivers: consolePage('DriversScreen', 'drivers'),
+    ConsoleNewDriver: consolePage('NewDriverScreen', 'drivers/new'),
+    ConsoleDriver: consolePage('DriverScreen', 'drivers/:userId'),
+    ConsoleEditDriver: consolePage('EditDriverScreen', 'drivers/:userId/edit'),
+    ConsoleAccounts: consolePage('AccountsScreen', 'accounts'),
+    ConsoleAccount: consolePage('AccountScreen', 'accounts/:userId'),
+    ConsoleReviewers: consolePage('ReviewersScreen', 'reviewers'),
+    ConsoleOffice: consolePage('OfficeScreen', 'office'),
+    ConsoleLog: consolePage('LogScreen', 'log'),
   },
-  fills: { consoleAttention: lazyScreen(() => import('./console'), 'WaitingWork') },
+  fills: { consoleAttention: lazyScreen(loadConsole, 'WaitingWork') },
   Watcher: AttentionWatcher,
 };

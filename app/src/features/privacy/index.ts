@@ -12,7 +12,8 @@ declare module '../../navigation/feature' {
   }
 }
 
-const page = consolePages(() => import('./console'));
+const loadConsole = (): Promise<typeof import('./console')> => import('./console');
+const consolePage = consolePages(loadConsole);
 
 export const privacy: Feature = {
   screens: {
@@ -26,14 +27,14 @@ export const privacy: Feature = {
       path: 'delete-account',
       audience: 'public',
     },
-    ConsoleDeletions: page('DeletionsScreen', 'deletions'),
-    ConsoleEraseCaller: page('EraseCallerScreen', 'deletions/caller'),
-    ConsoleDeletion: page('DeletionScreen', 'deletions/:userId'),
+    ConsoleDeletions: consolePage('DeletionsScreen', 'deletions'),
+    ConsoleEraseCaller: consolePage('EraseCallerScreen', 'deletions/caller'),
+    ConsoleDeletion: consolePage('DeletionScreen', 'deletions/:userId'),
   },
   fills: {
     signIn: PrivacyLinks,
     profile: PrivacySection,
-    consoleAttention: lazyScreen(() => import('./console'), 'DeletionDeadlines'),
-    consolePeople: lazyScreen(() => import('./console'), 'DeletionsEntry'),
+    consoleAttention: lazyScreen(loadConsole, 'DeletionDeadlines'),
+    consolePeople: lazyScreen(loadConsole, 'DeletionsEntry'),
   },
 };

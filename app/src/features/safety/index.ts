@@ -1,5 +1,5 @@
 import type { NewReport } from '@island-ride/core/safety';
-import { type Feature, lazyScreen } from '../../navigation';
+import { consolePages, type Feature, lazyScreen } from '../../navigation';
 import { AlertsWatcher } from './emergency/alerts';
 import { EmergencyButton } from './emergency/EmergencyButton';
 import { EmergencyScreen } from './emergency/EmergencyScreen';
@@ -19,6 +19,7 @@ declare module '../../navigation/feature' {
 }
 
 const loadConsole = (): Promise<typeof import('./console')> => import('./console');
+const consolePage = consolePages(loadConsole);
 
 export const safety: Feature = {
   screens: {
@@ -30,16 +31,8 @@ export const safety: Feature = {
     // Never lazy: it must open with no signal.
     Emergency: { component: EmergencyScreen, path: 'rides/:id/emergency', audience: 'account' },
     Report: { component: ReportScreen, path: 'rides/:id/report', audience: 'account' },
-    ConsoleEmergencies: {
-      component: lazyScreen(loadConsole, 'EmergenciesScreen'),
-      path: 'console/emergencies',
-      audience: 'operator',
-    },
-    ConsoleReports: {
-      component: lazyScreen(loadConsole, 'ReportsScreen'),
-      path: 'console/reports',
-      audience: 'operator',
-    },
+    ConsoleEmergencies: consolePage('EmergenciesScreen', 'emergencies'),
+    ConsoleReports: consolePage('ReportsScreen', 'reports'),
   },
   fills: {
     liveTripActions: EmergencyButton,

@@ -4,15 +4,11 @@ import { PAYMENT_WORDS, wordPayment } from '@island-ride/core/payments';
 import { islandDay, islandTime } from '@island-ride/core/time';
 import { type Guest, TOUR_STATUS_WORDS } from '@island-ride/core/tours';
 import type { Db } from '../../db';
-import { type ExportColumn, writeSheet } from '../../spreadsheets';
+import { column, type ExportColumn, writeSheet } from '../../spreadsheets';
 import { guestsOf } from './guests';
 import { readSlot } from './slots';
 
-function column(en: string, es: string, cell: ExportColumn<Guest>['cell']): ExportColumn<Guest> {
-  return { heading: { en, es }, cell };
-}
-
-const COLUMNS = [
+const COLUMNS: ExportColumn<Guest>[] = [
   column('Reference', 'Referencia', (guest) => guest.reference),
   column('Name', 'Nombre', (guest) => guest.fullName),
   column('Phone', 'Teléfono', (guest) => formatPhone(guest.phone)),

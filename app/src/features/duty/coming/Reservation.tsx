@@ -2,7 +2,7 @@ import type { ComingRide } from '@island-ride/core/duty';
 import { MATCHING_LEAD, SET_OFF_LEAD } from '@island-ride/core/rides';
 import { earlier, millis, SECOND } from '@island-ride/core/time';
 import type { ReactNode } from 'react';
-import { useClient, useNow, useRead } from '../../../api';
+import { useClient, useNow, useRead, useShown } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { ActionButton, Inline, Text } from '../../../ui';
 import { acceptRide } from '../offer/offers';
@@ -22,15 +22,11 @@ function useMaySetOff({ pickupAt }: ComingRide): boolean {
 
 export function Reservation({ ride }: { ride: ComingRide }): ReactNode {
   const client = useClient();
+  const shown = useShown('duty');
   const text = useText(comingText);
   const dates = useDates();
   const maySetOff = useMaySetOff(ride);
   const before = (lead: number): string => dates.time(earlier(ride.pickupAt, lead));
-
-  async function giveBack(): Promise<void> {
-    await client.api.rides.giveBack({ id: ride.id });
-    await client.cache.refresh('duty');
-  }
 
   return (
     <ComingRideCard ride={ride}>
@@ -43,7 +39,7 @@ export function Reservation({ ride }: { ride: ComingRide }): ReactNode {
           kind="secondary"
           label={text.giveBack}
           confirm={text.askGiveBack}
-          action={giveBack}
+          action={() => shown(client.api.rides.giveBack({ id: ride.id }))}
         />
         {maySetOff && (
           <ActionButton grow label={text.onMyWay} action={() => acceptRide(client, ride.id)} />

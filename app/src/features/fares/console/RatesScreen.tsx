@@ -6,7 +6,7 @@ import { commonText, useText } from '../../../i18n';
 import {
   editsIn,
   Inline,
-  Loaded,
+  OnceFresh,
   Screen,
   Stack,
   SubmitButton,
@@ -25,11 +25,10 @@ const FIELDS = ['base', 'minimum', 'perKm', 'perMin', 'airportSurcharge', 'deliv
 export function RatesScreen(): ReactNode {
   const text = useText(ratesText);
   const read = useRead('fares.rates.get', undefined);
-  if (read.data && read.isFetchedAfterMount) return <RatesForm saved={read.data} />;
   return (
-    <Screen title={text.title} wide>
-      <Loaded read={{ ...read, data: undefined }} />
-    </Screen>
+    <OnceFresh read={read} title={text.title} wide>
+      {(saved) => <RatesForm saved={saved} />}
+    </OnceFresh>
   );
 }
 

@@ -17,9 +17,8 @@ import { type ScreenProps, useNavigator } from '../../../navigation';
 import {
   Choice,
   editsIn,
-  Loaded,
   MapScreen,
-  Screen,
+  OnceFresh,
   SubmitButton,
   Text,
   TextField,
@@ -103,11 +102,9 @@ export function NewPlaceScreen(): ReactNode {
 export function EditPlaceScreen({ route }: ScreenProps<'ConsolePlace'>): ReactNode {
   const text = useText(consoleText);
   const read = useRead('places.get', { id: route.params.id });
-  // The form starts from what it is first given, which must not be an earlier visit's answer.
-  if (read.data && read.isFetchedAfterMount) return <PlaceEditor place={read.data} />;
   return (
-    <Screen title={text.correct}>
-      <Loaded read={{ ...read, data: undefined }} />
-    </Screen>
+    <OnceFresh read={read} title={text.correct}>
+      {(place) => <PlaceEditor place={place} />}
+    </OnceFresh>
   );
 }

@@ -1,7 +1,7 @@
 import { type Incident, Resolution } from '@island-ride/core/safety';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
-import { useClient } from '../../../api';
+import { useClient, useShown } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { Banner, Button, Dialog, SubmitButton, TextField, useForm } from '../../../ui';
 import { consoleText } from './text';
@@ -10,17 +10,13 @@ export type IncidentKind = 'emergencies' | 'reports';
 
 /** The way to close an incident, or how it was closed. */
 export function Resolve({ kind, incident }: { kind: IncidentKind; incident: Incident }): ReactNode {
-  const { api, cache } = useClient();
+  const { api } = useClient();
+  const shown = useShown('safety');
   const text = useText(consoleText);
   const dates = useDates();
   const form = useForm(Resolution, { outcome: '' });
   const [isOpen, setOpen] = useState(false);
   const { id, resolvedAt, outcome } = incident;
-
-  async function resolve(resolution: Resolution): Promise<void> {
-    await api.safety[kind].resolve({ id, ...resolution });
-    await cache.refresh('safety');
-  }
 
   if (resolvedAt) {
     const when = text.dealtWithAt(dates.dayAndTime(resolvedAt));
@@ -38,7 +34,11 @@ export function Resolve({ kind, incident }: { kind: IncidentKind; incident: Inci
             hint={text.officeOnly}
             multiline
           />
-          <SubmitButton form={form} label={text.resolve} action={resolve} />
+          <SubmitButton
+            form={form}
+            label={text.resolve}
+            action={(resolution) => shown(api.safety[kind].resolve({ id, ...resolution }))}
+          />
         </Dialog>
       )}
     </>

@@ -3,7 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useRead } from '../../../api';
+import { useClient, useRead, useShown } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
 import { Button, Card, Inline, Loaded, Screen, Stack } from '../../../ui';
@@ -15,12 +15,12 @@ import { DeleteButton } from './DeleteButton';
 import { SlotTable } from './SlotTable';
 import { consoleText } from './text';
 import { TourStatus } from './TourTable';
-import { useSave } from './useSave';
 
 function TourSummary({ tour }: { tour: Tour }): ReactNode {
   const { id } = tour;
   const navigator = useNavigator();
-  const save = useSave();
+  const { tours } = useClient().api;
+  const shown = useShown('tours');
   const text = useText(consoleText);
   const common = useText(commonText);
   return (
@@ -45,7 +45,7 @@ function TourSummary({ tour }: { tour: Tour }): ReactNode {
         <DeleteButton
           label={text.deleteTour}
           confirm={text.deleteTourQuestion}
-          remove={() => save((tours) => tours.console.delete({ id }))}
+          remove={() => shown(tours.console.delete({ id }))}
         />
       </Inline>
     </Card>

@@ -2,17 +2,18 @@ import type { Guest } from '@island-ride/core/tours';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
+import { useClient, useShown } from '../../../api';
 import { useText } from '../../../i18n';
 import { ActionButton, Inline } from '../../../ui';
 import { PaymentActions } from '../../payments';
 import { toursText } from '../text';
 import { consoleText } from './text';
-import { useSave } from './useSave';
 
 /** Check-in, which a second tap undoes, and the payment or refund that is outstanding. */
 export function GuestActions({ guest }: { guest: Guest }): ReactNode {
   const { id, checkedIn } = guest;
-  const save = useSave();
+  const { tours } = useClient().api;
+  const shown = useShown('tours');
   const text = useText(consoleText);
   const words = useText(toursText);
   return (
@@ -24,14 +25,14 @@ export function GuestActions({ guest }: { guest: Guest }): ReactNode {
           kind={checkedIn ? 'secondary' : 'primary'}
           icon={checkedIn ? SquareCheck : Square}
           label={checkedIn ? words.checkedIn : text.checkIn}
-          action={() => save((tours) => tours.guests.checkIn({ id, checkedIn: !checkedIn }))}
+          action={() => shown(tours.guests.checkIn({ id, checkedIn: !checkedIn }))}
         />
       )}
       <PaymentActions
         grow
         size="compact"
         booking={guest}
-        record={(payment) => save((tours) => tours.guests.recordPayment({ id, ...payment }))}
+        record={(payment) => shown(tours.guests.recordPayment({ id, ...payment }))}
       />
     </Inline>
   );

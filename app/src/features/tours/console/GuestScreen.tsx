@@ -1,23 +1,22 @@
 import { formatPhone } from '@island-ride/core/accounts';
-import type { Guest } from '@island-ride/core/tours';
+import { Cancellation, type Guest } from '@island-ride/core/tours';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useRead } from '../../../api';
+import { useClient, useRead, useShown } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
-import { Card, dial, Loaded, Row, Screen, Stack, Text } from '../../../ui';
+import { Card, dial, Loaded, ReasonButton, Row, Screen, Stack, Text } from '../../../ui';
 import { BookingStatus } from '../looks';
 import { Receipt } from '../Receipt';
 import { toursText } from '../text';
-import { CancelButton } from './CancelButton';
 import { GuestActions } from './GuestActions';
 import { consoleText } from './text';
-import { useSave } from './useSave';
 
 function Details({ guest }: { guest: Guest }): ReactNode {
   const navigator = useNavigator();
-  const save = useSave();
+  const { tours } = useClient().api;
+  const shown = useShown('tours');
   const text = useText(consoleText);
   const words = useText(toursText);
   return (
@@ -45,10 +44,18 @@ function Details({ guest }: { guest: Guest }): ReactNode {
       </Card>
       <Receipt booking={guest} />
       {guest.status === 'confirmed' && (
-        <CancelButton
+        <ReasonButton
+          kind="danger"
+          size="compact"
           label={words.cancel}
-          consequence={text.cancelBookingHint}
-          cancel={({ reason }) => save((tours) => tours.guests.cancel({ id: guest.id, reason }))}
+          schema={Cancellation}
+          question={{
+            title: words.cancel,
+            message: text.cancelBookingHint,
+            label: words.cancelQuestion.label,
+          }}
+          field={{ label: text.reason }}
+          action={(reason) => shown(tours.guests.cancel({ id: guest.id, reason }))}
         />
       )}
     </>

@@ -2,7 +2,7 @@ import { Refusal } from '@island-ride/core/protocol';
 import { DAY, islandDay, later, MINUTE } from '@island-ride/core/time';
 import { Series, seriesStarts } from '@island-ride/core/tours';
 import { type ReactNode, useState } from 'react';
-import { useNow } from '../../../api';
+import { useClient, useNow, useShown } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
 import {
@@ -23,7 +23,6 @@ import {
   WhenPicker,
 } from '../../../ui';
 import { consoleText } from './text';
-import { useSave } from './useSave';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const PREVIEWED = 5;
@@ -46,7 +45,8 @@ function Preview({ starts }: { starts: Date[] }): ReactNode {
 
 export function NewSlotsScreen({ route }: ScreenProps<'ConsoleNewSlots'>): ReactNode {
   const navigator = useNavigator();
-  const save = useSave();
+  const { tours } = useClient().api;
+  const shown = useShown('tours');
   const text = useText(consoleText);
   const wordError = useErrorText();
   const now = useNow(MINUTE);
@@ -76,7 +76,7 @@ export function NewSlotsScreen({ route }: ScreenProps<'ConsoleNewSlots'>): React
       : { label: text.add(starts.length) };
 
   async function add({ capacity }: Series): Promise<void> {
-    const { added, skipped } = await save((tours) =>
+    const { added, skipped } = await shown(
       tours.slots.addSeries({ id: route.params.id, capacity, ...when }),
     );
     toast.success(

@@ -1,26 +1,28 @@
 import { atIslandTime, islandDay, islandTime, iso } from '@island-ride/core/time';
-import { NewSlot, type TourSlot } from '@island-ride/core/tours';
+import { Cancellation, NewSlot, type TourSlot } from '@island-ride/core/tours';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
+import { useClient, useShown } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import {
   Banner,
   Button,
-  editsIn,
   Dialog,
+  editsIn,
+  ReasonButton,
   SubmitButton,
   TextField,
   useField,
   useForm,
   WhenPicker,
 } from '../../../ui';
-import { CancelButton } from './CancelButton';
+import { toursText } from '../text';
 import { DeleteButton } from './DeleteButton';
 import { consoleText } from './text';
-import { useSave } from './useSave';
 
 function SlotEditor({ slot, onClose }: { slot: TourSlot; onClose: () => void }): ReactNode {
-  const save = useSave();
+  const { tours } = useClient().api;
+  const shown = useShown('tours');
   const text = useText(consoleText);
   const common = useText(commonText);
   const form = useForm(NewSlot, { startsAt: slot.startsAt, capacity: slot.capacity });
@@ -30,9 +32,7 @@ function SlotEditor({ slot, onClose }: { slot: TourSlot; onClose: () => void }):
     start.onChange(iso(atIslandTime(...when)));
 
   async function edit(values: NewSlot): Promise<void> {
-    await save((tours) =>
-      tours.slots.edit({ id: slot.tourId, slotId: slot.id, ...editsIn(form, values) }),
-    );
+    await shown(tours.slots.edit({ id: slot.tourId, slotId: slot.id, ...editsIn(form, values) }));
     onClose();
   }
 
@@ -60,11 +60,13 @@ function SlotEditor({ slot, onClose }: { slot: TourSlot; onClose: () => void }):
 }
 
 export function SlotActions({ slot }: { slot: TourSlot }): ReactNode {
-  const save = useSave();
+  const { tours } = useClient().api;
+  const shown = useShown('tours');
   const text = useText(consoleText);
+  const words = useText(toursText);
   const [isEditing, setEditing] = useState(false);
   const remove = (reason?: string): Promise<void> =>
-    save((tours) => tours.slots.delete({ id: slot.tourId, slotId: slot.id, reason }));
+    shown(tours.slots.delete({ id: slot.tourId, slotId: slot.id, reason }));
   return (
     <>
       <Button
@@ -76,10 +78,18 @@ export function SlotActions({ slot }: { slot: TourSlot }): ReactNode {
       />
       {isEditing && <SlotEditor slot={slot} onClose={() => setEditing(false)} />}
       {slot.seatsTaken > 0 ? (
-        <CancelButton
+        <ReasonButton
+          kind="danger"
+          size="compact"
           label={text.cancelSlot}
-          consequence={text.cancelSlotHint}
-          cancel={({ reason }) => remove(reason)}
+          schema={Cancellation}
+          question={{
+            title: text.cancelSlot,
+            message: text.cancelSlotHint,
+            label: words.cancelQuestion.label,
+          }}
+          field={{ label: text.reason }}
+          action={remove}
         />
       ) : (
         <DeleteButton label={text.deleteSlot} confirm={text.deleteSlotQuestion} remove={remove} />

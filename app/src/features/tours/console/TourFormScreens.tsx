@@ -1,16 +1,16 @@
 import { NewTour, type Tour } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
-import { useRead } from '../../../api';
+import { useClient, useRead, useShown } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
-import { editsIn, Loaded, Screen, SubmitButton, useForm } from '../../../ui';
+import { editsIn, OnceFresh, Screen, SubmitButton, useForm } from '../../../ui';
 import { consoleText } from './text';
 import { TourFields } from './TourFields';
-import { useSave } from './useSave';
 
 export function NewTourScreen(): ReactNode {
   const navigator = useNavigator();
-  const save = useSave();
+  const { tours } = useClient().api;
+  const shown = useShown('tours');
   const text = useText(consoleText);
   const common = useText(commonText);
   const form = useForm(NewTour, {
@@ -23,7 +23,7 @@ export function NewTourScreen(): ReactNode {
   });
 
   async function create(tour: NewTour): Promise<void> {
-    const { id } = await save((tours) => tours.console.create(tour));
+    const { id } = await shown(tours.console.create(tour));
     navigator.replace('ConsoleTour', { id });
   }
 
@@ -39,7 +39,8 @@ export function NewTourScreen(): ReactNode {
 
 function TourEditor({ tour: { id, retired: _retired, ...fields } }: { tour: Tour }): ReactNode {
   const navigator = useNavigator();
-  const save = useSave();
+  const { tours } = useClient().api;
+  const shown = useShown('tours');
   const text = useText(consoleText);
   const common = useText(commonText);
   const form = useForm(NewTour, fields);
@@ -48,7 +49,7 @@ function TourEditor({ tour: { id, retired: _retired, ...fields } }: { tour: Tour
     const edits = editsIn(form, values);
     // The server renames a point that moves without its words.
     if ('meetLat' in edits || 'meetLon' in edits) edits.meetAddress = values.meetAddress;
-    await save((tours) => tours.console.edit({ id, ...edits }));
+    await shown(tours.console.edit({ id, ...edits }));
     navigator.goBack();
   }
 
@@ -64,11 +65,10 @@ function TourEditor({ tour: { id, retired: _retired, ...fields } }: { tour: Tour
 
 export function EditTourScreen({ route }: ScreenProps<'ConsoleEditTour'>): ReactNode {
   const text = useText(consoleText);
-  const tour = useRead('tours.console.get', { id: route.params.id });
-  if (tour.data) return <TourEditor tour={tour.data} />;
+  const read = useRead('tours.console.get', { id: route.params.id });
   return (
-    <Screen title={text.editTour}>
-      <Loaded read={tour} />
-    </Screen>
+    <OnceFresh read={read} title={text.editTour}>
+      {(tour) => <TourEditor tour={tour} />}
+    </OnceFresh>
   );
 }

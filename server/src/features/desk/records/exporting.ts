@@ -5,19 +5,14 @@ import { atIslandTime, DAY, later } from '@island-ride/core/time';
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../../caller';
 import type { Db } from '../../../db';
-import { type ExportColumn, writeSheet } from '../../../spreadsheets';
+import { column, type ExportColumn, writeSheet } from '../../../spreadsheets';
 import { PICKUP_TIME, selectRides, toRide } from '../../rides';
 
 /** The file is made in memory, and the app waits 15 seconds for it. */
 const MAX_ROWS = 50_000;
 const BATCH_SIZE = 500;
 
-const column = (en: string, es: string, cell: ExportColumn<Ride>['cell']): ExportColumn<Ride> => ({
-  heading: { en, es },
-  cell,
-});
-
-const COLUMNS = [
+const COLUMNS: ExportColumn<Ride>[] = [
   column('Reference', 'Referencia', (ride) => ride.reference),
   column('Pickup time', 'Hora de recogida', (ride) => new Date(ride.pickupAt ?? ride.requestedAt)),
   column('Status', 'Estado', (ride, language) => RIDE_STATUS_WORDS[language][ride.status]),

@@ -1,17 +1,19 @@
-import { canMoveRide, type Ride, UNDER_WAY } from '@island-ride/core/rides';
+import { CancelReason, canMoveRide, type Ride, UNDER_WAY } from '@island-ride/core/rides';
+import { type } from 'arktype';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { type ReactNode, useState } from 'react';
 import { useClient, useRead } from '../../../../api';
 import { useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
-import { ActionButton, Banner, Button, Stack, usePriceText } from '../../../../ui';
+import { ActionButton, Banner, Button, ReasonButton, Stack, usePriceText } from '../../../../ui';
 import { hasEnds, MoveRideButton, putRide } from '../../../rides';
 import { CONCERN_LOOKS } from '../concerns';
 import { deskText } from '../text';
 import { useLiveReading } from '../useLiveReading';
 import { DriverChoice } from './DriverChoice';
-import { EndRideButton } from './EndRideButton';
 import { actionsText } from './text';
+
+const Explanation = type({ reason: CancelReason.to('string > 0') });
 
 /** What is wrong with a ride, and all that the office can do about it. */
 export function RideActions({ ride }: { ride: Ride }): ReactNode {
@@ -30,6 +32,10 @@ export function RideActions({ ride }: { ride: Ride }): ReactNode {
   );
   const handing = status === 'scheduled' ? 'reserve' : 'offer';
   const concern = standing.data?.concern;
+  const why = {
+    schema: Explanation,
+    field: { label: text.reason, hint: text.reasonHint, autoFocus: true },
+  };
 
   async function show(change: Promise<Ride>): Promise<void> {
     putRide(client, await change);
@@ -53,18 +59,26 @@ export function RideActions({ ride }: { ride: Ride }): ReactNode {
       <Stack gap="sm">
         {hasEnds(ride) && <MoveRideButton ride={ride} />}
         {(disputed || UNDER_WAY.includes(status)) && (
-          <EndRideButton
+          <ReasonButton
+            {...why}
+            kind="secondary"
             label={text.settle}
-            outcome={text.settleHint(fare)}
-            end={(reason) => show(desk.rides.settle({ id, reason }))}
+            question={{
+              title: text.settle,
+              message: text.settleHint(fare),
+              label: text.settle,
+              kind: 'primary',
+            }}
+            action={(reason) => show(desk.rides.settle({ id, reason }))}
           />
         )}
         {canMoveRide(status, 'callOff', 'operator') && (
-          <EndRideButton
-            isDestructive
+          <ReasonButton
+            {...why}
+            kind="danger"
             label={text.cancel}
-            outcome={text.cancelHint}
-            end={(reason) => show(rides.cancel({ id, reason }))}
+            question={{ title: text.cancel, message: text.cancelHint, label: text.cancel }}
+            action={(reason) => show(rides.cancel({ id, reason }))}
           />
         )}
         {disputed && (

@@ -3,7 +3,7 @@ import type { Ride } from '@island-ride/core/rides';
 import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useClient, usePages } from '../../../../api';
+import { useClient, usePages, useShown } from '../../../../api';
 import { commonText, useDates, useText } from '../../../../i18n';
 import { ActionButton, Button, Card, dial, Inline, Section, Text } from '../../../../ui';
 import { RideSummary } from '../RideSummary';
@@ -11,15 +11,11 @@ import { deskText } from '../text';
 import { stormText } from './text';
 
 function CallCard({ ride }: { ride: Ride }): ReactNode {
-  const { api, cache } = useClient();
+  const { api } = useClient();
+  const shown = useShown('desk');
   const text = useText(stormText);
   const when = useDates().dayAndTime(ride.pickupAt ?? ride.requestedAt);
   const phone = ride.rider?.phone ?? '';
-
-  async function markTold(): Promise<void> {
-    await api.desk.storm.markTold({ id: ride.id });
-    await cache.refresh('desk');
-  }
 
   return (
     <Card>
@@ -39,7 +35,7 @@ function CallCard({ ride }: { ride: Ride }): ReactNode {
           size="compact"
           icon={Check}
           label={text.told}
-          action={markTold}
+          action={() => shown(api.desk.storm.markTold({ id: ride.id }))}
         />
       </Inline>
     </Card>

@@ -2,7 +2,7 @@ import { closedPeriod, NewClosure } from '@island-ride/core/closures';
 import { type Island, ISLANDS } from '@island-ride/core/places';
 import { atIslandTime, DAY, HOUR, islandDay, islandTime, iso } from '@island-ride/core/time';
 import { type ReactNode, useState } from 'react';
-import { useClient } from '../../../../api';
+import { useClient, useShown } from '../../../../api';
 import { useDates, useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
 import {
@@ -52,7 +52,8 @@ function MomentFields({ labels, value, onChange }: MomentProps): ReactNode {
 }
 
 export function CloseScreen(): ReactNode {
-  const { api, cache, serverClock } = useClient();
+  const { api, serverClock } = useClient();
+  const shown = useShown('closures', 'desk');
   const navigator = useNavigator();
   const text = useText(stormText);
   const form = useForm(Announcement, { message: '' });
@@ -111,8 +112,7 @@ export function CloseScreen(): ReactNode {
             kind="alarm"
             label={text.confirm}
             action={async ({ message }, attempt) => {
-              await api.desk.storm.close({ ...plan, message }, attempt);
-              await Promise.all([cache.refresh('closures'), cache.refresh('desk')]);
+              await shown(api.desk.storm.close({ ...plan, message }, attempt));
               navigator.popTo('ConsoleClosures');
             }}
           />

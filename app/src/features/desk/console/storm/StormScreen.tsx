@@ -4,7 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { POLL_INTERVAL, useClient, useNow, useRead } from '../../../../api';
+import { POLL_INTERVAL, useClient, useNow, useRead, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
 import {
@@ -23,17 +23,13 @@ import { CallsToMake } from './CallsToMake';
 import { stormText } from './text';
 
 function ClosureCard({ closure }: { closure: Closure }): ReactNode {
-  const { api, cache } = useClient();
+  const { api } = useClient();
+  const shown = useShown('closures');
   const text = useText(stormText);
   const now = useNow(POLL_INTERVAL);
   const headline = useClosureHeadline()(closure, now);
   const hasBegun = millis(closure.startsAt) <= now;
   const ending = hasBegun ? text.reopen : text.callOff;
-
-  async function reopen(): Promise<void> {
-    await api.desk.storm.reopen({ id: closure.id });
-    await cache.refresh('closures');
-  }
 
   return (
     <Card>
@@ -48,7 +44,7 @@ function ClosureCard({ closure }: { closure: Closure }): ReactNode {
         kind="secondary"
         label={ending.label}
         confirm={{ ...ending, message: text.reopenHint, kind: 'primary' }}
-        action={reopen}
+        action={() => shown(api.desk.storm.reopen({ id: closure.id }))}
       />
     </Card>
   );

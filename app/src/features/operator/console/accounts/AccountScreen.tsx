@@ -3,13 +3,13 @@ import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
-import { useAccount, useClient, useRead } from '../../../../api';
+import { useAccount, useClient, useRead, useShown } from '../../../../api';
 import { useDates, useText } from '../../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../../navigation';
 import { ActionButton, Card, Fact, Loaded, Row, Screen, Stack } from '../../../../ui';
 import { PersonRows } from '../../../accounts';
 import { unlessGone } from '../../removal';
-import { ABOUT_PEOPLE, useShown } from '../people';
+import { ABOUT_PEOPLE } from '../people';
 import { Standing } from './Standing';
 import { accountsText } from './text';
 
@@ -17,7 +17,7 @@ import { accountsText } from './text';
 function MainAction({ account: { id: userId, role, suspended } }: { account: Account }): ReactNode {
   const { accounts, operators } = useClient().api.operator;
   const text = useText(accountsText);
-  const shown = useShown();
+  const shown = useShown('accounts');
   const isMine = useAccount().id === userId;
   if (suspended) {
     return (
@@ -53,7 +53,7 @@ function AccountRecord({ account }: { account: Account }): ReactNode {
   const navigator = useNavigator();
   const text = useText(accountsText);
   const dates = useDates();
-  const shown = useShown();
+  const shown = useShown('accounts');
   const openRequest = (): void => navigator.replace('ConsoleDeletion', { userId });
   return (
     <>

@@ -1,16 +1,15 @@
 import { nameOf } from '@island-ride/core/accounts';
 import { NewOperator } from '@island-ride/core/operator';
 import type { ReactNode } from 'react';
-import { useClient } from '../../../../api';
+import { useClient, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
 import { Dialog, SubmitButton, Text, TextField, toast, useForm } from '../../../../ui';
-import { useShown } from '../people';
 import { accountsText } from './text';
 
 export function AddOperatorDialog({ onClose }: { onClose: () => void }): ReactNode {
   const { operators } = useClient().api.operator;
   const text = useText(accountsText);
-  const shown = useShown();
+  const shown = useShown('accounts');
   const form = useForm(NewOperator, { email: '' });
 
   async function add(operator: { email: string }): Promise<void> {

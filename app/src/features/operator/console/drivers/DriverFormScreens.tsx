@@ -1,13 +1,13 @@
 import { formatPhone } from '@island-ride/core/accounts';
 import { DriverDetails, type ListedDriver, NewDriver } from '@island-ride/core/operator';
 import type { ReactNode } from 'react';
-import { useClient, useRead } from '../../../../api';
+import { useClient, useRead, useShown } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../../navigation';
 import {
   Banner,
   editsIn,
-  Loaded,
+  OnceFresh,
   Screen,
   Stack,
   SubmitButton,
@@ -17,7 +17,7 @@ import {
   useForm,
 } from '../../../../ui';
 import { VehicleFields } from '../../../drivers';
-import { ABOUT_PEOPLE, useShown } from '../people';
+import { ABOUT_PEOPLE } from '../people';
 import { driversText } from './text';
 
 /** The office needs to be able to phone a driver who has not signed in yet. */
@@ -32,7 +32,7 @@ export function NewDriverScreen(): ReactNode {
   const { drivers } = useClient().api.operator;
   const navigator = useNavigator();
   const text = useText(driversText);
-  const shown = useShown();
+  const shown = useShown('accounts');
   const form = useForm(NamedDriver, BLANK);
   const field = { form, ...SOMEONE_ELSE };
 
@@ -64,7 +64,7 @@ function EditDriver({ driver }: { driver: ListedDriver }): ReactNode {
   const { drivers } = useClient().api.operator;
   const navigator = useNavigator();
   const text = useText(driversText);
-  const shown = useShown();
+  const shown = useShown('accounts');
   const form = useForm(DriverDetails, {
     fullName,
     phone: formatPhone(phone),
@@ -97,10 +97,9 @@ function EditDriver({ driver }: { driver: ListedDriver }): ReactNode {
 export function EditDriverScreen({ route }: ScreenProps<'ConsoleEditDriver'>): ReactNode {
   const text = useText(driversText);
   const read = useRead('operator.drivers.get', route.params, ABOUT_PEOPLE);
-  if (read.data) return <EditDriver driver={read.data} />;
   return (
-    <Screen title={text.edit}>
-      <Loaded read={read} />
-    </Screen>
+    <OnceFresh read={read} title={text.edit}>
+      {(driver) => <EditDriver driver={driver} />}
+    </OnceFresh>
   );
 }

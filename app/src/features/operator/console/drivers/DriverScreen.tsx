@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { useClient, useRead } from '../../../../api';
+import { useClient, useRead, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../../navigation';
 import {
@@ -22,13 +22,13 @@ import {
 import { PersonRows } from '../../../accounts';
 import { ApplicationStatus } from '../../../drivers';
 import { type Remove, unlessGone, useRemoval } from '../../removal';
-import { ABOUT_PEOPLE, useShown } from '../people';
+import { ABOUT_PEOPLE } from '../people';
 import { driversText } from './text';
 
 function Verdicts({ driver: { userId, status } }: { driver: ListedDriver }): ReactNode {
   const { drivers } = useClient().api.operator;
   const text = useText(driversText);
-  const shown = useShown();
+  const shown = useShown('accounts');
   const refusal = status === 'approved' ? 'suspend' : status === 'pending' && 'reject';
   return (
     <Inline align="flex-end">

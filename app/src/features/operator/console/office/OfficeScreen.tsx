@@ -6,7 +6,7 @@ import { commonText, useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
 import {
   editsIn,
-  Loaded,
+  OnceFresh,
   Screen,
   Stack,
   SubmitButton,
@@ -53,10 +53,9 @@ function OfficeForm({ office }: { office: Office }): ReactNode {
 export function OfficeScreen(): ReactNode {
   const text = useText(officeText);
   const read = useRead('office.get', undefined, { keep: true });
-  if (read.data) return <OfficeForm office={read.data} />;
   return (
-    <Screen title={text.title}>
-      <Loaded read={read} />
-    </Screen>
+    <OnceFresh read={read} title={text.title}>
+      {(office) => <OfficeForm office={office} />}
+    </OnceFresh>
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_REVIEW_DAYS, type Reviewer } from '@island-ride/core/accounts';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
-import { useClient } from '../../../../api';
+import { useClient, useShown } from '../../../../api';
 import { useDates, useText } from '../../../../i18n';
 import {
   ActionButton,
@@ -13,7 +13,6 @@ import {
   Text,
   useShare,
 } from '../../../../ui';
-import { useShown } from '../people';
 import { reviewersText, reviewNotes } from './text';
 
 const LENGTHS = [7, 30, MAX_REVIEW_DAYS];
@@ -23,7 +22,7 @@ export function NewReviewerDialog({ onClose }: { onClose: () => void }): ReactNo
   const text = useText(reviewersText);
   const dates = useDates();
   const share = useShare();
-  const shown = useShown();
+  const shown = useShown('accounts');
   const [days, setDays] = useState(30);
   const [made, setMade] = useState<Reviewer & { code: string }>();
 

@@ -1,10 +1,9 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { useClient, usePages } from '../../../../api';
+import { useClient, usePages, useShown } from '../../../../api';
 import { useDates, useText } from '../../../../i18n';
 import { ActionButton, Button, Card, EmptyState, PagedList, Screen, Text } from '../../../../ui';
-import { useShown } from '../people';
 import { TwoLines } from '../TwoLines';
 import { NewReviewerDialog } from './NewReviewerDialog';
 import { reviewersText } from './text';
@@ -13,7 +12,7 @@ export function ReviewersScreen(): ReactNode {
   const { reviewers } = useClient().api.accounts;
   const text = useText(reviewersText);
   const dates = useDates();
-  const shown = useShown();
+  const shown = useShown('accounts');
   const pages = usePages('accounts.reviewers.list', {});
   const [isAdding, setAdding] = useState(false);
   return (

@@ -2,41 +2,15 @@ import { type Order, orderAllows, OrderCancellation } from '@island-ride/core/st
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useClient } from '../../../../api';
 import { useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
-import {
-  ActionButton,
-  Button,
-  Dialog,
-  Inline,
-  SubmitButton,
-  TextField,
-  useForm,
-} from '../../../../ui';
+import { ActionButton, Button, Inline, ReasonButton } from '../../../../ui';
 import { storeText } from '../../text';
 import { useFinish } from '../useFinish';
 import { ordersText } from './text';
 import { useOrderSteps } from './useOrderSteps';
-
-function CancelDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
-  const text = useText(ordersText);
-  const { title, label } = useText(storeText).cancelQuestion;
-  const { move } = useOrderSteps(order);
-  const form = useForm(OrderCancellation, { reason: '' });
-  return (
-    <Dialog title={title} onClose={onClose}>
-      <TextField form={form} name="reason" label={text.reason} hint={text.reasonHint} />
-      <SubmitButton
-        form={form}
-        kind="alarm"
-        label={label}
-        action={({ reason }) => move('cancelled', reason).then(onClose)}
-      />
-    </Dialog>
-  );
-}
 
 /** What can be done to an order besides its next step. */
 export function OrderActions({ order }: { order: Order }): ReactNode {
@@ -44,9 +18,9 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   const { orders } = useClient().api.store.console;
   const navigator = useNavigator();
   const text = useText(ordersText);
-  const { cancelOrder } = useText(storeText);
+  const { cancelOrder, cancelQuestion } = useText(storeText);
   const finish = useFinish();
-  const [isCancelling, setCancelling] = useState(false);
+  const { move } = useOrderSteps(order);
   const look = { size: 'compact', grow: true } as const;
   return (
     <Inline wrap align="flex-end">
@@ -60,12 +34,15 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
         />
       )}
       {orderAllows(order, 'cancelAsOperator') && (
-        <Button
+        <ReasonButton
           {...look}
           kind="danger"
           icon={CircleX}
           label={cancelOrder}
-          onPress={() => setCancelling(true)}
+          schema={OrderCancellation}
+          question={{ title: cancelQuestion.title, label: cancelQuestion.label }}
+          field={{ label: text.reason, hint: text.reasonHint }}
+          action={(reason) => move('cancelled', reason)}
         />
       )}
       <ActionButton
@@ -76,7 +53,6 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
         confirm={text.deleteQuestion}
         action={() => orders.delete({ id }).then(finish)}
       />
-      {isCancelling && <CancelDialog order={order} onClose={() => setCancelling(false)} />}
     </Inline>
   );
 }

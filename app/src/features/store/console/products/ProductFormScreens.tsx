@@ -8,13 +8,13 @@ import type { ScreenProps } from '../../../../navigation';
 import {
   ActionButton,
   editsIn,
+  OnceFresh,
   Screen,
   SubmitButton,
   UnsavedGuard,
   useField,
   useForm,
 } from '../../../../ui';
-import { OnceFresh } from '../OnceFresh';
 import { useFinish } from '../useFinish';
 import { ProductFields } from './ProductFields';
 import { productsText } from './text';
