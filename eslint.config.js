@@ -39,6 +39,11 @@ export default defineConfig(
     },
   },
   {
+    files: TESTS,
+    // Vitest reads a fixture's needs from this pattern, even where it has none.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ['app/src/**', 'dev/app/**'].map((folder) => `${folder}/*.{ts,tsx}`),
     extends: [reactHooks.configs.flat.recommended],
   },

@@ -1,5 +1,6 @@
 import type { ApiClient } from '@island-ride/core/api';
-import { inXcd, type Tariff, type Zone, type ZoneFare } from '@island-ride/core/fares';
+import { type Tariff, type Zone, type ZoneFare } from '@island-ride/core/fares';
+import { inXcd } from '@island-ride/core/money';
 
 /** Every quote and receipt names its zones, so the label goes wherever a sample fare does. */
 function zone(id: string, name: string, box: [number, number, number, number]): Zone {

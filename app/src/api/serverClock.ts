@@ -1,7 +1,7 @@
 import { SECOND } from '@island-ride/core/time';
 import type { Clock, Stop, Storage } from '../ports';
 
-const KEY = 'clockOffset';
+const STORAGE_KEY = 'clockOffset';
 /** A smaller difference is the network's delay and not the phone's error. */
 const TOLERANCE = SECOND / 2;
 
@@ -28,7 +28,7 @@ export class ServerClock {
     const [least, most] = [serverTime - this.phone.now(), serverTime - askedAt];
     if (this.offset >= least - TOLERANCE && this.offset <= most + TOLERANCE) return;
     this.offset = Math.round((least + most) / 2);
-    void this.storage.setItem(KEY, String(this.offset));
+    void this.storage.setItem(STORAGE_KEY, String(this.offset));
     for (const listener of this.listeners) listener();
   }
 
@@ -39,6 +39,6 @@ export class ServerClock {
 
   /** A driver may restart the app where there is no signal. */
   async restore(): Promise<void> {
-    this.offset = Number(await this.storage.getItem(KEY));
+    this.offset = Number(await this.storage.getItem(STORAGE_KEY));
   }
 }

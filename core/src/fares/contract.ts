@@ -1,7 +1,7 @@
 import { type } from 'arktype';
+import { Currency } from '../money';
 import { route } from '../protocol';
 import { MAX_SHEET_BYTES, SheetProblem } from '../spreadsheets';
-import { Dollar } from './dollars';
 import { FareConfig, GivenFareConfig, Quote, QuoteRequest } from './schemas';
 import { GivenTariff, MAX_TARIFF_BYTES, Tariffs, TariffVersion } from './tariff';
 
@@ -36,7 +36,7 @@ export const faresContract = {
     }),
     importFares: route('operator', 'POST /operator/tariff/draft/fares', {
       summary: 'Add a CSV list or grid of fares to the draft: all of them, or none',
-      input: type({ file: 'File', 'currency?': Dollar }),
+      input: type({ file: 'File', 'currency?': Currency }),
       output: type({ imported: 'number', problems: SheetProblem.array() }),
       maxBytes: MAX_SHEET_BYTES,
     }),

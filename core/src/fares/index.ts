@@ -1,5 +1,4 @@
 export * from './contract';
-export * from './dollars';
 export * from './finalFare';
 export * from './fixedFare';
 export * from './formula';

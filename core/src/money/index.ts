@@ -1,3 +1,4 @@
 export * from './amounts';
 export * from './cash';
+export * from './currencies';
 export * from './payment';

@@ -1,8 +1,6 @@
 import Big from 'big.js';
-import { type Money, money, Price } from '../money';
+import { type Currency, type Money, money, Price } from '../money';
 import { type CellReader, Unreadable } from './problems';
-
-export type Currency = 'XCD' | 'USD';
 
 /** Each way of writing either dollar, and the bare sign, which names neither. */
 export const CURRENCY_MARKS =

@@ -23,6 +23,8 @@ export function islandWeekday(moment: Moment): number {
   return islandWallClock(moment).getUTCDay() || 7;
 }
 
+export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+
 export function atIslandTime(day: string, time = '00:00'): Date {
   return earlier(`${day}T${time}:00Z`, ISLAND_UTC_OFFSET);
 }

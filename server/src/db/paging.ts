@@ -31,7 +31,7 @@ export async function soonestFirst<DB, Table extends keyof DB, Row extends { seq
   { cursor, limit = PAGE_SIZE }: PageRequest,
   toItem: (row: Row) => Item,
 ): Promise<Page<Item>> {
-  if (cursor && !/^\d{1,13}-\d{1,15}$/.test(cursor)) throw badCursor();
+  if (cursor && !/^\d{1,14}-\d{1,15}$/.test(cursor)) throw badCursor();
   const [after = 0, seq = 0] = cursor ? cursor.split('-').map(Number) : [];
   const order = sql`${sql.ref(time)}, seq`;
   const rows = (await query

@@ -7,12 +7,9 @@ import {
   ordersForDownload,
 } from '@island-ride/server/features/store/index';
 import { expect } from 'vitest';
+import { toldTo } from '../../support/people';
 import { outcome, test } from '../../support/test';
 import { buy, CALLER, openShop, orderOf } from './shop';
-
-async function titlesFor(person) {
-  return (await person.api.notifications.list({})).items.map(({ title }) => title).reverse();
-}
 
 test('a delivery goes through each step in turn, and its customer hears of each once', async ({
   world,
@@ -36,7 +33,7 @@ test('a delivery goes through each step in turn, and its customer hears of each 
   await shop.orders.recordPayment({ id, paymentState: 'paid', paymentMethod: 'card' });
   expect((await shop.orders.list({ only: 'unsettled' })).items).toEqual([]);
   expect(await rider.api.store.orders.get({ id })).toMatchObject({ paymentMethod: 'card' });
-  expect(await titlesFor(rider)).toEqual([
+  expect(await toldTo(rider)).toEqual([
     'We have your order',
     'Your order is being prepared',
     'Your order is ready',
@@ -101,7 +98,7 @@ test('cancelling a paid order leaves a refund due until it is recorded', async (
   expect([await record('refunded'), await record('refunded')]).toEqual(['OK', 'OK']);
   expect(await record('paid')).toBe('WRONG_ORDER_STATUS');
   expect((await orderRefundsDue(world.db)).count).toBe(0);
-  expect((await titlesFor(rider)).slice(2)).toEqual(['Your order was cancelled', 'Refund made']);
+  expect((await toldTo(rider)).slice(2)).toEqual(['Your order was cancelled', 'Refund made']);
 });
 
 test("a caller's order is edited at its agreed prices until it is ready", async ({ world }) => {

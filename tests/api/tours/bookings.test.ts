@@ -6,12 +6,11 @@ import {
   tourBookingsBlockingDeletion,
 } from '@island-ride/server/features/tours/index';
 import { expect, vi } from 'vitest';
+import { toldTo } from '../../support/people';
 import { outcome, test } from '../../support/test';
 import { scheduleTour, THURSDAY } from '../../support/tours';
 
 const goTo = ({ clock }, moment) => clock.advance(millis(moment) - millis(clock.now()));
-const titlesFor = async ({ api }) =>
-  (await api.notifications.list({})).items.map(({ title }) => title).reverse();
 
 test('a rider can cancel until exactly 24 hours before, and nobody else can', async ({ world }) => {
   const { book, seatsTaken } = await scheduleTour(world);
@@ -74,7 +73,7 @@ test('the reminder and the completion each come once, with two servers and a res
   await world.addServer();
 
   await goTo(world, '2027-01-13T11:59:00Z');
-  expect(await titlesFor(rider)).toEqual(['Your tour is booked']);
+  expect(await toldTo(rider)).toEqual(['Your tour is booked']);
   await world.clock.advance(MINUTE);
   await book(latecomer);
   await world.restart({ downFor: HOUR });
@@ -83,12 +82,12 @@ test('the reminder and the completion each come once, with two servers and a res
   await world.clock.advance(MINUTE);
 
   expect((await rider.api.tours.bookings.get({ id })).status).toBe('completed');
-  expect(await titlesFor(rider)).toEqual([
+  expect(await toldTo(rider)).toEqual([
     'Your tour is booked',
     'Your tour is coming up',
     'Your tour is complete',
   ]);
-  expect(await titlesFor(latecomer)).toEqual(['Your tour is booked', 'Your tour is complete']);
+  expect(await toldTo(latecomer)).toEqual(['Your tour is booked', 'Your tour is complete']);
   const mailed = () => world.mail.sent.filter(({ to }) => to === rider.email).slice(1);
   await vi.waitFor(() =>
     expect(mailed().map(({ subject }) => subject)).toEqual([

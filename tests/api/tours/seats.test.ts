@@ -1,10 +1,10 @@
 import { HOUR, iso, later } from '@island-ride/core/time';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { outcome, test } from '../../support/test';
+import { many, outcome, test } from '../../support/test';
 import { scheduleTour, THURSDAY } from '../../support/tours';
 
-const many = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index)));
+const atOnce = (count, make) => Promise.all(many(count, make));
 
 test.for([
   { attempts: 200, people: 25, capacity: 20 },
@@ -13,9 +13,9 @@ test.for([
   '$attempts bookings at once for $capacity seats sell exactly that many',
   async ({ attempts, people, capacity }, { world }) => {
     const { book, seatsTaken } = await scheduleTour(world, { capacity });
-    const riders = await many(people, () => world.rider());
+    const riders = await atOnce(people, () => world.rider());
 
-    const answers = await many(attempts, (index) =>
+    const answers = await atOnce(attempts, (index) =>
       book(riders[index % people]).then(
         ({ status }) => status,
         ({ message }) => message,
@@ -36,7 +36,7 @@ test.for([
 test('seats, refunds and notices add up after concurrent mixes of bookings, edits and cancellations', async ({
   world,
 }) => {
-  const riders = await many(12, () => world.rider());
+  const riders = await atOnce(12, () => world.rider());
   const step = fc.record({
     deed: fc.constantFrom('book', 'book', 'book', 'cancel', 'drop', 'pay', 'resize', 'move'),
     n: fc.nat(1000),
@@ -104,7 +104,7 @@ test('an account holds at most 10 open bookings, even when it asks for more at o
 }) => {
   const { book, seatsTaken } = await scheduleTour(world, { capacity: 50 });
   const rider = await world.rider();
-  const outcomes = await many(14, () => outcome(book(rider)));
+  const outcomes = await atOnce(14, () => outcome(book(rider)));
   expect(outcomes.filter((code) => code === 'TOO_MANY_TOUR_BOOKINGS')).toHaveLength(4);
   expect(await seatsTaken()).toBe(10);
 });
@@ -112,7 +112,7 @@ test('an account holds at most 10 open bookings, even when it asks for more at o
 test('a booking that is sent again takes the last seat once', async ({ world }) => {
   const { book, seatsTaken } = await scheduleTour(world, { capacity: 1 });
   const rider = await world.rider();
-  const [first, ...repeats] = await many(3, () => book(rider, { idempotencyKey: 'tap' }));
+  const [first, ...repeats] = await atOnce(3, () => book(rider, { idempotencyKey: 'tap' }));
   expect(repeats).toEqual([first, first]);
   expect(await seatsTaken()).toBe(1);
 });

@@ -8,7 +8,6 @@ import { openTab } from './tab';
 /** The production web client in Chromium, against a real server. */
 export const test = base.extend({
   browser: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const browser = await launchChromium();
       await provide(browser);

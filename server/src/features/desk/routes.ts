@@ -9,9 +9,9 @@ import type { TourHooks } from '../tours';
 import { readAttention, readBoard } from './board';
 import { bookForCaller, lastRideFor } from './callers';
 import { readDeskDriver, readFleet, readStanding } from './fleet';
-import { exportRidesOf } from './records/exporting';
 import { readFigures } from './records/figures';
 import { searchRides } from './records/searching';
+import { writeRideSheet } from './records/sheet';
 import { listCalls, markTold } from './storm/calls';
 import { enforceClosures, previewClosure } from './storm/cancelling';
 import { closeIslands, reopenIslands } from './storm/switching';
@@ -35,7 +35,7 @@ export function startDesk(services: Services, tourHooks: TourHooks): Handlers<Co
     figures: async ({ input }) => wholeList(await readFigures(present(), input.days)),
     rides: {
       list: ({ caller, input }) => searchRides(db, caller, input),
-      export: ({ caller, input }) => exportRidesOf(db, caller, input),
+      export: ({ caller, input }) => writeRideSheet(db, caller, input),
       book: (call) => bookForCaller(services, call),
       standing: ({ caller, input }) => readStanding(present(), caller, input),
       offer: changing(offerRideTo),

@@ -1,3 +1,4 @@
+import type { Currency } from '@island-ride/core/money';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
@@ -10,7 +11,7 @@ import {
   withFares,
 } from '@island-ride/core/fares';
 import type { Language, Translated } from '@island-ride/core/language';
-import type { Currency, SheetProblem } from '@island-ride/core/spreadsheets';
+import type { SheetProblem } from '@island-ride/core/spreadsheets';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
 import type { Db } from '../../db';

@@ -6,7 +6,6 @@ import type { Services } from '../../services';
 import { once } from '../accounts';
 import { readFareConfig } from '../fares';
 import { findCustomers } from './orders/customers';
-import { exportOrders } from './orders/exporting';
 import { cancelOwnOrder, deleteOrder, moveOrder, recordOrderPayment } from './orders/fulfilling';
 import { editOrder, placeOrder, takeOrder } from './orders/placing';
 import {
@@ -17,6 +16,7 @@ import {
   ordersVisibleTo,
   readOrder,
 } from './orders/reading';
+import { writeOrderSheet } from './orders/sheet';
 import { addProduct, editProduct, retireProduct } from './products/editing';
 import { importProducts, previewImport } from './products/importing';
 import {
@@ -28,7 +28,7 @@ import {
   toProduct,
   withIds,
 } from './products/reading';
-import { exportProducts, readProductSheet } from './products/sheet';
+import { readProductSheet, writeProductSheet } from './products/sheet';
 
 type StoreRoutes = Handlers<Contract['store']>;
 
@@ -44,7 +44,7 @@ function consoleProductRoutes(services: Services): StoreRoutes['console']['produ
       }),
     edit: ({ caller, input }) => change(services, (tx) => editProduct(tx, caller, input)),
     delete: ({ caller, input }) => change(services, (tx) => retireProduct(tx, caller, input.id)),
-    export: ({ caller }) => exportProducts(services, caller.language),
+    export: ({ caller }) => writeProductSheet(services, caller.language),
     previewImport: async ({ caller, input }) =>
       previewImport(db, caller, await readProductSheet(input.file)),
     async import({ caller, input }) {
@@ -70,7 +70,7 @@ function consoleOrderRoutes(services: Services): StoreRoutes['console']['orders'
     recordPayment: ({ caller, input }) =>
       change(services, (tx) => recordOrderPayment(tx, caller, input)),
     delete: ({ caller, input }) => change(services, (tx) => deleteOrder(tx, caller, input.id)),
-    export: ({ caller, input }) => exportOrders(services, caller.language, input),
+    export: ({ caller, input }) => writeOrderSheet(services, caller.language, input),
     customers: ({ input }) => findCustomers(db, input),
   };
 }

@@ -1,5 +1,9 @@
 export { countTourRefundsDue, findGuests } from './guests';
-export { eraseTourBookings, exportTourBookings, tourBookingsBlockingDeletion } from './privacy';
+export {
+  eraseTourBookings,
+  exportTourBookings,
+  tourBookingsBlockingDeletion,
+} from './personalData';
 export { readBooking as readTourBooking } from './reading';
 export { startTours } from './routes';
 export { cancelSlotsIn, listSlotsIn } from './storms';

@@ -1,4 +1,4 @@
-import { type Page, PAGE_SIZE, refusals } from '@island-ride/core/protocol';
+import type { Page } from '@island-ride/core/protocol';
 import { atIslandTime, islandDay, iso } from '@island-ride/core/time';
 import {
   slotEnds,
@@ -7,7 +7,7 @@ import {
   type TourSlot,
 } from '@island-ride/core/tours';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
-import { type Db, mentions, notFound, type Tables } from '../../db';
+import { type Db, mentions, notFound, soonestFirst, type Tables } from '../../db';
 
 export type SlotRow = Selectable<Tables['tour_slots']>;
 export type TitledSlotRow = SlotRow & Pick<Tables['tours'], 'title' | 'island' | 'duration_min'>;
@@ -51,27 +51,15 @@ export async function readSlot(db: Db, id: string): Promise<TitledSlot> {
   );
 }
 
-/** Soonest first. The cursor is the last slot's start and its counter. */
-export async function listSlots(
+export function listSlots(
   db: Db,
   now: Date,
-  { id, search, from = islandDay(now), cursor, limit = PAGE_SIZE }: SlotsRequest & { id?: string },
+  { id, search, from = islandDay(now), ...page }: SlotsRequest & { id?: string },
 ): Promise<Page<TitledSlot>> {
-  if (cursor && !/^\d{1,14}-\d{1,15}$/.test(cursor)) {
-    throw refusals.INVALID_INPUT({ cause: 'cursor must come from the previous page' });
-  }
-  const [start = atIslandTime(from), seq = 0] = cursor ? cursor.split('-').map(Number) : [];
-  const rows = await titledSlots(db)
+  const matching = titledSlots(db)
     .where((eb) => eb.and({ tour_id: id }))
-    .where(sql<boolean>`(starts_at, tour_slots.seq) > (${new Date(start)}, ${seq})`)
-    .where(mentions(['title', 'island'], search))
-    .orderBy('starts_at')
-    .orderBy('tour_slots.seq')
-    .limit(limit + 1)
-    .execute();
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map(toTitledSlot),
-    nextCursor: last ? `${last.starts_at.getTime()}-${last.seq}` : null,
-  };
+    .where(mentions(['title', 'island'], search));
+  const slots = db.selectFrom(matching.as('slots')).selectAll();
+  const coming = page.cursor ? slots : slots.where('starts_at', '>=', atIslandTime(from));
+  return soonestFirst(coming, 'starts_at', page, toTitledSlot);
 }

@@ -41,7 +41,7 @@ export function CollectFare({ ride, fare }: { ride: Ride; fare: Money }): ReactN
       actions={<Slot name="driverTripActions" with={{ ride }} />}
       footer={
         <>
-          {tendered !== null && <ChangeDue change={changeDue(fare, tendered, tender.dollar)} />}
+          {tendered !== null && <ChangeDue change={changeDue(fare, tendered, tender.currency)} />}
           <PaymentSteps ride={ride} />
         </>
       }

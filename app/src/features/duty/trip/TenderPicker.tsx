@@ -1,4 +1,11 @@
-import { type Dollar, DOLLARS, likelyTenders, type Money, Price } from '@island-ride/core/money';
+import {
+  type Currency,
+  DOLLAR_SIGNS,
+  DOLLARS,
+  likelyTenders,
+  type Money,
+  Price,
+} from '@island-ride/core/money';
 import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
 import { Card, Chip, Choice, Field, Inline, Input, Text } from '../../../ui';
@@ -6,12 +13,12 @@ import { tripText } from './text';
 
 /** What the rider handed over, as it was tapped or typed. */
 interface Tender {
-  dollar: Dollar;
+  currency: Currency;
   amount: string;
   isTyped: boolean;
 }
 
-export const NO_TENDER: Tender = { dollar: 'US$', amount: '', isTyped: false };
+export const NO_TENDER: Tender = { currency: 'USD', amount: '', isTyped: false };
 
 /** Some decimal keypads have a comma and no point. */
 export function amountOf({ amount }: Tender): Money | null {
@@ -30,17 +37,17 @@ export function TenderPicker({ fare, tender, onChange }: Props): ReactNode {
   const text = useText(tripText);
   const isUnreadable = tender.amount !== '' && amountOf(tender) === null;
 
-  const notesIn = (dollar: Dollar): ReactNode[] =>
-    likelyTenders(fare, dollar)
+  const notesIn = (currency: Currency): ReactNode[] =>
+    likelyTenders(fare, currency)
       .map(String)
       .map((amount) => (
         <Chip
           key={amount}
           grow
           role="checkbox"
-          label={dollar + amount}
-          checked={!tender.isTyped && tender.dollar === dollar && tender.amount === amount}
-          onPress={() => onChange({ dollar, amount, isTyped: false })}
+          label={DOLLAR_SIGNS[currency] + amount}
+          checked={!tender.isTyped && tender.currency === currency && tender.amount === amount}
+          onPress={() => onChange({ currency, amount, isTyped: false })}
         />
       ));
 
@@ -49,9 +56,9 @@ export function TenderPicker({ fare, tender, onChange }: Props): ReactNode {
       <Text bold heading={2}>
         {text.handedOver}
       </Text>
-      <Inline wrap>{notesIn('EC$')}</Inline>
+      <Inline wrap>{notesIn('XCD')}</Inline>
       <Inline wrap>
-        {notesIn('US$')}
+        {notesIn('USD')}
         <Chip
           grow
           role="checkbox"
@@ -66,9 +73,9 @@ export function TenderPicker({ fare, tender, onChange }: Props): ReactNode {
             fill
             hideLabel
             label={text.currency}
-            options={DOLLARS.map((dollar) => ({ value: dollar, label: dollar }))}
-            value={tender.dollar}
-            onChange={(dollar) => onChange({ ...tender, dollar })}
+            options={DOLLARS}
+            value={tender.currency}
+            onChange={(currency) => onChange({ ...tender, currency })}
           />
           <Input
             autoFocus

@@ -1,15 +1,8 @@
-import { inXcd } from '@island-ride/core/fares';
-import { formatXcd, Price } from '@island-ride/core/money';
-import type { Currency } from '@island-ride/core/spreadsheets';
+import { type Currency, DOLLARS, formatXcd, inXcd, Price } from '@island-ride/core/money';
 import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
 import { Choice } from '../../../ui';
 import { tariffText } from './text';
-
-export const DOLLARS = [
-  { value: 'XCD', label: 'EC$' },
-  { value: 'USD', label: 'US$' },
-] as const;
 
 export function DollarChoice(props: {
   value: Currency;

@@ -1,13 +1,12 @@
 import {
-  Dollar,
   FareAmount,
   fareNamer,
-  inXcd,
   withFares,
   withoutFare,
   type Zone,
   type ZoneFare,
 } from '@island-ride/core/fares';
+import { Currency, inXcd } from '@island-ride/core/money';
 import { type } from 'arktype';
 import type { ReactNode } from 'react';
 import { commonText, useText } from '../../../i18n';
@@ -28,7 +27,7 @@ import { tariffText } from './text';
 const TypedFare = type({
   from: 'string > 0',
   to: 'string > 0',
-  currency: Dollar,
+  currency: Currency,
   amount: FareAmount,
   amountBack: type('string').pipe((typed) => typed && FareAmount(typed)),
 });

@@ -1,11 +1,11 @@
-import type { Currency, SheetProblem } from '@island-ride/core/spreadsheets';
+import { type Currency, DOLLARS } from '@island-ride/core/money';
+import type { SheetProblem } from '@island-ride/core/spreadsheets';
 import { type ReactNode, useState } from 'react';
 import { useClient } from '../../../api';
 import { useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import { ActionButton, Card, Dialog, Inline, Screen, Section, Text } from '../../../ui';
 import { PickSheetButton, SheetProblems } from '../../spreadsheets';
-import { DOLLARS } from './DollarChoice';
 import { importText } from './importText';
 
 export function ImportScreen(): ReactNode {

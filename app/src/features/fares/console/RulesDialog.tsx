@@ -1,4 +1,5 @@
-import { Dollar, GivenSurcharges, inXcd, MAX_PASSENGERS } from '@island-ride/core/fares';
+import { GivenSurcharges, MAX_PASSENGERS } from '@island-ride/core/fares';
+import { Currency, inXcd } from '@island-ride/core/money';
 import type { ReactNode } from 'react';
 import { commonText, useText } from '../../../i18n';
 import {
@@ -17,7 +18,7 @@ import { conversionHint, DollarChoice } from './DollarChoice';
 import type { Editor } from './draft';
 import { tariffText } from './text';
 
-const TypedRules = GivenSurcharges.merge({ active: 'boolean', currency: Dollar });
+const TypedRules = GivenSurcharges.merge({ active: 'boolean', currency: Currency });
 
 export function RulesDialog({
   editor,

@@ -1,5 +1,6 @@
 import { MAX_TIMETABLE_LINES, type NewCrossing, SHORE_OF } from '@island-ride/core/journeys';
 import type { Island } from '@island-ride/core/places';
+import { EVERY_DAY } from '@island-ride/core/time';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
@@ -22,8 +23,6 @@ import {
 } from '../../../ui';
 import { usePickPlace } from '../../places';
 import { crossingsText } from './text';
-
-const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
 interface DeparturesProps {
   form: Form<NewCrossing>;

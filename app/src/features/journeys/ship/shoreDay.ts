@@ -7,7 +7,7 @@ export interface ShoreDay extends ShipCall {
   passengers: number;
 }
 
-const KEY = 'shoreDay';
+const STORAGE_KEY = 'shoreDay';
 
 /** A visitor's port and all-aboard time. They are kept on the phone alone, and for that day. */
 class Ship {
@@ -16,7 +16,7 @@ class Ship {
   constructor(private readonly client: Client) {
     makeAutoObservable<this, 'day'>(this, { day: observableRef });
     void client.storage
-      .getItem(KEY)
+      .getItem(STORAGE_KEY)
       .then((saved) => saved && this.restore(JSON.parse(saved) as ShoreDay));
   }
 
@@ -26,12 +26,12 @@ class Ship {
 
   remember(day: ShoreDay): void {
     this.day = day;
-    void this.client.storage.setItem(KEY, JSON.stringify(day));
+    void this.client.storage.setItem(STORAGE_KEY, JSON.stringify(day));
   }
 
   forget(): void {
     this.day = null;
-    void this.client.storage.removeItem(KEY);
+    void this.client.storage.removeItem(STORAGE_KEY);
   }
 
   private restore(saved: ShoreDay): void {

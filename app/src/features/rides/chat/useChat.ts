@@ -12,7 +12,7 @@ export function useChat(ride: Ride): Pages<ChatMessage> {
   return messages;
 }
 
-const KEY = 'chatRead';
+const STORAGE_KEY = 'chatRead';
 /** More than the chats that one person can have open at once. */
 const REMEMBERED = 5;
 
@@ -22,7 +22,7 @@ class ReadMarks {
 
   constructor(private readonly client: Client) {
     makeAutoObservable(this);
-    void client.storage.getItem(KEY).then((saved) => saved && this.restore(saved));
+    void client.storage.getItem(STORAGE_KEY).then((saved) => saved && this.restore(saved));
   }
 
   /** The messages that came after the mark. */
@@ -34,7 +34,7 @@ class ReadMarks {
   markSeen({ id, rideId }: ChatMessage): void {
     const others = this.marks.filter((mark) => mark.rideId !== rideId);
     this.marks = [{ id, rideId }, ...others].slice(0, REMEMBERED);
-    void this.client.storage.setItem(KEY, JSON.stringify(this.marks));
+    void this.client.storage.setItem(STORAGE_KEY, JSON.stringify(this.marks));
   }
 
   private restore(saved: string): void {

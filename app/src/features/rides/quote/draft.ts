@@ -28,7 +28,7 @@ export function noteOf({ note, pickup, dropoff }: RideDraft): string {
   );
 }
 
-const KEY = 'rideDraft';
+const STORAGE_KEY = 'rideDraft';
 
 /** The draft is saved as it changes, so that it outlives a reload or a sign-in. */
 class Drafts {
@@ -37,13 +37,13 @@ class Drafts {
 
   constructor(private readonly client: Client) {
     makeAutoObservable(this, { draft: observableRef });
-    void client.storage.getItem(KEY).then((saved) => this.restore(saved));
+    void client.storage.getItem(STORAGE_KEY).then((saved) => this.restore(saved));
   }
 
   replace(draft: RideDraft | null): void {
     this.draft = draft;
     this.isRestored = true;
-    void this.client.storage.setItem(KEY, JSON.stringify(draft));
+    void this.client.storage.setItem(STORAGE_KEY, JSON.stringify(draft));
   }
 
   change(changes: Partial<RideDraft>): void {

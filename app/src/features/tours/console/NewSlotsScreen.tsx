@@ -1,5 +1,5 @@
 import { Refusal } from '@island-ride/core/protocol';
-import { DAY, islandDay, later, MINUTE } from '@island-ride/core/time';
+import { DAY, EVERY_DAY, islandDay, later, MINUTE } from '@island-ride/core/time';
 import { Series, seriesStarts } from '@island-ride/core/tours';
 import { type ReactNode, useState } from 'react';
 import { useClient, useNow, useShown } from '../../../api';
@@ -24,7 +24,6 @@ import {
 } from '../../../ui';
 import { consoleText } from './text';
 
-const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const PREVIEWED = 5;
 
 function Preview({ starts }: { starts: Date[] }): ReactNode {

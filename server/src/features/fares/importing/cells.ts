@@ -1,8 +1,8 @@
 import type { Zone } from '@island-ride/core/fares';
+import type { Currency } from '@island-ride/core/money';
 import {
   amountCell,
   type CellReader,
-  type Currency,
   CURRENCY_MARKS,
   currencyIn,
   spellingKey,

@@ -1,7 +1,7 @@
 import type { Zone } from '@island-ride/core/fares';
+import type { Currency } from '@island-ride/core/money';
 import {
   type CellReader,
-  type Currency,
   CURRENCY_MARKS,
   currencyIn,
   Unreadable,

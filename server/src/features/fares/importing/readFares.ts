@@ -1,13 +1,5 @@
-import {
-  FareAmount,
-  inXcd,
-  MAX_RATE,
-  pairOf,
-  type Zone,
-  type ZoneFare,
-} from '@island-ride/core/fares';
-import { formatXcd } from '@island-ride/core/money';
-import type { Currency } from '@island-ride/core/spreadsheets';
+import { FareAmount, MAX_RATE, pairOf, type Zone, type ZoneFare } from '@island-ride/core/fares';
+import { type Currency, formatXcd, inXcd } from '@island-ride/core/money';
 import { report, type Sheet } from '../../../spreadsheets';
 import { dollarNamedIn, type Entry, zoneCell } from './cells';
 import { readGrid } from './grid';

@@ -20,7 +20,7 @@ import { notify } from '../../notifications';
 import { acknowledgePayment } from '../../payments';
 import { exchangeStock } from '../products/stock';
 import { orderDeeds } from './deeds';
-import { statusNotice } from './notices';
+import { orderNotices } from './notices';
 import { consoleOrders, everyOrder, lockOrder, ordersOf } from './reading';
 import { announceOrder, updateOrder } from './writing';
 
@@ -36,7 +36,7 @@ async function setStatus(
 ): Promise<Order> {
   const history = json([...order.history, { status, at: iso(tx.now) }]);
   const moved = await updateOrder(tx, order, { ...fields, status, history });
-  await notify(tx, statusNotice(moved));
+  await notify(tx, orderNotices.newStatus(moved));
   return moved;
 }
 

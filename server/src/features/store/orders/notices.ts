@@ -77,18 +77,20 @@ function orderNotice({ id, userId }: Order, wording: Wording, important: boolean
   return { userId, wording, important, targetType: 'order', targetId: id };
 }
 
-export function statusNotice(order: Order): Notice {
-  const { status, fulfilment } = order;
-  const awaitsCustomer = status === 'ready' && fulfilment === 'pickup';
-  const important = status === 'placed' || status === 'cancelled' || awaitsCustomer;
-  return orderNotice(order, WORDINGS[status](order), important);
-}
+export const orderNotices = {
+  newStatus(order: Order): Notice {
+    const { status, fulfilment } = order;
+    const awaitsCustomer = status === 'ready' && fulfilment === 'pickup';
+    const important = status === 'placed' || status === 'cancelled' || awaitsCustomer;
+    return orderNotice(order, WORDINGS[status](order), important);
+  },
 
-export function editNotice(order: Order): Notice {
-  const total = formatXcd(order.total);
-  const wording = {
-    en: { title: 'Your order was changed', body: `Order ${order.reference} comes to ${total}.` },
-    es: { title: 'Tu pedido cambió', body: `El pedido ${order.reference} suma ${total}.` },
-  };
-  return orderNotice(order, wording, true);
-}
+  edited(order: Order): Notice {
+    const total = formatXcd(order.total);
+    const wording = {
+      en: { title: 'Your order was changed', body: `Order ${order.reference} comes to ${total}.` },
+      es: { title: 'Tu pedido cambió', body: `El pedido ${order.reference} suma ${total}.` },
+    };
+    return orderNotice(order, wording, true);
+  },
+};

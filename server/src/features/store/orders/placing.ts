@@ -26,7 +26,7 @@ import { notify } from '../../notifications';
 import { exchangeStock } from '../products/stock';
 import { searchWords } from '../searching';
 import { orderDeeds } from './deeds';
-import { editNotice, statusNotice } from './notices';
+import { orderNotices } from './notices';
 import { consoleOrders, customer, lockOrder, toOrder } from './reading';
 import { announceOrder, updateOrder } from './writing';
 
@@ -103,7 +103,7 @@ export async function placeOrder(tx: Change, id: string, request: TakenOrder): P
     .executeTakeFirstOrThrow();
   const order = toOrder(row);
   announceOrder(tx, order);
-  await notify(tx, statusNotice(order));
+  await notify(tx, orderNotices.newStatus(order));
   return order;
 }
 
@@ -138,7 +138,7 @@ export async function editOrder(
   if (before.paymentState === 'paid' && !paysAlike) throw storeRefusals.ORDER_ALREADY_PAID();
 
   if (!isDeepStrictEqual({ ...order, version: before.version }, before)) {
-    await notify(tx, editNotice(order));
+    await notify(tx, orderNotices.edited(order));
     await logChange(tx, operator, orderDeeds.edited(before, order));
   }
   return order;

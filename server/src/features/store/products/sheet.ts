@@ -99,7 +99,10 @@ export async function readProductSheet(file: Blob): Promise<ProductSheet> {
   return { ...table, sheet };
 }
 
-export async function exportProducts({ db, clock }: Services, language: Language): Promise<File> {
+export async function writeProductSheet(
+  { db, clock }: Services,
+  language: Language,
+): Promise<File> {
   const rows = await catalogue(db).orderBy('category').orderBy('name').execute();
   const columns = (Object.keys(COLUMNS) as (keyof ProductCells)[]).map(
     (field): ExportColumn<ProductCells> => ({

@@ -60,7 +60,7 @@ async function* inBatches(
   }
 }
 
-export async function exportRidesOf(db: Db, operator: Caller, days: Days): Promise<File> {
+export async function writeRideSheet(db: Db, operator: Caller, days: Days): Promise<File> {
   const [from, to] = days.from <= days.to ? [days.from, days.to] : [days.to, days.from];
   const inPeriod = sql<boolean>`${PICKUP_TIME} >= ${atIslandTime(from)}
     and ${PICKUP_TIME} < ${later(atIslandTime(to), DAY)}`;

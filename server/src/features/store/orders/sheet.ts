@@ -41,7 +41,7 @@ async function* inBatches(orders: OrderQuery): AsyncGenerator<Order[]> {
   }
 }
 
-export function exportOrders(
+export function writeOrderSheet(
   { db, clock }: Services,
   language: Language,
   filter: OrderFilter,
