@@ -20,7 +20,7 @@ export async function serveWebClient(http: FastifyInstance, root: string): Promi
       index: false,
       preCompressed: true,
       globIgnore: ['**/*.{br,gz}'],
-      setHeaders: (reply, path) => reply.header('cache-control', cacheRuleFor(path)),
+      setHeaders: (reply, path) => void reply.header('cache-control', cacheRuleFor(path)),
     });
     pages.get('/', (_request, reply) => reply.redirect('/app'));
     for (const page of ['/app', '/app/*']) {
