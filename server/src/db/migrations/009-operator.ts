@@ -6,4 +6,5 @@ alter table drivers
 create index on drivers (status, seq);
 create index on users (email text_pattern_ops);
 create index suspended_users on users (seq) where suspended_at is not null;
+create index on operator_log using gin ((summary::text) gin_trgm_ops) with (gin_pending_list_limit = 256);
 `;

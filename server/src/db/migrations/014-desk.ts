@@ -10,8 +10,8 @@ return regexp_replace(
 create function person_words(name text, phone text) returns text language sql immutable parallel safe
 return plain_words(name) || ' ' || ltrim(phone, '+') || ' ' || right(phone, 10) || ' ' || right(phone, 7);
 
-create index riders_by_words on users using gin (person_words(full_name, phone) gin_trgm_ops)
-  with (gin_pending_list_limit = 256);
+alter table users add column found_by text generated always as (person_words(full_name, phone)) stored;
+create index on users using gin (found_by gin_trgm_ops) with (gin_pending_list_limit = 256);
 create index passengers_by_words on rides
   using gin (person_words(passenger ->> 'fullName', passenger ->> 'phone') gin_trgm_ops)
   with (gin_pending_list_limit = 256) where passenger is not null;

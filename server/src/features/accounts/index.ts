@@ -2,7 +2,7 @@ export { once } from './idempotency';
 export { mailNow } from './mailNow';
 export { deleteAccount, exportAccount } from './personalData';
 export { startAccounts } from './routes';
-export { isPerson, isUser } from './searching';
+export { isUser } from './searching';
 export {
   editProfile,
   findOrCreateUser,

@@ -5,8 +5,9 @@ import { iso } from '@island-ride/core/time';
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
-import { type Db, json, mentions, newestFirst, type Tables } from '../../db';
+import { anywhere, type Db, json, newestFirst, type Tables } from '../../db';
 import { changed } from '../../realtime';
+import { concerns } from '../../searching';
 import type { LoggedChanges } from './tables';
 
 /**
@@ -70,7 +71,12 @@ function nameOf(user: 'operator' | 'person'): RawBuilder<string | null> {
   return sql`coalesce(nullif(${sql.table(user)}.full_name, ''), ${sql.table(user)}.email)`;
 }
 
-export function listLog(
+const SEARCHED = {
+  people: ['log.person_id', 'log.operator_id'],
+  hasWord: (word: string): RawBuilder<boolean> => sql`summary::text ilike ${anywhere(word)}`,
+};
+
+export async function listLog(
   db: Db,
   language: Language,
   request: SearchRequest,
@@ -81,7 +87,7 @@ export function listLog(
     .leftJoin('users as person', 'person.id', 'log.person_id')
     .select(['log.seq', 'summary', 'changes', 'at'])
     .select([nameOf('operator').as('operatorName'), nameOf('person').as('personName')])
-    .where(mentions(['summary', 'operator.full_name', 'person.full_name'], request.search));
+    .where(await concerns(db, SEARCHED, request.search));
   return newestFirst(query, 'log.seq', request, ({ seq, ...entry }) => ({
     ...entry,
     ...wordDeed(entry, language),

@@ -1,10 +1,11 @@
 import { nextPaymentState, type PaymentRecord } from '@island-ride/core/payments';
 import type { Page, SearchRequest } from '@island-ride/core/protocol';
 import { type Guest, tourRefusals } from '@island-ride/core/tours';
-import type { SelectQueryBuilder } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
 import { type Db, mentions, newestFirst, notFound, type Tables } from '../../db';
+import { concerns } from '../../searching';
 import { logChange } from '../audit';
 import { acknowledgePayment } from '../payments';
 import { type BookingRow, bookings, toBooking } from './reading';
@@ -42,14 +43,25 @@ export async function guestsOf(db: Db, slotId: string): Promise<Guest[]> {
   return rows.map(toGuest);
 }
 
-export function findGuests(
+/** A plain `false`, where no title has the word, leaves the search to the index of guests. */
+async function isInTitle(db: Db, word: string): Promise<RawBuilder<boolean>> {
+  const tours = await db
+    .selectFrom('tours')
+    .select('id')
+    .where(mentions(['title'], word))
+    .execute();
+  return tours.length > 0 ? sql`tour_id = any(${tours.map(({ id }) => id)})` : sql`false`;
+}
+
+export async function findGuests(
   db: Db,
   { search = '', refundDue, ...page }: SearchRequest & { refundDue?: boolean },
 ): Promise<Page<Guest>> {
   const among = refundDue ? guests(db).where('payment_state', '=', 'refund_due') : guests(db);
+  const hasWord = (word: string): Promise<RawBuilder<boolean>> => isInTitle(db, word);
   const found = REFERENCE.test(search)
     ? among.where('tour_bookings.seq', '=', Number(search.replace(/\D/g, '')))
-    : among.where(mentions(['full_name', 'phone', 'title'], search.replace(/[()-]/g, ' ')));
+    : among.where(await concerns(db, { people: ['tour_bookings.user_id'], hasWord }, search));
   return newestFirst(found, 'tour_bookings.seq', page, toGuest);
 }
 
