@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Point } from '@island-ride/core/places';
 import type { Browser, Page, Request } from 'playwright-core';
-import { ST_KITTS } from '../demo/places';
 import type { Person } from '../server/people';
 import { controlOn, signedInAs } from './browsing';
 import type { DemoIsland } from './island';
@@ -27,19 +27,24 @@ function isDrawn(): boolean {
   return (
     document.querySelector('[role=main]') !== null &&
     ![...waiting].some((element) => element.checkVisibility()) &&
-    [...document.images].every(({ complete }) => complete)
+    [...document.images].every(
+      (image) =>
+        image.complete ||
+        !image.checkVisibility() ||
+        image.getBoundingClientRect().top > innerHeight,
+    )
   );
 }
 
 export async function openDevice(
   browser: Browser,
   island: DemoIsland,
-  person?: Person,
+  { person, place }: { person?: Person; place: Point },
 ): Promise<Device> {
   const page = await browser.newPage({
     viewport: USUAL.viewport,
     permissions: ['geolocation'],
-    geolocation: { latitude: ST_KITTS.portZante.lat, longitude: ST_KITTS.portZante.lon },
+    geolocation: { latitude: place.lat, longitude: place.lon },
     serviceWorkers: 'block',
     reducedMotion: 'reduce',
     storageState: person && signedInAs(person, island.url),
@@ -55,13 +60,15 @@ export async function openDevice(
   page.on('response', (response) => unanswered.delete(response.request()));
   page.on('requestfailed', (request) => unanswered.delete(request));
 
+  const nextFrame = (): Promise<number> => page.evaluate(() => new Promise(requestAnimationFrame));
+
   /** Twice running, since an answer often sets off the next request. */
   async function settle(): Promise<void> {
     const deadline = performance.now() + PATIENCE;
     for (let calm = 0; calm < 2;) {
       if (performance.now() > deadline) throw new Error('The screen never finished loading');
       await sleep(40);
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await nextFrame();
       calm = (await page.evaluate(isDrawn)) && unanswered.size === 0 ? calm + 1 : 0;
     }
   }
@@ -80,14 +87,16 @@ export async function openDevice(
 
   let { language: spoken } = USUAL;
   async function change({ viewport, colorScheme, textSize, language }: View): Promise<void> {
+    // Chromium drops the news of a new scheme if the page renders before the next frame.
+    await page.emulateMedia({ colorScheme });
+    await nextFrame();
     if (language !== spoken) {
       spoken = language;
       if (person) await person.api.accounts.editProfile({ language });
-      else await go('sign-in').then(() => tap(LANGUAGE_NAMES[language]));
+      else await go('ride').then(() => tap(LANGUAGE_NAMES[language]));
       await page.locator(`html[lang=${language}]`).waitFor();
     }
     await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
     await page.evaluate((size) => {
       document.documentElement.style.fontSize = size;
       dispatchEvent(new Event('resize'));

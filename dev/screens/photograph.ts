@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Browser } from 'playwright-core';
+import { ST_KITTS } from '../demo/places';
 import { apiAt } from '../server/people';
 import { pictureName } from './contactSheet';
 import { openDevice } from './device';
@@ -10,16 +11,17 @@ import { USUAL, type View } from './views';
 
 /** A page with no state of its own, so that nothing of one shot stays open for the next. */
 const BLANK_PAGE = 'delete-account';
+const NO_TOASTS = '[data-sonner-toaster] { display: none }';
 
 /** Takes and checks one person's pictures. Prints each problem, and returns how many there were. */
 export async function photograph(
-  { shots, signIn }: Album,
+  { shots, signIn, place = ST_KITTS.portZante }: Album,
   studio: { browser: Browser; island: DemoIsland; views: View[]; folder: string },
 ): Promise<number> {
   const { browser, island, views, folder } = studio;
   const person = await signIn?.(island);
   const api = person?.api ?? apiAt(island.url);
-  const device = await openDevice(browser, island, person);
+  const device = await openDevice(browser, island, { person, place });
   const { page } = device;
   let count = 0;
 
@@ -34,7 +36,7 @@ export async function photograph(
         // With no account, changing the language means leaving the screen.
         if (!person) await device.show(view).then(() => bringUp(scene));
         await device.show(view);
-        await page.screenshot({ path: join(folder, pictureName(name, view)) });
+        await page.screenshot({ path: join(folder, pictureName(name, view)), style: NO_TOASTS });
         for (const check of view.checks)
           problems.push(...(await check(page)).map((problem) => `${view.name}: ${problem}`));
       }

@@ -1,7 +1,7 @@
 import type { ApiClient } from '@island-ride/core/api';
 import type { Point } from '@island-ride/core/places';
 import type { NewRide } from '@island-ride/core/rides';
-import { iso, SECOND } from '@island-ride/core/time';
+import { iso, MINUTE, SECOND } from '@island-ride/core/time';
 import { DEMO_ACCOUNTS } from '../demo/cast';
 import { ST_KITTS } from '../demo/places';
 import { book } from '../demo/stories/rides';
@@ -20,8 +20,9 @@ export async function stageRide(
   const rider = await signInAs(island, DEMO_ACCOUNTS.rider.email);
   const { api: driver } = await signInAs(island, DEMO_ACCOUNTS.driver.email);
   async function driveTo({ lat, lon }: Point): Promise<void> {
-    await island.pass(SECOND);
+    await island.pass(MINUTE);
     await driver.rides.sendFixes({ fixes: [{ lat, lon, at: iso(island.now()) }] });
+    await island.pass(10 * SECOND);
   }
 
   await driveTo(ST_KITTS.supermarket);

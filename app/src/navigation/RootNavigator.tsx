@@ -41,10 +41,10 @@ const stateFromLink: typeof getStateFromPath = (path, config) => {
   // A secret parameter follows a link's `#`, which only a phone hands to the navigator.
   const state = getStateFromPath(path.replace(/(\?.*)?#/, '?'), config);
   const opened = state?.routes[1];
-  const audience = SCREENS.find(({ name }) => name === opened?.name)?.audience;
-  if (!opened || audience !== 'operator') return state;
-  // The console lies under its pages, so that Back and the rail lead there after a reload.
-  return { ...state, routes: [{ name: 'Tabs', state: { routes: [{ name: 'Console' }] } }, opened] };
+  const screen = SCREENS.find(({ name }) => name === opened?.name);
+  const name = screen?.audience === 'operator' ? 'Console' : screen?.over;
+  if (!opened || !name) return state;
+  return { ...state, routes: [{ name: 'Tabs', state: { routes: [{ name }] } }, opened] };
 };
 
 function linksFor(serverUrl: string): LinkingOptions<ScreenParams> {

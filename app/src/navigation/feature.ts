@@ -28,6 +28,8 @@ interface Page<Props> {
   /** Under `/app` in a browser, and after the scheme in a deep link. Params must be strings. */
   path: string;
   audience: Audience;
+  /** The tab that Back leads to when a link opened it. An operator's page has the console. */
+  over?: TabName;
 }
 
 export interface Tab extends Page<object> {

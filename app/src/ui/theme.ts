@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsDark } from './display';
 
 const light = {
   background: '#FAF7F2',
@@ -60,7 +61,7 @@ export const typeScale = {
 } as const;
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useIsDark() ? dark : light;
 }
 
 /** Declares a component's styles once for both schemes, and returns the hook that picks one. */
@@ -72,6 +73,6 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     dark: StyleSheet.create(describe(dark)),
   };
   return function useStyles() {
-    return useColorScheme() === 'dark' ? sheets.dark : sheets.light;
+    return useIsDark() ? sheets.dark : sheets.light;
   };
 }

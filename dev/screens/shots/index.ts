@@ -1,4 +1,6 @@
+import type { Point } from '@island-ride/core/places';
 import { DEMO_ACCOUNTS } from '../../demo/cast';
+import { ST_KITTS } from '../../demo/places';
 import { type Person, type Running, signInAs } from '../../server/people';
 import type { Shots } from '../shot';
 import { driver } from './driver';
@@ -9,6 +11,8 @@ import { rider } from './rider';
 /** The shots that are taken on one person's device. */
 export interface Album {
   shots: Shots;
+  /** Where the device is, if not at Port Zante. */
+  place?: Point;
   signIn?: (server: Running) => Promise<Person>;
 }
 
@@ -20,7 +24,11 @@ async function newRider(server: Running): Promise<Person> {
 
 export const ALBUMS: Album[] = [
   { shots: rider, signIn: (server) => signInAs(server, DEMO_ACCOUNTS.rider.email) },
-  { shots: driver, signIn: (server) => signInAs(server, DEMO_ACCOUNTS.driver.email) },
+  {
+    shots: driver,
+    place: ST_KITTS.supermarket,
+    signIn: (server) => signInAs(server, DEMO_ACCOUNTS.driver.email),
+  },
   { shots: signedOut },
   { shots: withoutProfile, signIn: (server) => signInAs(server, 'newcomer@example.com') },
   { shots: withoutHistory, signIn: newRider },

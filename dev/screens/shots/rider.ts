@@ -43,7 +43,9 @@ export const rider: Shots = {
   Tour: at(tour),
   TourBooking: at(tourBooking),
   'TourBooking.cancel': at(tourBooking, 'Cancel booking'),
-  TourRide: at(async (api) => `${await tourBooking(api)}/ride`),
+  async TourRide(scene) {
+    await at(`${await tourBooking(scene.api)}/ride`, /^Pickup: /, /^Home, /)(scene);
+  },
   Store: at('store'),
   Product: at(product),
   async Cart(scene) {
@@ -60,7 +62,7 @@ export const rider: Shots = {
   Notifications: at('notifications'),
   Profile: at('profile'),
   EditProfile: at('profile/edit'),
-  NewSavedPlace: at('profile/places/new'),
+  NewSavedPlace: at('profile/places/new?lat=17.35&lon=-62.735&address=Cayon'),
   EditSavedPlace: at(ofFirst('profile/places/:id', (api) => api.accounts.places.list())),
   Vehicle: at('profile/vehicle'),
   Privacy: at('privacy'),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { radius } from '../../ui';
+import { radius, useIsDark } from '../../ui';
 
 const DAY = {
   sky: '#FDE9C8',
@@ -26,7 +26,7 @@ const NIGHT = {
 
 /** A minibus on the coast road, with Nevis across the water. */
 export function IslandScene(): ReactNode {
-  const paint = useColorScheme() === 'dark' ? NIGHT : DAY;
+  const paint = useIsDark() ? NIGHT : DAY;
   return (
     <View aria-hidden style={{ aspectRatio: 2, borderRadius: radius.lg, overflow: 'hidden' }}>
       <Svg width="100%" height="100%" viewBox="0 0 360 180">

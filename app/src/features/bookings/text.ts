@@ -9,6 +9,6 @@ export const bookingsText = translated({
   es: {
     title: 'Reservas',
     kind: 'Tipo de reserva',
-    segments: { rides: 'Viajes', tours: 'Excursiones', store: 'Pedidos' },
+    segments: { rides: 'Viajes', tours: 'Tours', store: 'Pedidos' },
   },
 });

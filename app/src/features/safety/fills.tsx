@@ -47,7 +47,7 @@ export function EndedRideSafety({ ride }: Props): ReactNode {
   const report = useReportButton(ride, 'ride');
   if (!canReport(ride)) return null;
   return (
-    <Inline>
+    <Inline wrap>
       <Button kind="plain" grow {...report} />
       <EmergencyButton ride={ride} />
     </Inline>

@@ -37,12 +37,19 @@ export const store: Feature = {
     Product: {
       component: lazyScreen(loadEveryday, 'ProductScreen'),
       path: 'products/:id',
+      over: 'Store',
       audience: 'visitor',
     },
-    Cart: { component: lazyScreen(loadEveryday, 'CartScreen'), path: 'cart', audience: 'visitor' },
+    Cart: {
+      component: lazyScreen(loadEveryday, 'CartScreen'),
+      path: 'cart',
+      over: 'Store',
+      audience: 'visitor',
+    },
     Order: {
       component: lazyScreen(loadEveryday, 'OrderScreen'),
       path: 'orders/:id',
+      over: 'Bookings',
       audience: 'account',
     },
     ConsoleProducts: consolePage('ProductsScreen', 'products'),

@@ -42,11 +42,13 @@ export const tours: Feature = {
     Tour: {
       component: lazyScreen(loadEveryday, 'TourScreen'),
       path: 'tours/:id',
+      over: 'Tours',
       audience: 'visitor',
     },
     TourBooking: {
       component: lazyScreen(loadEveryday, 'TourBookingScreen'),
       path: 'tour-bookings/:id',
+      over: 'Bookings',
       audience: 'account',
     },
     ConsoleTours: consolePage('ConsoleToursScreen', 'tours'),

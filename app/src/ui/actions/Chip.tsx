@@ -26,7 +26,7 @@ export function Chip({ label, onPress, icon, role = 'button', checked, grow }: P
       style={[styles.chip, checked && styles.checked, grow && styles.grow]}
     >
       {glyph && <Icon glyph={glyph} tone="primary" size={20} />}
-      <Text size="small" tone={checked ? 'primary' : 'text'} bold>
+      <Text size="small" tone={checked ? 'primary' : 'text'} bold center>
         {label}
       </Text>
     </Touchable>

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { height, makeStyles, radius } from '../theme';
+import { makeStyles, radius } from '../theme';
+import { DISC_SIZE } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export function Avatar({ name }: { name: string }): ReactNode {
   const styles = useStyles();
+  if (useIsLargeText()) return null;
   const initials = name.split(/\s+/, 2).map((word) => Array.from(word)[0]);
   return (
     <View aria-hidden style={styles.disc}>
@@ -17,8 +20,8 @@ export function Avatar({ name }: { name: string }): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   disc: {
-    width: height.touch,
-    height: height.touch,
+    width: DISC_SIZE,
+    height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -5,6 +5,8 @@ import { type Ink, radius, type Tone, useColors } from '../theme';
 
 export type Glyph = LucideIcon;
 
+export const DISC_SIZE = 44;
+
 /** Decoration. The words or the label beside it carry the meaning. */
 export function Icon({
   glyph: Drawing,
@@ -28,7 +30,7 @@ export function Icon({
 export function IconDisc({
   glyph,
   tone = 'primary',
-  size = 44,
+  size = DISC_SIZE,
 }: {
   glyph: Glyph;
   tone?: Tone;

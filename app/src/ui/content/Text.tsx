@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { type Ink, typeScale, useColors } from '../theme';
-import { useEnlargement } from './textSize';
+import { useEnlargement } from '../display';
 
 /** What is large already grows less, as in the systems' own apps, so that a word still fits a line. */
 const MOST: Partial<Record<keyof typeof typeScale, number>> = { title: 1.6, display: 1.5 };

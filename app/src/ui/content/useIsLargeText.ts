@@ -1,4 +1,4 @@
-import { useFontScale } from './textSize';
+import { useFontScale } from '../display';
 
 /** From here on, words need the whole width, and decoration gives way to them. */
 export function useIsLargeText(): boolean {

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
-import { useEnlargement } from '../content/textSize';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { useEnlargement } from '../display';
 import { height, makeStyles, radius, space, typeScale, useColors } from '../theme';
 
 export interface InputProps extends TextInputProps {
@@ -43,7 +43,13 @@ const useStyles = makeStyles((colors) => ({
     outlineColor: colors.primary,
     backgroundColor: colors.surface,
     color: colors.text,
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } }),
   },
-  multiline: { minHeight: 2 * height.touch, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 2 * height.touch,
+    textAlignVertical: 'top',
+    // It grows with its text, as it does on a phone.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useColorScheme } from 'react-native';
-import { useEnlargement } from '../content/textSize';
+import { useEnlargement, useIsDark } from '../display';
 import { height, radius, space, typeScale, useColors, WEB_FONT } from '../theme';
 import { Field } from './Field';
 import type { WhenPickerProps } from './when';
@@ -15,7 +14,7 @@ export function WhenPicker({
 }: WhenPickerProps): ReactNode {
   const colors = useColors();
   const fontSize = typeScale.body.fontSize * useEnlargement();
-  const colorScheme = useColorScheme();
+  const colorScheme = useIsDark() ? 'dark' : 'light';
   // While someone types, the browser reports an empty value or a year such as 0002.
   const [unfinished, setUnfinished] = useState<string | null>(null);
 

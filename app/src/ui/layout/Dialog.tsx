@@ -1,15 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText, useText } from '../../i18n';
 import { Button, type ButtonProps } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../content/Text';
 import { makeStyles, radius, space } from '../theme';
-import { SheetScroll } from './SheetScroll';
+import { HintedScroll } from './HintedScroll';
 import { Inline, Stack } from './Stack';
+import { useIsWide } from './useIsWide';
 
-/** Open for as long as it is rendered. */
+/** Open for as long as it is rendered. On a phone it is a sheet, within reach of the thumb. */
 export function Dialog({
   title,
   onClose,
@@ -20,12 +22,17 @@ export function Dialog({
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  const isWide = useIsWide();
+  const { top, bottom } = useSafeAreaInsets();
   const text = useText(commonText);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={styles.dialog}>
-          <SheetScroll contentContainerStyle={styles.content}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + space.xl }]}
+      >
+        <View style={[styles.dialog, isWide ? styles.centred : { paddingBottom: bottom }]}>
+          <HintedScroll contentContainerStyle={styles.content}>
             <Inline spread>
               <Text size="title" heading={2}>
                 {title}
@@ -33,7 +40,7 @@ export function Dialog({
               <IconButton icon={X} label={text.close} onPress={onClose} />
             </Inline>
             {children}
-          </SheetScroll>
+          </HintedScroll>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -72,16 +79,18 @@ const useStyles = makeStyles((colors) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
     backgroundColor: colors.scrim,
   },
   dialog: {
     width: '100%',
-    maxWidth: 460,
-    maxHeight: '86%',
-    borderRadius: radius.lg,
+    maxWidth: 480,
+    flexShrink: 1,
+    marginTop: 'auto',
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
     backgroundColor: colors.surface,
   },
+  centred: { maxHeight: '90%', marginBottom: 'auto', borderRadius: radius.lg },
   content: { padding: space.xl, gap: space.lg },
 }));

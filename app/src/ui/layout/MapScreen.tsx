@@ -7,7 +7,7 @@ import { useAnnouncement } from '../states/useAnnouncement';
 import { height, makeStyles, radius, space } from '../theme';
 import { BackButton, Banners, Page, TabActionsContext, useScreenInsets } from './chrome';
 import { MapView } from './MapView';
-import { SheetScroll } from './SheetScroll';
+import { HintedScroll } from './HintedScroll';
 import { Inline } from './Stack';
 import { useIsWide } from './useIsWide';
 
@@ -73,13 +73,13 @@ export function MapScreen({
           setSheetHeight((last) => Math.round(nativeEvent.layout.height) || last)
         }
       >
-        <SheetScroll tabIndex={0} contentContainerStyle={styles.content}>
+        <HintedScroll tabIndex={0} contentContainerStyle={styles.content}>
           <Banners />
           <Text size="title" heading={1} aria-live="polite">
             {title}
           </Text>
           {children}
-        </SheetScroll>
+        </HintedScroll>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
       <MapView {...map} inset={inset}>

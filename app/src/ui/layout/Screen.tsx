@@ -1,9 +1,11 @@
 import { type ReactNode, use } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../content/Text';
 import { height, makeStyles, space } from '../theme';
 import { BackButton, Banners, Page, TabActionsContext, useScreenInsets } from './chrome';
+import { HintedScroll } from './HintedScroll';
 import { Inline } from './Stack';
+import { useIsWide } from './useIsWide';
 
 interface Props {
   title: string;
@@ -28,6 +30,7 @@ export function Screen({
 }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useScreenInsets();
+  const isLaptop = useIsWide();
   const column = [styles.column, wide && styles.wide];
   return (
     <Page title={title} style={{ paddingTop: top, paddingBottom: footer ? 0 : bottom }}>
@@ -45,19 +48,21 @@ export function Screen({
         <Banners />
       </View>
       {scroll ? (
-        <ScrollView
+        <HintedScroll
           tabIndex={0}
-          keyboardShouldPersistTaps="handled"
+          ground="background"
           contentContainerStyle={[column, styles.content]}
         >
           {children}
-        </ScrollView>
+        </HintedScroll>
       ) : (
         <View style={[column, styles.fill]}>{children}</View>
       )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
-          <View style={[column, styles.actions]}>{footer}</View>
+          <View style={column}>
+            <View style={[styles.actions, wide && isLaptop && styles.corner]}>{footer}</View>
+          </View>
         </View>
       )}
     </Page>
@@ -73,4 +78,5 @@ const useStyles = makeStyles((colors) => ({
   content: { flexGrow: 1, gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
   footer: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
   actions: { paddingVertical: space.md, gap: space.sm },
+  corner: { alignSelf: 'flex-end', width: '42%' },
 }));

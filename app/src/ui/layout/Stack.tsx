@@ -39,7 +39,7 @@ export function Inline({
       {...props}
       style={[
         { flexDirection: 'row' },
-        wrap && { flexWrap: 'wrap' },
+        wrap && { flexWrap: 'wrap', maxWidth: '100%' },
         spread && { justifyContent: 'space-between' },
         style,
       ]}

@@ -5,7 +5,9 @@ import { Touchable } from '../actions/Touchable';
 import { Fact } from '../content/Fact';
 import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
+import { useIsLargeText } from '../content/useIsLargeText';
 import { Card } from '../layout/Card';
+import { Inline, Stack } from '../layout/Stack';
 import { useIsWide } from '../layout/useIsWide';
 import { height, makeStyles, radius, space } from '../theme';
 import { PagedList, type PagedListProps } from './PagedList';
@@ -68,9 +70,15 @@ function RecordRow<Item>({ item, columns, open }: RecordProps<Item>): ReactNode 
 }
 
 function RecordCard<Item>({ item, columns: [name, ...facts], open }: RecordProps<Item>): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
-      <Cell value={name?.cell(item)} isName />
+      <Inline>
+        <Stack grow>
+          <Cell value={name?.cell(item)} isName />
+        </Stack>
+        {open && !isLargeText && <Icon glyph={ChevronRight} tone="muted" size={CHEVRON_SIZE} />}
+      </Inline>
       <View style={{ gap: space.xs }}>
         {facts.map(({ title, cell }) => (
           <Fact key={title} label={title}>
@@ -103,10 +111,12 @@ export function Table<Item>({ columns, open, header, ...list }: Props<Item>): Re
       {...list}
       gap={isWide ? 0 : undefined}
       header={
-        <>
-          {header}
-          {titles}
-        </>
+        Boolean(header ?? titles) && (
+          <>
+            {header}
+            {titles}
+          </>
+        )
       }
     >
       {(item) => <Record item={item} columns={columns} open={open} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Toaster } from 'sonner';
-import { useEnlargement } from '../content/textSize';
+import { useEnlargement } from '../display';
 import { height, radius, typeScale, useColors, WEB_FONT } from '../theme';
 
 export { toast } from 'sonner';

@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { useIsDark } from '../../../ui';
 
 const light = {
   sea: '#8FCDE3',
@@ -57,5 +57,5 @@ export function inGrey(palette: Palette): Palette {
 }
 
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useIsDark() ? dark : light;
 }

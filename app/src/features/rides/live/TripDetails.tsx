@@ -1,7 +1,7 @@
 import Route from 'lucide-react-native/icons/route';
 import { type ReactNode, useState } from 'react';
 import { commonText, useText } from '../../../i18n';
-import { Dialog, IconDisc, Row, usePriceText } from '../../../ui';
+import { Dialog, Row, usePriceText } from '../../../ui';
 import type { RideWithEnds } from '../ride/hasEnds';
 import { RideFacts } from '../ride/RideFacts';
 import { rideText } from '../ride/text';
@@ -15,7 +15,8 @@ export function TripDetails({ ride }: { ride: RideWithEnds }): ReactNode {
   return (
     <>
       <Row
-        leading={<IconDisc glyph={Route} tone="muted" size={48} />}
+        icon={Route}
+        tone="muted"
         title={text.to(ride.dropoff.address)}
         detail={`${priceText(ride.fareEstimate)} · ${common.paymentMethod[ride.paymentMethod]}`}
         onPress={() => setOpen(true)}

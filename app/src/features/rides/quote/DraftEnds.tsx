@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
-import { Button, Inline, Stack } from '../../../ui';
+import { Button, Inline, Stack, useIsLargeText } from '../../../ui';
 import { type PickedPlace, usePickPlace } from '../../places';
 import { type End, EndLine, ENDS } from '../ride/TripEnds';
 import { type RideDraft, useDrafts } from './draft';
@@ -11,6 +11,7 @@ export function DraftEnds({ draft }: { draft: RideDraft }): ReactNode {
   const text = useText(quoteText);
   const drafts = useDrafts();
   const pick = usePickPlace();
+  const Line = useIsLargeText() ? Stack : Inline;
 
   function change(end: End, pin?: PickedPlace): void {
     pick({
@@ -26,7 +27,7 @@ export function DraftEnds({ draft }: { draft: RideDraft }): ReactNode {
       {ENDS.map((end) => {
         const place = draft[end];
         return (
-          <Inline key={end} gap="md">
+          <Line key={end} gap="md">
             <EndLine
               end={end}
               place={place}
@@ -41,7 +42,7 @@ export function DraftEnds({ draft }: { draft: RideDraft }): ReactNode {
                 onPress={() => change(end, place)}
               />
             )}
-          </Inline>
+          </Line>
         );
       })}
     </Stack>

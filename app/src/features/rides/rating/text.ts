@@ -13,7 +13,7 @@ export const ratingText = translated({
   },
   es: {
     title: 'Calificar y pagar',
-    yourRating: 'Tu calificación',
+    yourRating: 'Tus estrellas',
     howWasIt: '¿Qué tal tu viaje?',
     verdicts: ['Toca una estrella', 'Muy mal', 'Mal', 'Regular', 'Bien', 'Excelente'],
     comment: 'Comentario (opcional)',

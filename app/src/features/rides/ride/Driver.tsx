@@ -9,6 +9,7 @@ import { rideText } from './text';
 export function DriverRow({ driver, detail }: { driver: RideDriver; detail?: string }): ReactNode {
   const text = useText(rideText);
   const average = driver.ratingAvg.toFixed(1);
+  const unbrokenPlate = driver.vehiclePlate.replaceAll(' ', '\u00A0');
   const rating = driver.ratingCount > 0 && (
     <Inline gap="xs" accessible role="img" aria-label={text.rated(average)}>
       <Icon glyph={Star} tone="primary" size={18} filled />
@@ -19,7 +20,7 @@ export function DriverRow({ driver, detail }: { driver: RideDriver; detail?: str
     <Row
       leading={<Avatar name={driver.fullName} />}
       title={driver.fullName}
-      detail={detail ?? `${driver.vehicleMake} · ${driver.vehiclePlate}`}
+      detail={detail ?? `${driver.vehicleMake} · ${unbrokenPlate}`}
       trailing={rating}
     />
   );

@@ -64,7 +64,7 @@ export function TripEnds(trip: Record<End, Props['place']>): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
   rail: { alignSelf: 'stretch', alignItems: 'center', gap: 3 },
   gap: { flex: 1, width: 2 },
   thread: { backgroundColor: colors.inputBorder },

@@ -2,6 +2,7 @@ import type { DayFigures } from '@island-ride/core/desk';
 import { sum } from '@island-ride/core/money';
 import { atIslandTime, MINUTE } from '@island-ride/core/time';
 import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useRead } from '../../../../api';
 import { useDates, useText } from '../../../../i18n';
 import {
@@ -13,6 +14,7 @@ import {
   Screen,
   Stack,
   Text,
+  useFontScale,
   usePriceText,
 } from '../../../../ui';
 import { deskText } from '../text';
@@ -21,6 +23,7 @@ import { recordsText } from './text';
 
 const PERIODS = [7, 30, 90];
 const COUNTS = ['completed', 'unmatched'] as const;
+const NARROWEST_TABLE = 320;
 const SHARES = [3, 2, 3, 4];
 
 function Totals({ days }: { days: DayFigures[] }): ReactNode {
@@ -73,16 +76,19 @@ function DayTable({ days }: { days: DayFigures[] }): ReactNode {
   const text = useText(recordsText);
   const dates = useDates();
   const priceText = usePriceText();
+  const minWidth = NARROWEST_TABLE * useFontScale();
   return (
-    <Stack role="table" gap="md">
-      <TableRow isHeader cells={[text.day, text.completed, text.unmatched, text.takings]} />
-      {[...days].reverse().map(({ day, completed, unmatched, takings }) => (
-        <TableRow
-          key={day}
-          cells={[dates.day(atIslandTime(day)), completed, unmatched, priceText(takings)]}
-        />
-      ))}
-    </Stack>
+    <ScrollView horizontal tabIndex={0} contentContainerStyle={{ width: '100%', minWidth }}>
+      <Stack role="table" gap="md" grow>
+        <TableRow isHeader cells={[text.day, text.completed, text.unmatched, text.takings]} />
+        {[...days].reverse().map(({ day, completed, unmatched, takings }) => (
+          <TableRow
+            key={day}
+            cells={[dates.day(atIslandTime(day)), completed, unmatched, priceText(takings)]}
+          />
+        ))}
+      </Stack>
+    </ScrollView>
   );
 }
 

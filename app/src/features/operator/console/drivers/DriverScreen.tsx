@@ -89,7 +89,7 @@ function DriverRecord({ driver, remove }: { driver: ListedDriver; remove: Remove
         />
       </Card>
       <ActionButton
-        kind="plain"
+        kind="danger"
         icon={Trash}
         label={text.delete.label}
         confirm={text.delete}

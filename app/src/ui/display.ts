@@ -1,4 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+export function useIsDark(): boolean {
+  return useColorScheme() === 'dark';
+}
 
 /** How much larger than usual this person has set their text. */
 export function useFontScale(): number {

@@ -1,12 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { Icon } from '../content/Icon';
-import { makeStyles, radius, space } from '../theme';
+import { space, useColors } from '../theme';
 
-/** A sheet can end between two rows and look complete, so an arrow shows while there is more below. */
-export function SheetScroll(props: ScrollViewProps): ReactNode {
-  const styles = useStyles();
+interface Props extends ScrollViewProps {
+  ground?: 'surface' | 'background';
+}
+
+/** A page can end between two rows and look complete, so an arrow shows while there is more below. */
+export function HintedScroll({ ground = 'surface', ...props }: Props): ReactNode {
+  const color = useColors()[ground];
   const [hasMore, setHasMore] = useState(false);
   const extent = useRef({ whole: 0, shown: 0, passed: 0 });
 
@@ -27,8 +31,8 @@ export function SheetScroll(props: ScrollViewProps): ReactNode {
       />
       <View style={styles.edge}>
         {hasMore && (
-          <View style={styles.arrow}>
-            <Icon glyph={ChevronDown} tone="primary" size={20} />
+          <View style={[styles.fade, { boxShadow: `inset 0 -42px 14px -18px ${color}` }]}>
+            <Icon glyph={ChevronDown} tone="primary" />
           </View>
         )}
       </View>
@@ -36,17 +40,15 @@ export function SheetScroll(props: ScrollViewProps): ReactNode {
   );
 }
 
-const useStyles = makeStyles((colors) => ({
-  edge: { alignItems: 'center', zIndex: 1, pointerEvents: 'none' },
-  arrow: {
+const styles = StyleSheet.create({
+  edge: { zIndex: 1, pointerEvents: 'none' },
+  fade: {
     position: 'absolute',
-    bottom: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: 2,
-    borderRadius: radius.round,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-    boxShadow: `0 2px 8px ${colors.shadow}`,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    height: space.huge,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
   },
-}));
+});
