@@ -39,6 +39,15 @@ module.exports = {
     ),
     wall('only-tests-and-bench-import-dev', { pathNot: '^(dev|tests|bench)/' }, { path: '^dev/' }),
     wall('nothing-imports-tests', { pathNot: '^tests/' }, { path: '^tests/' }),
+    wall('nothing-imports-bench', { pathNot: '^bench/' }, { path: '^bench/' }),
+    wall(
+      'only-the-wiring-imports-features',
+      {
+        path: '^(app|server)/src/',
+        pathNot: '/src/(features/|navigation/|(createApp|createServer|addOperator)\\.)',
+      },
+      { path: '^(app|server)/src/features/' },
+    ),
     wall(
       'only-entry-points-import-adapters',
       { path: '^(app|server)/src/', pathNot: '/src/(adapters/|main\\.|addOperator\\.)' },
