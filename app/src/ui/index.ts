@@ -35,6 +35,7 @@ export { WeekdayChoice } from './forms/WeekdayChoice';
 export { WhenPicker } from './forms/WhenPicker';
 export { Card } from './layout/Card';
 export { BannersContext, TabActionsContext } from './layout/chrome';
+export { Columns } from './layout/Columns';
 export { ConfirmDialog, Dialog } from './layout/Dialog';
 export { MapScreen } from './layout/MapScreen';
 export { MapView } from './layout/MapView';

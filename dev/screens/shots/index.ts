@@ -31,6 +31,6 @@ export const ALBUMS: Album[] = [
   },
   { shots: signedOut },
   { shots: withoutProfile, signIn: (server) => signInAs(server, 'newcomer@example.com') },
-  { shots: withoutHistory, signIn: newRider },
+  { shots: withoutHistory, place: ST_KITTS.brimstoneHill, signIn: newRider },
   { shots: operator, signIn: (server) => signInAs(server, DEMO_ACCOUNTS.operator.email) },
 ];

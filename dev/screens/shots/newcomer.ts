@@ -21,4 +21,5 @@ export const withoutHistory: Shots = {
   'Bookings.empty': at('bookings'),
   'Notifications.empty': at('notifications'),
   'Cart.empty': at('cart'),
+  'Home.ashore': at('ride', 'Here on a cruise?', 'Save'),
 };

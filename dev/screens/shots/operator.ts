@@ -1,3 +1,5 @@
+import { HOUR, iso, later } from '@island-ride/core/time';
+import { DEMO_VEHICLE } from '../../demo/cast';
 import { setSampleTariff } from '../../demo/sampleTariff';
 import { at, firstOf, ofFirst, type Shot, type Shots } from '../shot';
 import { stageRide } from '../stagedRide';
@@ -32,7 +34,14 @@ export const operator: Shots = {
   ConsoleFigures: at('console/figures'),
   ConsoleClosures: at('console/storm'),
   ConsoleNewClosure: at('console/storm/new'),
-  ConsoleEmergencies: at('console/emergencies'),
+  async ConsoleEmergencies(scene) {
+    const { id, rider } = await stageRide(scene, 'start');
+    await rider.safety.emergencies.raise({ id });
+    const { emergencies } = scene.api.safety;
+    const raised = await firstOf(emergencies.list({ open: true }));
+    scene.afterwards(() => emergencies.resolve({ id: raised.id }));
+    await scene.go('console/emergencies');
+  },
   ConsoleReports: at('console/reports'),
   ConsoleDrivers: at('console/drivers'),
   ConsoleNewDriver: at('console/drivers/new'),
@@ -77,4 +86,18 @@ export const operator: Shots = {
   ConsoleTariffZone: tariff('/zone?id=frigate'),
   ConsoleTariffImport: tariff('/import'),
   ConsoleTariffReview: tariff('/review'),
+  async 'Console.six-tabs'({ api, go }) {
+    await api.drivers.register({ ...DEMO_VEHICLE, vehiclePlate: 'T 100' });
+    await api.operator.drivers.approve({ userId: (await api.accounts.me()).id });
+    await go('console');
+  },
+  async 'Home.storm'({ api, island, go }) {
+    await api.desk.storm.close({
+      islands: ['St Kitts'],
+      startsAt: iso(island.now()),
+      endsAt: iso(later(island.now(), 6 * HOUR)),
+      message: 'A hurricane warning is in force. Stay indoors.',
+    });
+    await go('ride');
+  },
 };

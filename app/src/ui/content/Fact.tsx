@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Inline } from '../layout/Stack';
 import { Text } from './Text';
 
@@ -18,13 +19,15 @@ export function Fact({
       <Text size={size} tone={strong ? 'text' : 'muted'} bold={strong}>
         {label}
       </Text>
-      {typeof children === 'object' ? (
-        children
-      ) : (
-        <Text size={size} bold={strong}>
-          {children}
-        </Text>
-      )}
+      <View style={{ marginLeft: 'auto', maxWidth: '100%' }}>
+        {typeof children === 'object' ? (
+          children
+        ) : (
+          <Text size={size} bold={strong} style={{ textAlign: 'right' }}>
+            {children}
+          </Text>
+        )}
+      </View>
     </Inline>
   );
 }

@@ -3,9 +3,8 @@ import { Currency, inXcd } from '@island-ride/core/money';
 import type { ReactNode } from 'react';
 import { commonText, useText } from '../../../i18n';
 import {
+  Columns,
   Dialog,
-  Inline,
-  Stack,
   Stepper,
   SubmitButton,
   TextField,
@@ -44,14 +43,10 @@ export function RulesDialog({
     <Dialog title={text.rules} onClose={onClose}>
       <Toggle label={text.active} {...useField(form, 'active')} />
       <TextField form={form} name="nightPercent" kind="count" label={text.nightPercent} />
-      <Inline wrap>
-        <Stack grow style={{ minWidth: 136 }}>
-          <WhenPicker mode="time" label={text.nightFrom} {...useField(form, 'nightFrom')} />
-        </Stack>
-        <Stack grow style={{ minWidth: 136 }}>
-          <WhenPicker mode="time" label={text.nightUntil} {...useField(form, 'nightUntil')} />
-        </Stack>
-      </Inline>
+      <Columns width={136}>
+        <WhenPicker mode="time" label={text.nightFrom} {...useField(form, 'nightFrom')} />
+        <WhenPicker mode="time" label={text.nightUntil} {...useField(form, 'nightUntil')} />
+      </Columns>
       <Stepper
         label={text.includedPassengers}
         max={MAX_PASSENGERS}

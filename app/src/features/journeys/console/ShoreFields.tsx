@@ -18,6 +18,7 @@ import {
   Section,
   Stack,
   useField,
+  useFontScale,
   WeekdayChoice,
   WhenPicker,
 } from '../../../ui';
@@ -34,11 +35,12 @@ function DeparturesFields({ form, name, onRemove }: DeparturesProps): ReactNode 
   const text = useText(crossingsText);
   const { value: times, onChange, error } = useField(form, `${name}.times`);
   const [next, setNext] = useState('09:00');
+  const minWidth = 140 * useFontScale();
   return (
     <Card>
       <WeekdayChoice label={text.days} {...useField(form, `${name}.weekdays`)} />
       <Inline wrap align="flex-end">
-        <Stack grow style={{ minWidth: 140 }}>
+        <Stack grow style={{ minWidth }}>
           <WhenPicker mode="time" label={text.newTime} value={next} onChange={setNext} />
         </Stack>
         <Button

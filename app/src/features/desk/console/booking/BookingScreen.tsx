@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../../../navigation';
 import {
   Button,
   Choice,
+  Columns,
   Loaded,
   PaymentChoice,
   Screen,
@@ -21,7 +22,6 @@ import {
 } from '../../../../ui';
 import { DropoffMarker, InlineMap, PickupMarker } from '../../../places';
 import { PickupTimeFields, rideText, usePickupTime, useRide } from '../../../rides';
-import { Columns } from '../Columns';
 import { deskText } from '../text';
 import { CallerFields, LastRide } from './CallerFields';
 import { PlaceField } from './PlaceField';

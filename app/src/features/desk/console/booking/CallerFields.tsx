@@ -3,8 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useDates, useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
-import { Banner, Button, TextField } from '../../../../ui';
-import { Columns } from '../Columns';
+import { Banner, Button, Columns, TextField } from '../../../../ui';
 import { bookingText } from './text';
 import type { CallForm } from './useCallForm';
 

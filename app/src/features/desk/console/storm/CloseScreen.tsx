@@ -8,6 +8,7 @@ import { useNavigator } from '../../../../navigation';
 import {
   ActionButton,
   Choice,
+  Columns,
   Screen,
   SubmitButton,
   TextField,
@@ -15,7 +16,6 @@ import {
   useForm,
   WhenPicker,
 } from '../../../../ui';
-import { Columns } from '../Columns';
 import { PreviewDialog, type Proposal } from './PreviewDialog';
 import { stormText } from './text';
 
