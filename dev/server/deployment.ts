@@ -14,7 +14,7 @@ const ROOT = new URL('../..', import.meta.url);
 type Environment = Record<string, string>;
 
 /** What `npm run build` made, running as `npm start` runs it. */
-export interface BuiltServer {
+interface BuiltServer {
   url: string;
   port: number;
   process: ChildProcess;

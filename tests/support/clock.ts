@@ -1,5 +1,5 @@
 /** A Monday, 10:00 on the islands. */
-export const START = Date.parse('2027-01-11T14:00:00Z');
+const START = Date.parse('2027-01-11T14:00:00Z');
 
 /**
  * One clock for the server and the phones. It stands still unless `ticking`, which tests through

@@ -1,6 +1,6 @@
 import { FRIGATE_BAY, PORT_ZANTE } from './places';
 
-export const CALLER = { fullName: 'Ivy Pemberton', phone: '465-2521' };
+const CALLER = { fullName: 'Ivy Pemberton', phone: '465-2521' };
 
 /** Books at the desk, at the price of a fresh quote. */
 export async function bookForCaller(world, details, options) {

@@ -36,7 +36,7 @@ export { WhenPicker } from './forms/WhenPicker';
 export { Card } from './layout/Card';
 export { BannersContext, TabActionsContext } from './layout/chrome';
 export { Columns } from './layout/Columns';
-export { ConfirmDialog, Dialog } from './layout/Dialog';
+export { Dialog } from './layout/Dialog';
 export { MapScreen } from './layout/MapScreen';
 export { MapView } from './layout/MapView';
 export { Screen } from './layout/Screen';

@@ -5,7 +5,7 @@ import { type Contract, contract } from './contract';
 /** Every answer carries the server's clock in this header, in milliseconds. */
 export const SERVER_TIME_HEADER = 'server-time';
 
-export const RefusalBody = type({
+const RefusalBody = type({
   code: 'string',
   message: 'string',
   'data?': 'Record<string, unknown>',

@@ -5,8 +5,8 @@ import { DAY, earlier, millis, MINUTE, type Moment } from '../time';
 import { closureRefusals } from './refusals';
 
 export const MAX_CLOSURES = 20;
-export const MAX_CLOSURE_DAYS = 90;
-export const MAX_CLOSURE_MESSAGE = 200;
+const MAX_CLOSURE_DAYS = 90;
+const MAX_CLOSURE_MESSAGE = 200;
 /** About when a storm's track becomes certain. Until then, only a booking for that time is told. */
 const ANNOUNCED_AHEAD = 3 * DAY;
 
@@ -29,7 +29,7 @@ export const ClosurePlan = type({
 });
 export type ClosurePlan = typeof ClosurePlan.infer;
 
-export const ClosureMessage = requiredText(MAX_CLOSURE_MESSAGE);
+const ClosureMessage = requiredText(MAX_CLOSURE_MESSAGE);
 export const NewClosure = ClosurePlan.merge({ message: ClosureMessage });
 export type NewClosure = typeof NewClosure.infer;
 

@@ -12,7 +12,7 @@ export interface FinalFare {
 }
 
 /** The most that a ride can cost. */
-export function fareCap(estimate: Money): Money {
+function fareCap(estimate: Money): Money {
   return Big(estimate).times(CAP_FACTOR).toFixed(2, Big.roundDown);
 }
 

@@ -13,7 +13,7 @@ export type Point = typeof Point.infer;
 export const Place = Point.merge({ address: 'string' });
 export type Place = typeof Place.infer;
 
-export const Address = requiredText(200);
+const Address = requiredText(200);
 
 /** A place as a person gives it. */
 export const ChosenPlace = Point.merge({ address: Address });

@@ -3,7 +3,7 @@ import type { Point } from '../places';
 import { DAY, later, millis, MINUTE, type Moment, SECOND } from '../time';
 import { rideRefusals } from './refusals';
 
-export const MATCHING_TIME = 120 * SECOND;
+const MATCHING_TIME = 120 * SECOND;
 export const OFFER_TIME = 20 * SECOND;
 
 export const MAX_SCHEDULED_RIDES = 20;

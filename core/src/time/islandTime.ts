@@ -1,7 +1,7 @@
 import { DAY, earlier, HOUR, later, type Moment } from './durations';
 
 /** The islands keep UTC−4 all year, so no time-zone database is needed. */
-export const ISLAND_UTC_OFFSET = -4 * HOUR;
+const ISLAND_UTC_OFFSET = -4 * HOUR;
 
 /** A date whose UTC fields read as a clock on the islands does. */
 export function islandWallClock(moment: Moment): Date {

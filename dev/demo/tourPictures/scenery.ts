@@ -95,7 +95,7 @@ export function volcano(light: string, shade: string): string {
   );
 }
 
-export function frond(colour: string): string {
+function frond(colour: string): string {
   const leaflets = repeat(17, (index) => {
     const along = (index + 1) / 17;
     const [x, y] = [along * 230, -150 * along + 190 * along ** 2];

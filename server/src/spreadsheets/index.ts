@@ -1,3 +1,3 @@
-export { readCell, readSheet, report, type Sheet, type SheetRow } from './sheet';
+export { readCell, readSheet, report, type Sheet } from './sheet';
 export { type Columns, hasColumns, readTable, type SheetRecord, type SheetTable } from './table';
 export { column, type ExportColumn, writeSheet } from './writing';

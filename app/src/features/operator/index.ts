@@ -3,7 +3,7 @@ import { consolePages, type Feature, lazyScreen } from '../../navigation';
 import { useAttentionCount } from './attention';
 import { AttentionWatcher } from './AttentionWatcher';
 
-export { type AttentionItem, useAttention } from './attention';
+export { useAttention } from './attention';
 export { type Remove, unlessGone, useRemoval } from './removal';
 
 declare module '../../navigation/feature' {

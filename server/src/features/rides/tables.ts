@@ -4,7 +4,7 @@ import type { Island, Place } from '@island-ride/core/places';
 import type { Party, RideStatus } from '@island-ride/core/rides';
 import type { Generated, GeneratedAlways, Selectable } from 'kysely';
 
-export interface RidesTable {
+interface RidesTable {
   id: Generated<string>;
   seq: GeneratedAlways<number>;
   version: Generated<number>;
@@ -54,8 +54,7 @@ export type RideRow = Selectable<RidesTable>;
 /** A ride that has not ended. A constraint keeps both its ends in place. */
 export type OpenRideRow = RideRow & { pickup: Place; dropoff: Place };
 
-export type AssignmentState =
-  'offered' | 'accepted' | 'declined' | 'timed_out' | 'withdrawn' | 'finished';
+type AssignmentState = 'offered' | 'accepted' | 'declined' | 'timed_out' | 'withdrawn' | 'finished';
 
 declare module '../../db/tables' {
   interface Tables {
