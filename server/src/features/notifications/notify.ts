@@ -27,19 +27,21 @@ export async function notify(tx: Change, ...notices: Notice[]): Promise<void> {
   const addressed = notices.filter((notice) => notice.userId !== null);
   if (addressed.length === 0) return;
 
+  // PostgreSQL takes any JSON list for 100 rows, and for that many would read every user and
+  // session. A subquery with a LIMIT is looked up row by row.
   const { rows: deliveries } = await sql<{ step: string }>`
     with notice as (
       select gen_random_uuid() as id, given.*, given.wording -> users.language as words,
-        exists (select from sessions where user_id = users.id and push_token is not null) as has_push
+        (select true from sessions where user_id = "userId" and push_token is not null limit 1) as has_push
       from jsonb_to_recordset(${json(addressed)}) as given(
         "userId" uuid, wording jsonb, about uuid, "targetType" text, "targetId" uuid,
         prospective boolean, channel text, important boolean, "expiresAt" timestamptz)
-      join users on users.id = given."userId"
+      cross join lateral (select language from users where id = "userId" limit 1) users
     ), stored as (
       insert into notifications (id, user_id, about_user_id, title, body, target_type, target_id,
         prospective, channel, mail_if_unpushed, expires_at, created_at)
       select id, "userId", about, words ->> 'title', words ->> 'body', "targetType", "targetId",
-        prospective is true, coalesce(channel, 'bookings'), important is true and has_push,
+        prospective is true, coalesce(channel, 'bookings'), (important and has_push) is true,
         "expiresAt", ${tx.now}
       from notice
     )

@@ -38,6 +38,7 @@ export async function claimDue(
   limit: number,
 ): Promise<Delivery[]> {
   const now = clock.now();
+  // Joins would be planned for a full batch, and read whole tables for the usual one or two rows.
   const { rows } = await sql<Delivery>`
     with due as materialized (
       select seq from deliveries where step = ${step} and due_at <= ${now}
@@ -49,11 +50,10 @@ export async function claimDue(
     )
     select n.title, n.body, n.target_type, n.target_id, n.prospective, n.channel, n.expires_at,
       n.created_at, claimed.seq, claimed.notification_id, claimed.step, claimed.attempts,
-      claimed.ticket, sessions.push_token, users.email
+      claimed.ticket, (select push_token from sessions where id = claimed.session_id),
+      (select email from users where id = n.user_id)
     from claimed
-    join notifications n on n.id = claimed.notification_id
-    join users on users.id = n.user_id
-    left join sessions on sessions.id = claimed.session_id
+    cross join lateral (select * from notifications where id = claimed.notification_id limit 1) n
     order by claimed.seq`.execute(db);
   return rows;
 }

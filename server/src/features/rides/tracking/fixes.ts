@@ -46,17 +46,19 @@ export async function storeTracks(
 
 export async function storeWhereabouts(db: Db, positions: Whereabouts[]): Promise<void> {
   if (positions.length === 0) return;
+  // Naming the drivers lets a small batch use the index.
+  const moved = sql`user_id = any(${positions.map(({ driverId }) => driverId)})`;
   // Rows are locked in order, so that two processes' batches cannot deadlock.
   await sql`
     with fix as materialized (
       select fix.* from jsonb_to_recordset(${json(positions)})
         as fix("driverId" uuid, at timestamptz, lat float8, lon float8, island text)
       join drivers on drivers.user_id = fix."driverId"
-      where last_fix_at is null or last_fix_at <= fix.at
+      where ${moved} and (last_fix_at is null or last_fix_at <= fix.at)
       order by user_id for no key update of drivers
     )
     update drivers set last_lat = fix.lat, last_lon = fix.lon, last_fix_at = fix.at, island = fix.island
-    from fix where user_id = fix."driverId"`.execute(db);
+    from fix where ${moved} and user_id = fix."driverId"`.execute(db);
 }
 
 export async function readTrack(db: Db, rideId: string): Promise<Fix[]> {
