@@ -60,15 +60,13 @@ export async function openDevice(
   page.on('response', (response) => unanswered.delete(response.request()));
   page.on('requestfailed', (request) => unanswered.delete(request));
 
-  const nextFrame = (): Promise<number> => page.evaluate(() => new Promise(requestAnimationFrame));
-
   /** Twice running, since an answer often sets off the next request. */
   async function settle(): Promise<void> {
     const deadline = performance.now() + PATIENCE;
     for (let calm = 0; calm < 2;) {
       if (performance.now() > deadline) throw new Error('The screen never finished loading');
       await sleep(40);
-      await nextFrame();
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       calm = (await page.evaluate(isDrawn)) && unanswered.size === 0 ? calm + 1 : 0;
     }
   }
@@ -87,9 +85,6 @@ export async function openDevice(
 
   let { language: spoken } = USUAL;
   async function change({ viewport, colorScheme, textSize, language }: View): Promise<void> {
-    // Chromium drops the news of a new scheme if the page renders before the next frame.
-    await page.emulateMedia({ colorScheme });
-    await nextFrame();
     if (language !== spoken) {
       spoken = language;
       if (person) await person.api.accounts.editProfile({ language });
@@ -97,6 +92,7 @@ export async function openDevice(
       await page.locator(`html[lang=${language}]`).waitFor();
     }
     await page.setViewportSize(viewport);
+    await page.emulateMedia({ colorScheme });
     await page.evaluate((size) => {
       document.documentElement.style.fontSize = size;
       dispatchEvent(new Event('resize'));

@@ -29,8 +29,9 @@ export const USUAL: View = {
 export const VIEWS: View[] = [
   USUAL,
   { ...USUAL, name: 'large-text', textSize: '200%', checks: [clippedText] },
-  { ...USUAL, name: 'laptop', viewport: LAPTOP, checks: [clippedText] },
   { ...USUAL, name: 'small', viewport: SMALL_PHONE, checks: [clippedText] },
   { ...USUAL, name: 'spanish', viewport: SMALL_PHONE, language: 'es', checks: [clippedText] },
   { ...USUAL, name: 'dark', colorScheme: 'dark', checks: [colourProblems] },
+  // Last, since a screen that is laid out afresh may close its dialog.
+  { ...USUAL, name: 'laptop', viewport: LAPTOP, checks: [clippedText] },
 ];

@@ -37,7 +37,7 @@ test('the office adds a ferry, and a visitor from Berlin books a tour ride, a wa
   await office.type('Price per person in EC$', '30');
   await office.tap('Save');
   await office.sees('45 min · EC$30.00 a person');
-  await office.sees('Mon Tue Wed Thu Fri Sat: 11:00, 13:00');
+  await office.sees('Mon–Sat: 11:00, 13:00');
   await office.check('console-crossings');
 
   const person = await world.rider();

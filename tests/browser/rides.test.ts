@@ -109,6 +109,10 @@ test('a ride is booked by keyboard alone, through a reload, and the office can r
   await press(/^Where to\?$/);
   await keyboard.type('frigate');
   await press(/^Frigate Bay,/);
+  await tabTo(rider, /^Card$/);
+  const outline = await rider.page.evaluate(() => getComputedStyle(document.activeElement).outline);
+  expect(outline).not.toContain('none');
+  await keyboard.press('Space');
   await press(/^Passengers: more$/);
   await tabTo(rider, /^Note for the driver$/);
   await keyboard.type('By the arch');
@@ -119,7 +123,7 @@ test('a ride is booked by keyboard alone, through a reload, and the office can r
 
   await rider.sees('Asking the nearest drivers');
   const [ride] = (await person.api.rides.open()).items;
-  expect(ride).toMatchObject({ passengers: 2, note: 'By the arch' });
+  expect(ride).toMatchObject({ passengers: 2, paymentMethod: 'card', note: 'By the arch' });
   await world.clock.advance(120 * SECOND);
   await rider.sees('No driver found');
   await rider.sees('Estimated fare');

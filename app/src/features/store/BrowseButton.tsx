@@ -10,5 +10,5 @@ export function useBrowse(): () => void {
 }
 
 export function BrowseButton(): ReactNode {
-  return <Button kind="secondary" label={useText(storeText).browse} onPress={useBrowse()} />;
+  return <Button label={useText(storeText).browse} onPress={useBrowse()} />;
 }

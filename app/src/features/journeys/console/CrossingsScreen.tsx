@@ -35,12 +35,18 @@ export function CrossingsRow(): ReactNode {
   );
 }
 
+/** "Mon–Sat" for a run of days, and otherwise "Mon Wed Fri". */
+function daysInWords(weekdays: number[], names: readonly string[]): string {
+  const days = names.filter((_, index) => weekdays.includes(index + 1));
+  const isRun = Math.max(...weekdays) - Math.min(...weekdays) === days.length - 1;
+  return isRun && days.length > 2 ? [days[0], days.at(-1)].join('–') : days.join(' ');
+}
+
 function Timetable({ pier, departures }: Crossing['nevis']): ReactNode {
   const text = useText(crossingsText);
   const names = useText(CALENDAR).weekdays;
   const lines = departures.map(
-    ({ weekdays, times }) =>
-      `${names.filter((_, index) => weekdays.includes(index + 1)).join(' ')}: ${times.join(', ')}`,
+    ({ weekdays, times }) => `${daysInWords(weekdays, names)}: ${times.join(', ')}`,
   );
   return (
     <Stack gap="xs">

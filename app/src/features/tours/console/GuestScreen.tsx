@@ -69,7 +69,7 @@ export function GuestScreen({ route }: ScreenProps<'ConsoleTourBooking'>): React
   const isSettled = guest?.status === 'cancelled' && guest.paymentState !== 'refund_due';
   return (
     <Screen
-      title={guest?.reference ?? text.guest}
+      title={guest ? text.bookingNamed(guest.reference) : text.guest}
       footer={guest && !isSettled && <GuestActions guest={guest} />}
     >
       <Loaded read={read}>{(loaded) => <Details guest={loaded} />}</Loaded>
