@@ -8,9 +8,19 @@ const FEW_PEOPLE = 200;
 
 const allOf = (tests: Condition[]): Condition => sql`(${sql.join(tests, sql` and `)})`;
 
-/** A number is one word, however it is spaced. */
+/** "(869) 465-2521" becomes one run of digits. Any other search is left as it is. */
+export function joinPhoneDigits(search: string): string {
+  return /^[\d\s()+.-]+$/.test(search) ? search.replace(/\D/g, '') : search;
+}
+
 function wordsOf(search: string): string[] {
-  return /^[\d\s()+.-]+$/.test(search) ? [search.replace(/\D/g, '')] : search.split(/\s+/);
+  return joinPhoneDigits(search).split(/\s+/);
+}
+
+/** The counter that a reference stands for, typed as `R1042`, `#r 1042` or only `1042`. */
+export function seqIn(search: string, letter: 'R' | 'S' | 'T'): number | null {
+  const [, digits] = new RegExp(`^#?${letter}?[\\s-]*(\\d{1,15})$`, 'i').exec(search) ?? [];
+  return digits ? Number(digits) : null;
 }
 
 /** True where each word of the search starts one of `personWords`, made by `person_words` in SQL. */

@@ -19,7 +19,7 @@ declare module '../../navigation/feature' {
   }
 }
 
-const load = (): Promise<typeof import('./screens')> => import('./screens');
+const loadScreens = (): Promise<typeof import('./screens')> => import('./screens');
 
 export const duty: Feature = {
   tab: {
@@ -28,23 +28,23 @@ export const duty: Feature = {
     audience: 'account',
     icon: Gauge,
     label: { en: 'Drive', es: 'Conducir' },
-    component: lazyScreen(load, 'DriverHomeScreen'),
+    component: lazyScreen(loadScreens, 'DriverHomeScreen'),
     useIsShown: useMayDrive,
     useBadge: () => (useDriver().data?.offer ? 1 : 0),
   },
   screens: {
     DriverTrip: {
-      component: lazyScreen(load, 'DriverTripScreen'),
+      component: lazyScreen(loadScreens, 'DriverTripScreen'),
       path: 'drive/trips/:id',
       audience: 'account',
     },
     Earnings: {
-      component: lazyScreen(load, 'EarningsScreen'),
+      component: lazyScreen(loadScreens, 'EarningsScreen'),
       path: 'drive/earnings',
       audience: 'account',
     },
     ComingRides: {
-      component: lazyScreen(load, 'ComingRidesScreen'),
+      component: lazyScreen(loadScreens, 'ComingRidesScreen'),
       path: 'drive/coming',
       audience: 'account',
     },

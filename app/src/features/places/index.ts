@@ -1,4 +1,4 @@
-import { type Feature, lazyScreen } from '../../navigation';
+import { consolePages, type Feature, lazyScreen } from '../../navigation';
 import { PlaceSearchScreen } from './PlaceSearchScreen';
 import { PlacesWatcher } from './PlacesWatcher';
 import { SavedPlacesSection } from './saved/SavedPlacesSection';
@@ -25,7 +25,7 @@ declare module '../../navigation/feature' {
   }
 }
 
-const loadConsole = (): Promise<typeof import('./console')> => import('./console');
+const consolePage = consolePages(() => import('./console'));
 
 const loadEveryday = (): Promise<typeof import('./everyday')> => import('./everyday');
 
@@ -47,21 +47,9 @@ export const places: Feature = {
       path: 'profile/places/:id',
       audience: 'account',
     },
-    ConsolePlaces: {
-      component: lazyScreen(loadConsole, 'PlacesScreen'),
-      path: 'console/places',
-      audience: 'operator',
-    },
-    ConsoleNewPlace: {
-      component: lazyScreen(loadConsole, 'NewPlaceScreen'),
-      path: 'console/places/new',
-      audience: 'operator',
-    },
-    ConsolePlace: {
-      component: lazyScreen(loadConsole, 'EditPlaceScreen'),
-      path: 'console/places/:id',
-      audience: 'operator',
-    },
+    ConsolePlaces: consolePage('PlacesScreen', 'places'),
+    ConsoleNewPlace: consolePage('NewPlaceScreen', 'places/new'),
+    ConsolePlace: consolePage('EditPlaceScreen', 'places/:id'),
   },
   fills: { profile: SavedPlacesSection },
   Watcher: PlacesWatcher,

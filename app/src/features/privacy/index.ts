@@ -15,15 +15,17 @@ declare module '../../navigation/feature' {
 const loadConsole = (): Promise<typeof import('./console')> => import('./console');
 const consolePage = consolePages(loadConsole);
 
+const loadPages = (): Promise<typeof import('./pages')> => import('./pages');
+
 export const privacy: Feature = {
   screens: {
     Privacy: {
-      component: lazyScreen(() => import('./pages'), 'PrivacyScreen'),
+      component: lazyScreen(loadPages, 'PrivacyScreen'),
       path: 'privacy',
       audience: 'public',
     },
     DeleteAccount: {
-      component: lazyScreen(() => import('./pages'), 'DeleteAccountScreen'),
+      component: lazyScreen(loadPages, 'DeleteAccountScreen'),
       path: 'delete-account',
       audience: 'public',
     },

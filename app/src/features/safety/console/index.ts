@@ -1,4 +1,4 @@
 export { RideIncidents } from './RideIncidents';
 export { SafetyAttention } from './SafetyAttention';
 export { SafetyMenu } from './SafetyMenu';
-export { EmergenciesScreen, ReportsScreen } from './screens';
+export { EmergenciesScreen, ReportsScreen } from './IncidentScreens';

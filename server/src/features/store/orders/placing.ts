@@ -24,7 +24,7 @@ import { logChange } from '../../audit';
 import { readFareConfig } from '../../fares';
 import { notify } from '../../notifications';
 import { exchangeStock } from '../products/stock';
-import { searchWords } from '../searching';
+import { searchWords } from '../searchWords';
 import { orderDeeds } from './deeds';
 import { orderNotices } from './notices';
 import { consoleOrders, customer, lockOrder, toOrder } from './reading';

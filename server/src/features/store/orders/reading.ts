@@ -5,7 +5,8 @@ import { iso } from '@island-ride/core/time';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Caller } from '../../../caller';
 import { type Db, newestFirst, notFound, type Tables } from '../../../db';
-import { joinPhoneDigits, matches } from '../searching';
+import { joinPhoneDigits, seqIn } from '../../../searching';
+import { matches } from '../searchWords';
 import type { OrderRow } from '../tables';
 
 type OrderWithCustomer = OrderRow & Pick<Order, 'customer'>;
@@ -53,10 +54,11 @@ export function consoleOrders(db: Db, { only, search = '' }: OrderFilter = {}): 
   const listed = everyOrder(db).where('in_console', '=', true);
   const orders = only ? listed.where(only, '=', true) : listed;
   const hasWords = matches(joinPhoneDigits(search));
-  const [, letter, number] = /^#?(s)?[ -]?(\d{1,15})$/i.exec(search) ?? [];
-  if (!number) return orders.where(hasWords);
+  const seq = seqIn(search, 'S');
+  if (seq === null) return orders.where(hasWords);
+  if (/s/i.test(search)) return orders.where('seq', '=', seq);
   // Bare digits may be a reference, or the start of a phone number.
-  return orders.where((eb) => eb('seq', '=', Number(number)).or(letter ? eb.lit(false) : hasWords));
+  return orders.where((eb) => eb('seq', '=', seq).or(hasWords));
 }
 
 export function listOrders(orders: OrderQuery, page: PageRequest): Promise<Page<Order>> {

@@ -12,7 +12,7 @@ import { notFound } from '../../../db';
 import { changed } from '../../../realtime';
 import { differences, logChange } from '../../audit';
 import { photoIdFor } from '../../photos';
-import { searchWords } from '../searching';
+import { searchWords } from '../searchWords';
 import type { ProductRow } from '../tables';
 import { catalogue, readProduct } from './reading';
 

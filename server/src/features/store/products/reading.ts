@@ -4,7 +4,7 @@ import type { Product, ProductSearch } from '@island-ride/core/store';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { type Db, newestFirst, notFound, type Tables } from '../../../db';
 import { photoUrlOf } from '../../photos';
-import { matches } from '../searching';
+import { matches } from '../searchWords';
 import type { ProductRow } from '../tables';
 
 const MAX_LISTED_CATEGORIES = 50;

@@ -10,11 +10,6 @@ export function searchWords(...texts: (string | null | undefined)[]): string {
   return ['', ...new Set(wordsOf(texts.join(' ')))].join(' ');
 }
 
-/** "(869) 465-2521" becomes one run of digits. Any other search is left as it is. */
-export function joinPhoneDigits(search = ''): string {
-  return /^[\d\s()+.-]+$/.test(search) ? search.replace(/\D/g, '') : search;
-}
-
 /**
  * True where each word of `search` starts one of a row's `search_words`. With the space before it,
  * even a single letter can be looked up in the trigram index.
