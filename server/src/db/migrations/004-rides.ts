@@ -75,7 +75,7 @@ create index open_rides_of_rider on rides (rider_id) where ended_at is null;
 create index on rides (reserved_by) where reserved_by is not null;
 create index on rides (remind_at) where remind_at is not null;
 create index on rides ((passenger ->> 'phone'), seq) where passenger is not null;
-create index rides_that_skip_drivers on rides (seq) where skipped_drivers <> '{}';
+create index rides_that_skip_drivers on rides using gin (skipped_drivers) where skipped_drivers <> '{}';
 create index disputed_rides on rides (seq) where disputed;
 create index fares_owed on rides (ended_at) where status = 'completed' and payment_state <> 'paid';
 create index rides_of_callers on rides (ended_at) where rider_id is null and passenger is not null;
@@ -95,6 +95,13 @@ create index on assignments (ride_id);
 create index on assignments (driver_id);
 create unique index one_assignment_for_a_ride on assignments (ride_id) where open;
 create unique index one_assignment_for_a_driver on assignments (driver_id) where open;
+
+-- Dispatch reads the indexes of open rows each second. By default, ended ones would stay in them
+-- until they were a fifth of all rows.
+alter table rides set (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000,
+  vacuum_index_cleanup = on);
+alter table assignments set (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 5000,
+  vacuum_index_cleanup = on);
 
 -- Two people who are never matched, whichever of them drives.
 create table blocks (

@@ -18,6 +18,7 @@ export async function exportRides(db: Db, userId: string): Promise<RideData> {
   const theirs = sql<boolean>`(rides.rider_id = ${userId} or rides.driver_id = ${userId})`;
 
   const rides = await selectRides(db, reader).where(theirs).orderBy('seq').execute();
+  const ofTheirRides = sql<boolean>`ride_id = any(${rides.map(({ id }) => id)})`;
   const ratingsGiven = await db
     .selectFrom('ratings')
     .select(['ride_id as rideId', 'stars', 'comment', 'created_at as createdAt'])
@@ -26,10 +27,9 @@ export async function exportRides(db: Db, userId: string): Promise<RideData> {
     .execute();
   const messages = await db
     .selectFrom('chat_messages')
-    .innerJoin('rides', 'rides.id', 'ride_id')
-    .selectAll('chat_messages')
-    .where(theirs)
-    .orderBy('chat_messages.seq')
+    .selectAll()
+    .where(ofTheirRides)
+    .orderBy('seq')
     .execute();
   const tracks = await db
     .selectFrom('fixes')
@@ -39,7 +39,7 @@ export async function exportRides(db: Db, userId: string): Promise<RideData> {
       sql<RideData['tracks'][number]['fixes']>`
         json_agg(json_build_object('lat', lat, 'lon', lon, 'at', at) order by at)`.as('fixes'),
     ])
-    .where(theirs)
+    .where(ofTheirRides)
     // The way to the pickup is the driver's alone.
     .where((eb) => eb('fixes.driver_id', '=', userId).or('at', '>=', eb.ref('started_at')))
     .groupBy('ride_id')
