@@ -20,12 +20,16 @@ async function listen(scheme: string, server: Server): Promise<LocalService> {
   return { url: `${scheme}://${LOOPBACK}:${port}`, close: () => server.close() };
 }
 
+/** By default the library waits 100 ms to catch spammers. Its types do not have this option yet. */
+const NO_PAUSE = { greetingDelay: 0 };
+
 /** A real SMTP server, which accepts a mail once `mailbox` has. */
 export function startSmtpServer(mailbox: MailSender): Promise<LocalService> {
   const smtp = new SMTPServer({
     authOptional: true,
     disableReverseLookup: true,
     disabledCommands: ['STARTTLS'],
+    ...NO_PAUSE,
     onData(stream, { envelope }, done) {
       buffer(stream)
         .then((raw) => PostalMime.parse(raw))
