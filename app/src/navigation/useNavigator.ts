@@ -1,11 +1,34 @@
 import { hasProfile } from '@island-ride/core/accounts';
-import { useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationAction,
+  NavigationRouteContext,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { use, useMemo } from 'react';
 import { useUser } from '../api';
 import type { ScreenParams } from './feature';
 
+/**
+ * An answer can come after its screen has been left or covered. So `replace` and `goBack` act on
+ * the screen that calls them, if it is still open, and not on whichever is in front.
+ */
 export function useNavigator(): NativeStackNavigationProp<ScreenParams> {
-  return useNavigation<NativeStackNavigationProp<ScreenParams>>();
+  const navigation = useNavigation<NativeStackNavigationProp<ScreenParams>>();
+  const ownKey = use(NavigationRouteContext)?.key;
+  return useMemo(() => {
+    function onOwnScreen(action: NavigationAction): void {
+      const { key: target, routes } = navigation.getState();
+      if (routes.some(({ key }) => key === ownKey)) navigation.dispatch({ ...action, target });
+    }
+    return {
+      ...navigation,
+      replace: (...[name, params]) => onOwnScreen(StackActions.replace(name, params)),
+      goBack: () => onOwnScreen(CommonActions.goBack()),
+    };
+  }, [navigation, ownKey]);
 }
 
 /**

@@ -6,8 +6,7 @@ export function useFinish(): () => void {
   const { cache } = useClient();
   const navigator = useNavigator();
   return () => {
-    // The operator may have left already, while the server was answering.
-    if (navigator.isFocused()) navigator.goBack();
+    navigator.goBack();
     void cache.refresh('store');
   };
 }

@@ -43,7 +43,7 @@ export function NewOrderScreen(): ReactNode {
     const { customer, ...fields } = draft;
     const request = { ...fields, ...addressee(customer), total };
     const { id } = await api.store.console.orders.take(request, attempt);
-    if (navigator.isFocused()) navigator.replace('ConsoleOrder', { id });
+    navigator.replace('ConsoleOrder', { id });
     void cache.refresh('store');
   }
 
