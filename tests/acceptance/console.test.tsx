@@ -25,6 +25,17 @@ test('the console chimes for what arrives, and not for a backlog being worked th
   expect(phone.ports.alarm.chime).toHaveBeenCalledTimes(1);
 });
 
+test('the console offers pushes to an operator who has never booked anything', async () => {
+  const world = await startWorld();
+  const phone = newPhone(world, { person: await world.operator(), push: 'undetermined' });
+  await launch(phone);
+
+  await phone.tap(/Console$/);
+  await phone.tap('Turn on notifications');
+
+  await waitFor(() => expect(phone.ports.push.requestPermission).toHaveBeenCalled());
+});
+
 test('a rider saves their data and asks for deletion, which then empties the phone', async () => {
   const world = await startWorld();
   const person = await world.rider({ fullName: 'Ann Liburd' });

@@ -7,7 +7,7 @@ async function storeWithThreeJars() {
   const world = await startWorld();
   const [shop, person] = [await openShop(world), await world.rider()];
   const honey = await shop.add({ stock: 3 });
-  return { world, shop, person, honey, phone: newPhone(world, { person }) };
+  return { world, shop, person, honey, phone: newPhone(world, { person, push: 'undetermined' }) };
 }
 
 async function putTwoInTheCart(phone) {
@@ -26,6 +26,7 @@ test('10. Store cancellation', async () => {
 
   await phone.tap('Place order');
   await phone.sees('Order S1001');
+  await waitFor(() => expect(phone.ports.push.requestPermission).toHaveBeenCalled());
   expect(await shop.stockOf(honey)).toBe(1);
 
   await phone.tap('Cancel order');

@@ -1,3 +1,4 @@
+import { SECOND } from '@island-ride/core/time';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { scheduleTour } from '../support/tours';
 import { launch, newPhone, startWorld } from './support/phone';
@@ -21,6 +22,24 @@ test('9. Slot overbooking', async () => {
   expect(await screen.findAllByText('Slot just filled')).toHaveLength(1);
   expect(await screen.findAllByText('Confirmed')).toHaveLength(1);
   expect(await seatsTaken()).toBe(3);
+});
+
+test('a booking of the last seat whose answer is lost can be sent again, and is booked once', async () => {
+  const world = await startWorld();
+  const { seatsTaken } = await scheduleTour(world, { capacity: 1 });
+  const phone = newPhone(world, { person: await world.rider(), push: 'undetermined' });
+  await launch(phone);
+  phone.line.loseNextAnswerTo('POST /tour-bookings');
+  for (const control of ['Tours', /^Catamaran sail/, /1 seat left/, 'Confirm'])
+    await phone.tap(control);
+  await waitFor(async () => expect(await seatsTaken()).toBe(1));
+
+  await world.clock.advance(15 * SECOND);
+  await phone.sees('Full');
+  await phone.tap('Try again');
+
+  await phone.sees('Confirmed');
+  await waitFor(() => expect(phone.ports.push.requestPermission).toHaveBeenCalled());
 });
 
 test('a tour booking that was never opened is there when the app starts offline', async () => {

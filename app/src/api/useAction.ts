@@ -1,5 +1,5 @@
 import type { CallContext } from '@island-ride/core/api';
-import { Refusal } from '@island-ride/core/protocol';
+import { isDefinite } from '@island-ride/core/protocol';
 import { nanoid } from 'nanoid/non-secure';
 import { useRef, useState } from 'react';
 
@@ -34,7 +34,7 @@ export function useAction(write: (attempt: Attempt) => unknown): Action {
     } catch (thrown) {
       error = thrown as Error;
     }
-    if (!error || (error instanceof Refusal && error.status < 500)) unanswered.current = undefined;
+    if (!error || isDefinite(error)) unanswered.current = undefined;
     isRunning.current = false;
     setState({ isPending: false, error });
     return error;

@@ -14,6 +14,11 @@ export class Refusal extends Error {
   }
 }
 
+/** After any other failure a write may or may not have happened, so it is sent again unchanged. */
+export function isDefinite(error: unknown): error is Refusal {
+  return error instanceof Refusal && error.status < 500;
+}
+
 export function fillIn(template: string, data: RefusalData = {}): string {
   return template.replace(/\{(\w+)\}/g, (_, name: string) => String(data[name]));
 }

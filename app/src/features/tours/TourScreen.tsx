@@ -1,5 +1,6 @@
 import { type PaymentMethod, times } from '@island-ride/core/money';
-import type { TourWithSlots } from '@island-ride/core/tours';
+import { isDefinite } from '@island-ride/core/protocol';
+import type { NewTourBooking, TourWithSlots } from '@island-ride/core/tours';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -19,6 +20,7 @@ import {
   toast,
   useIsWide,
 } from '../../ui';
+import { usePushes } from '../notifications';
 import { MeetingPoint } from './MeetingPoint';
 import { PartyFields } from './PartyFields';
 import { type FirstDay, SlotChoice } from './SlotChoice';
@@ -33,6 +35,7 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
   const client = useClient();
   const navigator = useNavigator();
   const signIn = useRequireAccount();
+  const pushes = usePushes();
   const isWide = useIsWide();
   const text = useText(toursText);
   const common = useText(commonText);
@@ -40,21 +43,36 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
   const [slotId, setSlotId] = useState('');
   const [people, setPeople] = useState(1);
   const [chosenPayment, setPayment] = useState<PaymentMethod>();
+  const [unanswered, setUnanswered] = useState<NewTourBooking>();
   const usualPayment = useUser()?.defaultPayment ?? 'cash';
 
   const paymentMethod = chosenPayment ?? usualPayment;
   const slot = tour.slots.find(({ id, seatsLeft }) => id === slotId && seatsLeft > 0);
   const total = times(tour.pricePerPerson, people);
+  // An unanswered booking may itself have taken the seats, which must not stop it being sent again.
+  const isRetry =
+    unanswered?.slotId === slotId &&
+    unanswered.people === people &&
+    unanswered.paymentMethod === paymentMethod;
+  const obstacle = slot ? people > slot.seatsLeft && text.tooMany : text.chooseSlot;
 
   async function book(attempt: Attempt): Promise<void> {
-    const wanted = { slotId, startsAt: slot?.startsAt, people, paymentMethod, total };
-    // A refusal means that the seats, the time or the price on screen are out of date.
-    const booking = await client.api.tours.bookings
-      .create(wanted, attempt)
-      .finally(() => void client.cache.refresh('tours'));
-    keepBooking(client, booking);
-    toast.success(text.booked);
-    navigator.replace('TourBooking', { id: booking.id });
+    const wanted = isRetry
+      ? unanswered
+      : { slotId, startsAt: slot?.startsAt, people, paymentMethod, total };
+    try {
+      const booking = await client.api.tours.bookings.create(wanted, attempt);
+      keepBooking(client, booking);
+      toast.success(text.booked);
+      navigator.replace('TourBooking', { id: booking.id });
+      pushes.ask();
+    } catch (error) {
+      setUnanswered(isDefinite(error) ? undefined : wanted);
+      throw error;
+    } finally {
+      // A refusal means that the seats, the time or the price on screen are out of date.
+      void client.cache.refresh('tours');
+    }
   }
 
   const dates = (
@@ -83,7 +101,7 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
       )}
       <ActionButton
         label={common.confirm}
-        blockedBy={slot ? people > slot.seatsLeft && text.tooMany : text.chooseSlot}
+        blockedBy={!isRetry && obstacle}
         action={signIn ?? book}
       />
     </Stack>

@@ -1,6 +1,6 @@
 import type { ApiClient, CallContext } from '@island-ride/core/api';
 import { Money, PaymentMethod } from '@island-ride/core/money';
-import { Refusal } from '@island-ride/core/protocol';
+import { isDefinite } from '@island-ride/core/protocol';
 import {
   Fulfilment,
   MAX_ORDER_LINES,
@@ -107,7 +107,7 @@ class Cart {
     try {
       return await this.api.store.orders.place(sent.order, { context: sent.context });
     } catch (error) {
-      if (error instanceof Refusal && error.status < 500) this.change({ unanswered: null });
+      if (isDefinite(error)) this.change({ unanswered: null });
       throw error;
     }
   }

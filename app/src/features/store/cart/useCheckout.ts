@@ -2,6 +2,7 @@ import type { PaymentMethod } from '@island-ride/core/money';
 import { checkLine, type Fulfilment, type Totals, totalsOf } from '@island-ride/core/store';
 import { type Attempt, useClient, useRead, useUser } from '../../../api';
 import { useNavigator } from '../../../navigation';
+import { usePushes } from '../../notifications';
 import { keepOrder } from '../orders/keeping';
 import type { EditableLine } from '../orders/LineEditor';
 import { useCart } from './cart';
@@ -23,6 +24,7 @@ export function useCheckout(): Checkout {
   const navigator = useNavigator();
   const usualPayment = useUser()?.defaultPayment ?? 'cash';
   const cart = useCart();
+  const pushes = usePushes();
   const { lines: added, fulfilment, address, paymentMethod, unanswered } = cart.contents;
   const choices = { fulfilment, address, paymentMethod: paymentMethod ?? usualPayment };
 
@@ -51,8 +53,9 @@ export function useCheckout(): Checkout {
     try {
       const order = await cart.place({ ...choices, lines: wanted, total: totals.total }, context);
       keepOrder(client, order);
-      if (navigator.isFocused()) navigator.replace('Order', { id: order.id });
+      navigator.replace('Order', { id: order.id });
       cart.empty();
+      pushes.ask();
     } finally {
       void client.cache.refresh('store');
     }

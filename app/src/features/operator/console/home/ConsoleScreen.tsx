@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useText } from '../../../../i18n';
 import { Inline, Screen, Stack, useIsWide } from '../../../../ui';
+import { PushBanner } from '../../../notifications';
 import { AttentionList } from './AttentionList';
 import { Menu } from './Menu';
 import { homeText } from './text';
@@ -15,6 +16,7 @@ export function ConsoleScreen(): ReactNode {
       <Panes gap="xl" align="stretch">
         <Stack style={isWide && { width: PANEL_WIDTH }}>
           <AttentionList />
+          <PushBanner />
         </Stack>
         <Stack grow={isWide}>
           <Menu />
