@@ -15,6 +15,7 @@ test('signing out leaves nothing of the account on the phone', async () => {
   expect(await phone.ports.tokenStore.read()).toBeNull();
   expect([...phone.ports.storage.items.values()].join()).not.toContain('Liburd');
   expect(phone.ports.push.dismissAll).toHaveBeenCalled();
+  expect(phone.ports.files.clear).toHaveBeenCalled();
 });
 
 test('a refused token returns to Sign in', async () => {

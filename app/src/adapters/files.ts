@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File as StoredFile, Paths } from 'expo-file-system';
+import { Directory, File as StoredFile, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
@@ -7,6 +7,9 @@ import type { Files } from '../ports';
 
 /** The server keeps nothing wider, so sending more would only spend the operator's data. */
 const MAX_PHOTO_WIDTH = 1600;
+
+/** Another app may read a shared copy long after the sheet has closed, so it stays until sign-out. */
+const sharedCopies = (): Directory => new Directory(Paths.cache, 'shared');
 
 /**
  * The typed client uploads only React Native's own Blobs. Expo's FormData assigns to their `name`,
@@ -36,9 +39,16 @@ export const files: Files = {
   },
 
   async save(file) {
-    const copy = new StoredFile(Paths.cache, file.name);
-    copy.create({ overwrite: true });
+    const copy = new StoredFile(sharedCopies(), file.name);
+    copy.create({ overwrite: true, intermediates: true });
     copy.write(new Uint8Array(await new Response(file).arrayBuffer()));
     await shareAsync(copy.uri, { mimeType: file.type.split(';')[0], dialogTitle: file.name });
   },
+
+  clear: () =>
+    new Promise((resolve) => {
+      const copies = sharedCopies();
+      if (copies.exists) copies.delete();
+      resolve();
+    }),
 };

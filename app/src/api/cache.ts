@@ -5,11 +5,18 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/query-persist-client-core';
-import { type Query, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  type Query,
+  QueryClient,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
 import type { Stop, Storage } from '../ports';
 
 /** Nothing expires, but Android reads no stored value over 2 MB, and a ride is about 1.3 KB. */
 const MAX_KEPT_FOR_A_ROUTE = 200;
+/** Every page that a list holds is read again, in turn, whenever its topic changes. */
+const MAX_KEPT_PAGES = 2;
 
 export interface ReadMeta extends Record<string, unknown> {
   /** Saved on the phone, to be shown offline. */
@@ -81,7 +88,19 @@ export class Cache {
     // A cache that cannot be read is dropped by the persister, and the server fills a new one.
     await persistQueryClientRestore(options).catch(() => undefined);
     this.dropOldest();
+    this.shortenLists();
     return persistQueryClientSubscribe(options);
+  }
+
+  private shortenLists(): void {
+    this.queries.setQueriesData<InfiniteData<unknown>>(
+      { predicate: ({ queryKey }) => queryKey.at(-1) === 'pages' },
+      (list) =>
+        list && {
+          pages: list.pages.slice(0, MAX_KEPT_PAGES),
+          pageParams: list.pageParams.slice(0, MAX_KEPT_PAGES),
+        },
+    );
   }
 
   private dropOldest(): void {

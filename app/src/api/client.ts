@@ -72,8 +72,13 @@ export class Client {
     if (!this.isOpen) return;
     this.wasSignedOut = true;
     this.close();
-    const { storage, tokenStore, push } = this.ports;
-    await Promise.allSettled([storage.clear(), tokenStore.clear(), push?.dismissAll()]);
+    const { storage, tokenStore, files, push } = this.ports;
+    await Promise.allSettled([
+      storage.clear(),
+      tokenStore.clear(),
+      files.clear?.(),
+      push?.dismissAll(),
+    ]);
     this.onSignedOut?.();
   }
 
@@ -121,6 +126,8 @@ export class Client {
       }),
     );
     connectivity.probe();
+    // A visitor has no socket, whose connecting is what has the kept answers read again.
+    if (!session.token) void cache.refresh();
   }
 
   private followAccount(): void {
@@ -131,10 +138,13 @@ export class Client {
       queryKey: ['accounts', 'me'],
       queryFn: () => api.accounts.me(),
     });
+    let takenAt = 0;
     this.untilClosed(
-      account.subscribe(
-        ({ data, isFetching, isSuccess }) => isSuccess && !isFetching && session.setUser(data),
-      ),
+      account.subscribe(({ data, dataUpdatedAt }) => {
+        // A cancelled read falls back to its last answer, which an edit may since have outdated.
+        if (data && dataUpdatedAt !== takenAt) session.setUser(data);
+        takenAt = dataUpdatedAt;
+      }),
     );
 
     const follow = (room: Room, refresh = (topic: Topic) => cache.refresh(topic)): Stop =>

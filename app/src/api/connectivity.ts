@@ -1,12 +1,12 @@
 import { type Fetch, SERVER_TIME_HEADER } from '@island-ride/core/api';
 import { MINUTE, SECOND } from '@island-ride/core/time';
-import { makeAutoObservable } from 'mobx';
+import { action, makeObservable, observable } from 'mobx';
 import type { Ports, Stop } from '../ports';
 import type { ServerClock } from './serverClock';
 import { every } from './timing';
 
 const PATIENCE = 15 * SECOND;
-const UPLOAD_PATIENCE = 3 * MINUTE;
+const FILE_PATIENCE = 3 * MINUTE;
 const PROBE_INTERVAL = 5 * SECOND;
 
 /** No answer came, so a write may or may not have happened. */
@@ -19,41 +19,57 @@ export class Unreachable extends Error {
 /** The app is online when its server answers, whatever the phone believes. */
 export class Connectivity {
   isOnline = true;
+  private lastAsked = 0;
+  private lastHeeded = 0;
 
   constructor(
     private readonly ports: Ports,
     private readonly serverClock: ServerClock,
   ) {
-    makeAutoObservable<this, 'ports'>(this, { ports: false, fetch: false });
+    makeObservable(this, { isOnline: observable });
   }
 
+  /** Resolves once the whole answer is in, since a weak signal can give out after the headers. */
   readonly fetch: Fetch = async (url, init) => {
     const { clock } = this.ports;
     const askedAt = clock.now();
+    const conclude = this.takeTurn();
     const timeout = new AbortController();
-    const patience = init.body instanceof FormData ? UPLOAD_PATIENCE : PATIENCE;
-    const stopWaiting = clock.after(patience, () => timeout.abort());
+
+    // On a phone, a body that is cut short neither resolves nor rejects, even when aborted.
+    function inTime<Part>(part: Promise<Part>, isFile: boolean): Promise<Part> {
+      return new Promise((resolve, reject) => {
+        const stopWaiting = clock.after(isFile ? FILE_PATIENCE : PATIENCE, () => {
+          timeout.abort();
+          reject(new Unreachable('slow'));
+        });
+        void part.then(resolve, reject).finally(stopWaiting);
+      });
+    }
+
     try {
-      const response = await this.ports.fetch(url, { ...init, signal: timeout.signal });
+      const asking = this.ports.fetch(url, { ...init, signal: timeout.signal });
+      const response = await inTime(asking, init.body instanceof FormData);
+      const { status, headers } = response;
       // A Wi-Fi sign-in page, or a proxy whose server is down, answers without this header.
-      const serverTime = response.headers.get(SERVER_TIME_HEADER);
+      const serverTime = headers.get(SERVER_TIME_HEADER);
       if (!serverTime) throw new Unreachable('offline');
-      if (response.headers.get('cache-control') === 'no-store')
+      if (headers.get('cache-control') === 'no-store')
         this.serverClock.learn(Number(serverTime), askedAt);
-      this.setOnline(true);
-      return response;
+      conclude(true);
+      if (status === 204 || init.method === 'HEAD') return response;
+      const isFile = headers.has('content-disposition');
+      const body = await inTime<Blob | string>(isFile ? response.blob() : response.text(), isFile);
+      return new Response(body, { status, headers });
     } catch {
-      if (!timeout.signal.aborted) this.setOnline(false);
+      if (!timeout.signal.aborted) conclude(false);
       throw new Unreachable(timeout.signal.aborted ? 'slow' : 'offline');
-    } finally {
-      stopWaiting();
     }
   };
 
   probe(): void {
-    this.fetch(`${this.ports.serverUrl}/health`, { method: 'HEAD' }).catch(() =>
-      this.setOnline(false),
-    );
+    const conclude = this.takeTurn();
+    this.fetch(`${this.ports.serverUrl}/health`, { method: 'HEAD' }).catch(() => conclude(false));
   }
 
   watch(): Stop {
@@ -67,7 +83,13 @@ export class Connectivity {
     };
   }
 
-  private setOnline(isOnline: boolean): void {
-    this.isOnline = isOnline;
+  /** Requests sent in a dead spot still time out after it, so a newer one's outcome overrules them. */
+  private takeTurn(): (isOnline: boolean) => void {
+    const turn = (this.lastAsked += 1);
+    return action((isOnline: boolean) => {
+      if (turn < this.lastHeeded) return;
+      this.lastHeeded = turn;
+      this.isOnline = isOnline;
+    });
   }
 }

@@ -7,4 +7,6 @@ export interface Files {
   pickSpreadsheet: () => Promise<File | null>;
   /** Downloads in a browser, and opens the share sheet on a phone. */
   save: (file: File) => Promise<void>;
+  /** Deletes the copies that a phone made for its share sheet. */
+  clear?: () => Promise<void>;
 }
