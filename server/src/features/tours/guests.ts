@@ -5,7 +5,7 @@ import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
 import { type Db, mentions, newestFirst, notFound, type Tables } from '../../db';
-import { concerns } from '../../searching';
+import { concerns, seqIn } from '../../searching';
 import { logChange } from '../audit';
 import { acknowledgePayment } from '../payments';
 import { type BookingRow, bookings, toBooking } from './reading';
@@ -13,8 +13,8 @@ import { lockBooking, updateBookings } from './writing';
 
 type GuestRow = BookingRow & { full_name: string; phone: string };
 
-/** `T1042`, `t 1042` or `1042`. Seven digits alone are a phone number. */
-const REFERENCE = /^#?(?:t[\s-]*\d{1,15}|\d{4,6})$/i;
+/** Seven digits alone are a phone number, and three are the start of one. */
+const MEANT_AS_REFERENCE = /t|^#?\d{4,6}$/i;
 
 function guests(
   db: Db,
@@ -59,8 +59,9 @@ export async function findGuests(
 ): Promise<Page<Guest>> {
   const among = refundDue ? guests(db).where('payment_state', '=', 'refund_due') : guests(db);
   const hasWord = (word: string): Promise<RawBuilder<boolean>> => isInTitle(db, word);
-  const found = REFERENCE.test(search)
-    ? among.where('tour_bookings.seq', '=', Number(search.replace(/\D/g, '')))
+  const seq = MEANT_AS_REFERENCE.test(search) ? seqIn(search, 'T') : null;
+  const found = seq !== null
+    ? among.where('tour_bookings.seq', '=', seq)
     : among.where(await concerns(db, { people: ['tour_bookings.user_id'], hasWord }, search));
   return newestFirst(found, 'tour_bookings.seq', page, toGuest);
 }

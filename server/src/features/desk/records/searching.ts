@@ -4,7 +4,7 @@ import type { Ride } from '@island-ride/core/rides';
 import { type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../../caller';
 import { type Db, newestFirst } from '../../../db';
-import { isPerson, pointsToPerson } from '../../../searching';
+import { isPerson, pointsToPerson, seqIn } from '../../../searching';
 import { selectRides, toRide } from '../../rides';
 
 const FILTERS = {
@@ -20,7 +20,7 @@ const NAME_OR_NUMBER = /\p{L}|(\d\D*){5}/u;
 
 async function isFound(db: Db, search = ''): Promise<RawBuilder<boolean>> {
   if (!search) return sql`true`;
-  const [, reference = null] = /^#?r?[ -]?(\d{1,15})$/i.exec(search) ?? [];
+  const reference = seqIn(search, 'R');
   if (!NAME_OR_NUMBER.test(search)) return sql`seq = ${reference}`;
   return sql`(seq = ${reference}
     or ${await pointsToPerson(db, ['rides.rider_id'], search)}
