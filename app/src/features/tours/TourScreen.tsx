@@ -93,7 +93,7 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
     </SlotChoice>
   );
   const footer = (
-    <Stack gap="sm" style={isWide && SIDE_PANEL}>
+    <Stack gap="sm">
       {slot && (
         <Fact strong label={text.party(people)}>
           <Price amount={total} bold inBoth />
