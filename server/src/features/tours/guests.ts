@@ -60,9 +60,10 @@ export async function findGuests(
   const among = refundDue ? guests(db).where('payment_state', '=', 'refund_due') : guests(db);
   const hasWord = (word: string): Promise<RawBuilder<boolean>> => isInTitle(db, word);
   const seq = MEANT_AS_REFERENCE.test(search) ? seqIn(search, 'T') : null;
-  const found = seq !== null
-    ? among.where('tour_bookings.seq', '=', seq)
-    : among.where(await concerns(db, { people: ['tour_bookings.user_id'], hasWord }, search));
+  const found =
+    seq !== null
+      ? among.where('tour_bookings.seq', '=', seq)
+      : among.where(await concerns(db, { people: ['tour_bookings.user_id'], hasWord }, search));
   return newestFirst(found, 'tour_bookings.seq', page, toGuest);
 }
 
