@@ -115,6 +115,8 @@ async function eraseData({ world, tab, check }) {
   await tab.sees('Order S1002 is under way and must end first.');
   await check('deletion');
   await shop.moveThrough(order, 'completed');
+  await tab.sees('Say first whose the bookings under this number are.');
+  await tab.tap('Theirs: erase them');
   await tab.tap('Complete deletion');
   await tab.tap('Delete for good');
   await tab.sees('Nobody is waiting to be deleted');

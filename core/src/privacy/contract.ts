@@ -32,10 +32,10 @@ export const privacyContract = {
       input: ByUserId,
     }),
     complete: route('operator', 'POST /operator/deletion-requests/{userId}/complete', {
-      summary:
-        'Anonymise the rides and delete the rest, with what was booked under the phone number',
-      // Nobody checks a profile's number, so it can be a relative's or a hotel's.
-      input: ByUserId.merge({ 'keepCallerRecords?': 'boolean' }),
+      summary: 'Anonymise the rides and delete the rest',
+      // Anybody can put any number in a profile, so where bookings stand under it, the operator
+      // must say whether they are this person's.
+      input: ByUserId.merge({ 'ownsCallerRecords?': 'boolean' }),
     }),
   },
   callers: {

@@ -8,6 +8,7 @@ import { privacyRefusals } from './refusals';
 export const Obstacle = type({
   why: type.enumerated(
     'WAITS_FOR_RIDE',
+    'WAITS_FOR_INCIDENT',
     'WAITS_FOR_ORDER',
     'WAITS_FOR_ORDER_REFUND',
     'WAITS_FOR_TOUR_REFUND',

@@ -10,7 +10,9 @@ async function expectErased(world, person, { own, others }) {
   expect(traces.filter((trace) => !stored.some((found) => found.endsWith(trace)))).toEqual([]);
 
   await person.api.privacy.requestDeletion();
-  await (await world.operator()).api.privacy.requests.complete({ userId: person.id });
+  await (
+    await world.operator()
+  ).api.privacy.requests.complete({ userId: person.id, ownsCallerRecords: true });
   expect(await findStored(world, traces)).toEqual([]);
   expect(mailedTo(world, person)).toContain('Your Island Ride data has been deleted');
 }

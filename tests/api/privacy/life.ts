@@ -2,6 +2,7 @@ import { DAY, MINUTE, SECOND } from '@island-ride/core/time';
 import { addFerry, bookPassage, rideTo } from '../../support/journeys';
 import { AIRPORT, BRIMSTONE_HILL, FRIGATE_BAY, OUALIE } from '../../support/places';
 import { bookAhead, rideAt } from '../../support/rides';
+import { dealWith } from '../../support/safety';
 import { scheduleTour } from '../../support/tours';
 import { buy, openShop, orderOf } from '../store/shop';
 
@@ -42,6 +43,7 @@ async function takeRides(world, rider, driver) {
   await raiseConcerns(id, rider, REPORTS.byRider);
   await raiseConcerns(id, driver, REPORTS.byDriver);
   await driver.api.rides.complete({ id });
+  await dealWith(world);
   await driver.api.rides.recordPayment({ id, paymentState: 'paid' });
   await rider.api.rides.rate({ id, stars: 5, comment: COMMENTS.byRider });
   await driver.api.rides.rate({ id, stars: 4, comment: COMMENTS.byDriver });

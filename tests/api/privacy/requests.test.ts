@@ -143,12 +143,13 @@ test("a caller's rides and orders are erased by their number, however it is type
   expect(await shop.stockOf(honey)).toBe(10);
 });
 
-test('what is booked under a shared number can be kept when an account goes', async ({ world }) => {
-  const { rider, requests, complete } = await leaver(world, { phone: CALLER.phone });
+test("taking a caller's name and number does not get their bookings erased", async ({ world }) => {
+  const { rider, requests, complete } = await leaver(world, CALLER);
   const shop = await openShop(world);
   const { id } = await shop.orders.take({ ...orderOf([await shop.add(), 2]), caller: CALLER });
   expect((await requests.get({ userId: rider.id })).asCaller.names).toEqual(['Eunice Hanley']);
 
-  await complete({ keepCallerRecords: true });
+  expect(await outcome(complete())).toBe('NUMBER_UNCHECKED');
+  await complete({ ownsCallerRecords: false });
   expect((await shop.orders.get({ id })).status).toBe('placed');
 });

@@ -1,8 +1,9 @@
 import { expect } from 'vitest';
 import { BRIMSTONE_HILL } from '../../support/places';
 import { rideAt } from '../../support/rides';
+import { dealWith } from '../../support/safety';
 import { findStored } from '../../support/stored';
-import { test } from '../../support/test';
+import { outcome, test } from '../../support/test';
 
 const TRACES = ['Said by the rider', 'Said by the driver', String(BRIMSTONE_HILL.lat)];
 
@@ -35,19 +36,31 @@ test('a download holds what its owner raised, and nothing raised about them', as
   });
 });
 
-test.for(['rider', 'driver'])(
-  "the %s's deletion takes the ride's reports and emergencies",
-  async (side, { world }) => {
-    const person = (await troubledRide(world))[side];
-    await person.api.privacy.requestDeletion();
-    await (await world.operator()).api.privacy.requests.complete({ userId: person.id });
-    expect(await findStored(world, [...TRACES, person.id])).toEqual([]);
+test.for([
+  ['rider', 'reports'],
+  ['driver', 'emergencies'],
+])(
+  "the %s's deletion waits for the ride's reports and emergencies, and then takes them",
+  async ([side, firstKind], { world }) => {
+    const trip = await troubledRide(world);
+    const [userId, { requests }] = [trip[side].id, (await world.operator()).api.privacy];
+    await trip[side].api.privacy.requestDeletion();
+
+    await dealWith(world, [firstKind]);
+    expect((await requests.get({ userId })).obstacles).toMatchObject([{ id: trip.id }]);
+    expect(await outcome(requests.complete({ userId }))).toBe('WAITS_FOR_INCIDENT');
+    await dealWith(world);
+    await requests.complete({ userId });
+    expect(await findStored(world, [...TRACES, userId])).toEqual([]);
   },
 );
 
 test('so does the erasing of a passenger who has no account', async ({ world }) => {
   const passenger = { fullName: 'Granny Liburd', phone: '4651234' };
   await troubledRide(world, { passenger });
-  await (await world.operator()).api.privacy.callers.erase(passenger);
+  const { callers } = (await world.operator()).api.privacy;
+  expect(await outcome(callers.erase(passenger))).toBe('WAITS_FOR_INCIDENT');
+  await dealWith(world);
+  await callers.erase(passenger);
   expect(await findStored(world, TRACES)).toEqual([]);
 });

@@ -6,6 +6,7 @@ import type { Services } from '../../services';
 import { lockUser, mailNow } from '../accounts';
 import { logChange } from '../audit';
 import { takeOperatorsTurn } from '../operator';
+import { findCallerRecords } from './callers';
 import { eraseCaller, erasePerson } from './personalData';
 
 const farewell = translated({
@@ -22,17 +23,20 @@ const farewell = translated({
 export async function completeDeletion(
   services: Services,
   operator: Caller,
-  { userId, keepCallerRecords }: { userId: string; keepCallerRecords?: boolean },
+  { userId, ownsCallerRecords }: { userId: string; ownsCallerRecords?: boolean },
 ): Promise<void> {
   const { email, language } = await change(services, async (tx) => {
     await takeOperatorsTurn(tx, operator);
     const user = await lockUser(tx, userId);
     if (!user.deletionRequestedAt) throw privacyRefusals.DELETION_NOT_REQUESTED();
+    const { names } = await findCallerRecords(tx.db, user.phone);
+    if (names.length > 0 && ownsCallerRecords === undefined)
+      throw privacyRefusals.NUMBER_UNCHECKED();
     // Logged first, since operators can delete themselves.
     await logChange(tx, operator, {
       summary: { en: 'Completed a deletion request', es: 'Completó una solicitud de eliminación' },
     });
-    if (!keepCallerRecords) await eraseCaller(tx, user.phone);
+    if (ownsCallerRecords) await eraseCaller(tx, user.phone);
     await erasePerson(tx, userId);
     return user;
   });

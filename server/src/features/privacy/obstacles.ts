@@ -5,6 +5,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '../../db';
 import { isLastOperator } from '../operator';
 import { rideReference } from '../rides';
+import { hasOpenIncident } from '../safety';
 import { ordersBlockingDeletion } from '../store';
 import { tourBookingsBlockingDeletion } from '../tours';
 
@@ -13,20 +14,15 @@ export function waitFor([first]: Obstacle[]): void {
   if (first) throw refusalFor(first);
 }
 
-async function liveRides(db: Db, theirs: RawBuilder<boolean>): Promise<Obstacle[]> {
-  const rides = await db
-    .selectFrom('rides')
-    .select(['id', 'seq'])
-    .where('ended_at', 'is', null)
-    .where('status', 'in', LIVE)
-    .where(theirs)
-    .orderBy('seq')
-    .execute();
-  return rides.map((ride) => ({
-    why: 'WAITS_FOR_RIDE',
-    id: ride.id,
-    reference: rideReference(ride),
-  }));
+async function unfinishedRides(db: Db, theirs: RawBuilder<boolean>): Promise<Obstacle[]> {
+  const rides = db.selectFrom('rides').select(['id', 'seq']).where(theirs).orderBy('seq');
+  const waitingFor = async (why: Obstacle['why'], which: typeof rides): Promise<Obstacle[]> =>
+    (await which.execute()).map((ride) => ({ why, id: ride.id, reference: rideReference(ride) }));
+  const live = rides.where('ended_at', 'is', null).where('status', 'in', LIVE);
+  return [
+    ...(await waitingFor('WAITS_FOR_RIDE', live)),
+    ...(await waitingFor('WAITS_FOR_INCIDENT', rides.where(hasOpenIncident()))),
+  ];
 }
 
 async function unfinishedOrders(
@@ -46,7 +42,7 @@ export function tourObstacle({ id, reference }: TourBooking): Obstacle {
 export async function accountObstacles(db: Db, userId: string): Promise<Obstacle[]> {
   return [
     ...((await isLastOperator(db, userId)) ? [{ why: 'LAST_OPERATOR', id: userId } as const] : []),
-    ...(await liveRides(db, sql`${userId} in (rider_id, driver_id)`)),
+    ...(await unfinishedRides(db, sql`${userId} in (rider_id, driver_id)`)),
     ...(await unfinishedOrders(db, { userId })),
     ...(await tourBookingsBlockingDeletion(db, userId)).map(tourObstacle),
   ];
@@ -54,7 +50,12 @@ export async function accountObstacles(db: Db, userId: string): Promise<Obstacle
 
 export async function callerObstacles(db: Db, phone: string): Promise<Obstacle[]> {
   return [
-    ...(await liveRides(db, sql`passenger ->> 'phone' = ${phone}`)),
+    ...(await unfinishedRides(db, sql`passenger ->> 'phone' = ${phone}`)),
     ...(await unfinishedOrders(db, { phone })),
   ];
+}
+
+/** For when a person's rides are locked and no longer name them, so that no more can be raised. */
+export function raisedMeanwhile(db: Db, userId: string): Promise<Obstacle[]> {
+  return unfinishedRides(db, hasOpenIncident(userId));
 }

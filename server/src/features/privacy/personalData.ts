@@ -10,7 +10,13 @@ import { eraseRidesOf, eraseRidesOfCaller, exportRides } from '../rides';
 import { eraseSafetyOfCaller, exportSafety } from '../safety';
 import { eraseOrders, ordersForDownload } from '../store';
 import { eraseTourBookings, exportTourBookings } from '../tours';
-import { accountObstacles, callerObstacles, tourObstacle, waitFor } from './obstacles';
+import {
+  accountObstacles,
+  callerObstacles,
+  raisedMeanwhile,
+  tourObstacle,
+  waitFor,
+} from './obstacles';
 
 // Whatever a feature stores about a person is exported and erased from this file.
 
@@ -33,6 +39,7 @@ export async function exportPerson(db: Db, { id, language }: User): Promise<obje
 export async function erasePerson(tx: Change, userId: string): Promise<void> {
   waitFor(await accountObstacles(tx.db, userId));
   await eraseRidesOf(tx, userId);
+  waitFor(await raisedMeanwhile(tx.db, userId));
   const paidMeanwhile = await eraseTourBookings(tx, userId);
   waitFor(paidMeanwhile.map(tourObstacle));
   await eraseOrders(tx, { userId });

@@ -1,2 +1,2 @@
-export { eraseSafetyOfCaller, exportSafety } from './personalData';
+export { eraseSafetyOfCaller, exportSafety, hasOpenIncident } from './personalData';
 export { startSafety } from './routes';

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Change } from '../../change';
 import type { Db } from '../../db';
 
@@ -30,12 +30,20 @@ export async function exportSafety(
   };
 }
 
+/** A condition on `rides`: a report or an emergency, of this person if one is given, is open. */
+export function hasOpenIncident(userId?: string): RawBuilder<boolean> {
+  const isOpen = sql`resolved_at is null and ${userId ? sql`${userId} in (user_id, other_id)` : true}`;
+  return sql`rides.id in (
+    select ride_id from emergencies where ${isOpen} union all select ride_id from reports where ${isOpen})`;
+}
+
 /**
  * An account's records go with its row. A caller has none, so theirs are found by the number, which
  * their rides must still hold.
  */
 export async function eraseSafetyOfCaller(tx: Change, phone: string): Promise<void> {
-  const onTheirRides = sql<boolean>`ride_id in (
+  // One that is raised while the erasing runs is left for the office.
+  const onTheirRides = sql<boolean>`resolved_at is not null and ride_id in (
     select id from rides where passenger ->> 'phone' = ${phone} and passenger is not null)`;
   await tx.db.deleteFrom('emergencies').where(onTheirRides).execute();
   await tx.db.deleteFrom('reports').where(onTheirRides).execute();

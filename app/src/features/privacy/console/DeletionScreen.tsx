@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useClient, useRead } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation';
-import { ActionButton, Card, Fact, Loaded, Screen, Status, Text, toast, Toggle } from '../../../ui';
+import { ActionButton, Card, Choice, Fact, Loaded, Screen, Status, Text, toast } from '../../../ui';
 import { PersonRows } from '../../accounts';
 import { type Remove, unlessGone, useRemoval } from '../../operator';
 import { useDeadline } from './deadlines';
@@ -17,11 +17,13 @@ function Deletion({ request, remove }: { request: DeletionCase; remove: Remove }
   const text = useText(consoleText);
   const dates = useDates();
   const deadline = useDeadline();
-  const [erasesCaller, setErasesCaller] = useState(true);
-  const obstacles = [...request.obstacles, ...(erasesCaller ? asCaller.obstacles : [])];
+  const [ownsCallerRecords, setOwnsCallerRecords] = useState<boolean>();
+  const hasCallerRecords = asCaller.names.length > 0;
+  const isUnchecked = hasCallerRecords && ownsCallerRecords === undefined;
+  const obstacles = [...request.obstacles, ...(ownsCallerRecords ? asCaller.obstacles : [])];
 
   async function complete(): Promise<void> {
-    await remove(() => api.privacy.requests.complete({ userId, keepCallerRecords: !erasesCaller }));
+    await remove(() => api.privacy.requests.complete({ userId, ownsCallerRecords }));
     toast.success(text.erased);
   }
 
@@ -32,7 +34,7 @@ function Deletion({ request, remove }: { request: DeletionCase; remove: Remove }
         <ActionButton
           kind="alarm"
           label={text.complete}
-          blockedBy={obstacles.length > 0 && text.waits}
+          blockedBy={obstacles.length > 0 ? text.waits : isUnchecked && text.sayWhose}
           confirm={text.completeQuestion(nameOf(request))}
           action={complete}
         />
@@ -48,13 +50,21 @@ function Deletion({ request, remove }: { request: DeletionCase; remove: Remove }
           <Status {...deadline(request.daysLeft)} />
         </Fact>
       </Card>
-      {asCaller.names.length > 0 && (
-        <Card padding="rows">
-          <Toggle
-            label={text.alsoAsCaller}
-            hint={`${asCaller.names.join(', ')}: ${text.records(asCaller.rides, asCaller.orders)}`}
-            value={erasesCaller}
-            onChange={setErasesCaller}
+      {hasCallerRecords && (
+        <Card>
+          <Text
+            bold
+          >{`${asCaller.names.join(', ')}: ${text.records(asCaller.rides, asCaller.orders)}`}</Text>
+          <Choice<boolean | undefined>
+            fill
+            label={text.whose}
+            hint={text.whoseHint}
+            options={[
+              { value: true, label: text.theirs },
+              { value: false, label: text.anothers },
+            ]}
+            value={ownsCallerRecords}
+            onChange={setOwnsCallerRecords}
           />
         </Card>
       )}
@@ -70,7 +80,7 @@ export function DeletionScreen({ route }: ScreenProps<'ConsoleDeletion'>): React
   const { isRemoving, remove } = useRemoval();
   const read = unlessGone(
     useRead('privacy.requests.get', route.params, {
-      alsoOn: ['accounts', 'rides', 'store', 'tours'],
+      alsoOn: ['accounts', 'rides', 'safety', 'store', 'tours'],
       enabled: !isRemoving,
     }),
   );

@@ -46,7 +46,7 @@ export function EraseCallerScreen(): ReactNode {
   const read = useRead(
     'privacy.callers.find',
     { phone },
-    { enabled: phone !== '', alsoOn: ['rides', 'store'] },
+    { enabled: phone !== '', alsoOn: ['rides', 'safety', 'store'] },
   );
 
   async function erase(): Promise<void> {

@@ -8,6 +8,7 @@ import { consoleText } from './text';
 
 const SCREEN_OF = {
   WAITS_FOR_RIDE: 'Ride',
+  WAITS_FOR_INCIDENT: 'Ride',
   WAITS_FOR_ORDER: 'ConsoleOrder',
   WAITS_FOR_ORDER_REFUND: 'ConsoleOrder',
   WAITS_FOR_TOUR_REFUND: 'ConsoleTourBooking',

@@ -24,7 +24,11 @@ export const consoleText = translated({
     waits: 'Deal with what it waits for first.',
     whatHappens:
       'Their rides are anonymised and everything else is deleted. Open bookings are cancelled, and the seats and stock go back. They are signed out and told by e-mail.',
-    alsoAsCaller: 'Also erase bookings under this number',
+    whose: 'Whose are these bookings under the same number?',
+    whoseHint: 'Anybody can put any name and number in a profile, so ring the number and ask.',
+    theirs: 'Theirs: erase them',
+    anothers: "Someone else's: keep them",
+    sayWhose: 'Say first whose the bookings under this number are.',
     records: (rides: number, orders: number) =>
       allCounted({ ride: rides, order: orders }).join(' and '),
     complete: 'Complete deletion',
@@ -66,7 +70,12 @@ export const consoleText = translated({
     waits: 'Resuelve primero lo que está pendiente.',
     whatHappens:
       'Sus viajes se anonimizan y todo lo demás se elimina. Las reservas abiertas se cancelan y se liberan las plazas y existencias. Se cierra su sesión y se le avisa por correo.',
-    alsoAsCaller: 'Borrar también lo reservado con este número',
+    whose: '¿De quién son estas reservas con el mismo número?',
+    whoseHint:
+      'Cualquiera puede poner otro nombre y número en su perfil: llama al número y pregunta.',
+    theirs: 'Suyas: borrarlas',
+    anothers: 'De otra persona: conservarlas',
+    sayWhose: 'Indica primero de quién son las reservas con este número.',
     records: (rides, orders) => allCounted({ viaje: rides, pedido: orders }).join(' y '),
     complete: 'Completar la eliminación',
     completeQuestion: (name) => ({

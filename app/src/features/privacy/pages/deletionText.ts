@@ -18,7 +18,7 @@ export const deletionText = translated({
         ['Cancelled', 'Rides booked ahead, coming tours, and orders that we have not started on.'],
         [
           'Finished first',
-          'The deletion waits for a live ride, an order under way, or a refund that we owe you.',
+          'The deletion waits for a live ride, an order under way, a refund that we owe you, or a report or emergency on one of your rides.',
         ],
       ],
     },
@@ -50,7 +50,7 @@ export const deletionText = translated({
         ],
         [
           'Termina primero',
-          'La eliminación espera a un viaje o un pedido en curso, o a un reembolso que te debamos.',
+          'La eliminación espera a un viaje o un pedido en curso, a un reembolso que te debamos o a que se atienda un reporte o una emergencia de tus viajes.',
         ],
       ],
     },

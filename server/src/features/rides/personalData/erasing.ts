@@ -103,7 +103,7 @@ export async function eraseRidesOf(tx: Change, userId: string): Promise<void> {
   await anonymise(tx, drivenBy(userId), { driver_id: null });
   await sql`
     update rides set skipped_drivers = array_remove(skipped_drivers, ${userId})
-    where skipped_drivers <> '{}' and ${userId} = any(skipped_drivers)`.execute(tx.db);
+    where skipped_drivers <> '{}' and skipped_drivers @> array[${userId}::uuid]`.execute(tx.db);
 }
 
 /**
