@@ -37,15 +37,19 @@ test('a trip between priced zones has a fixed fare, and any other uses the formu
 });
 
 test('of two zones that overlap the smaller wins, whichever was drawn first', async ({ world }) => {
-  const { tariff, edit, price } = await withSample(world);
+  const { tariff, edit, quote, price } = await withSample(world);
   await tariff.publish(await edit(({ zones }) => ({ zones: zones.toReversed() })));
   expect(await price()).toBe('67.50');
 
-  const withoutAirport = ({ zones, fares }) => ({
-    zones: zones.filter(({ id }) => id !== 'skb'),
-    fares: fares.filter(({ from }) => from !== 'skb'),
-  });
-  await tariff.publish(await edit(withoutAirport));
+  // The town's fare is not the airport's, even where the airport has none.
+  await tariff.publish(
+    await edit(({ fares }) => ({ fares: fares.filter(({ from }) => from !== 'skb') })),
+  );
+  expect((await quote()).meter).toMatchObject({ atAirport: true });
+
+  await tariff.publish(
+    await edit(({ zones }) => ({ zones: zones.filter(({ id }) => id !== 'skb') })),
+  );
   expect(await price()).toBe('40.50');
 });
 
