@@ -23,7 +23,7 @@ export class PushTray {
       this.listeners.add(listener);
       return () => this.listeners.delete(listener);
     },
-    dismissAll: () => Promise.resolve(this.show([])),
+    dismissAll: (about) => Promise.resolve(this.dismiss(about)),
   };
 
   constructor() {
@@ -38,8 +38,12 @@ export class PushTray {
   }
 
   tap(push: SentPush): void {
-    this.show(this.pushes.filter(({ targetId }) => targetId !== push.targetId));
+    this.dismiss(push);
     for (const listener of this.listeners) listener(push);
+  }
+
+  private dismiss(about?: Pick<Target, 'targetId'>): void {
+    this.show(this.pushes.filter(({ targetId }) => about && targetId !== about.targetId));
   }
 
   private show(pushes: SentPush[]): void {

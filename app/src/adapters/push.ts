@@ -52,5 +52,13 @@ export const push: Push | undefined = {
     open(Notifications.getLastNotificationResponse());
     return () => subscription.remove();
   },
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  async dismissAll(about) {
+    if (!about) return Notifications.dismissAllNotificationsAsync();
+    for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+      // One that Android showed by itself comes back with no data, but with its tag in its name.
+      const { content, identifier } = request;
+      if (content.data?.targetId === about.targetId || identifier.includes(about.targetId))
+        await Notifications.dismissNotificationAsync(identifier);
+    }
+  },
 };

@@ -47,6 +47,6 @@ export interface Push extends Permitted {
   token: () => Promise<string>;
   /** Also reports, once, the push whose tap started the app. */
   onTap: (listener: (target: Target) => void) => Stop;
-  /** Removes this app's pushes from the notification tray. */
-  dismissAll: () => Promise<void>;
+  /** Removes this app's pushes from the notification tray, or only those about one booking. */
+  dismissAll: (about?: Pick<Target, 'targetId'>) => Promise<void>;
 }

@@ -16,6 +16,7 @@ function toMessage({ token, title, body, channel, ttlSeconds, ...target }: Push)
     priority: 'high',
     sound: 'default',
     ttl: ttlSeconds,
+    tag: ttlSeconds ? target.targetId : undefined,
     interruptionLevel: URGENT_CHANNELS.includes(channel) ? 'time-sensitive' : 'active',
   };
 }

@@ -65,12 +65,13 @@ test('with a clock 10 minutes fast a driver is matched, and the offer counts dow
   expect(phone.ports.push.requestPermission).toHaveBeenCalled();
 
   await phone.tap('Profile');
-  await bookRide(rider);
+  const { id } = await bookRide(rider);
   expect(await phone.screen.findByRole('timer')).toHaveTextContent(/^(20|19|18)$/);
   expect(phone.ports.alarm.isRinging).toBe(true);
   await world.clock.advance(21 * SECOND);
   await phone.stopsSeeing('New ride');
   expect(phone.ports.alarm.isRinging).toBe(false);
+  expect(phone.ports.push.dismissAll.mock.calls).toEqual([[{ targetId: id }]]);
 
   await bookRide(rider);
   await phone.tap('Decline');

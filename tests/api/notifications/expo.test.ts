@@ -86,6 +86,7 @@ test('an offer goes out urgently, and a receipt drops its dead token', async () 
     interruptionLevel: 'time-sensitive',
     sound: 'default',
     ttl: 20,
+    tag: id,
   });
 
   await world.pass(5 * MINUTE);

@@ -18,6 +18,9 @@ const OpenOffer = observer(function OpenOffer({ offer }: { offer: Offer }): Reac
   const [isPutAside, setPutAside] = useState(false);
 
   useEffect(() => (isPutAside ? undefined : ports.alarm.ring()), [ports, isPutAside]);
+  // A push's time to live only stops a late delivery. One that has arrived stays in the tray.
+  const { rideId: targetId } = offer;
+  useEffect(() => () => void ports.push?.dismissAll({ targetId }), [ports, targetId]);
   useEffect(
     () => ports.clock.after(millis(offer.expiresAt) - serverClock.now(), () => offers.lapse(offer)),
     [ports, serverClock, offers, offer],
