@@ -1,5 +1,5 @@
 import { atIslandTime, iso, millis } from '@island-ride/core/time';
-import { fireEvent, waitFor } from '@testing-library/react-native';
+import { cleanup, fireEvent, waitFor } from '@testing-library/react-native';
 import { launch } from '../support/phone';
 import { bothSides, quoteTo } from './steps';
 
@@ -47,10 +47,14 @@ test('Book ahead', async () => {
   const copiesKept = () => phone.ports.storage.items.get('cache').match(/Desmond Hanley/g);
   await waitFor(() => expect(copiesKept()).toHaveLength(3));
   phone.line.cut();
+  await cleanup();
+  const { items } = phone.ports.storage;
+  const lastHeard = millis(atIslandTime('2027-01-10', '09:00'));
+  items.set('cache', items.get('cache').replace(/(?<="dataUpdatedAt":)\d+/g, lastHeard));
   await launch(phone, taxi);
   await phone.tap(/^Tue 12 Jan, 09:00/);
   await phone.sees('Desmond Hanley');
-  await phone.sees(/^As of .+ It may have changed since/);
+  await phone.sees('As of Sun 10 Jan, 09:00. It may have changed since.');
 
   phone.line.restore();
   await world.clock.advance(millis(tuesdayAt('08:05')) - millis(world.clock.now()));

@@ -22,11 +22,14 @@ export function RidesWatcher(): null {
   const client = useClient();
   const navigator = useNavigator();
   const container = use(NavigationContainerRefContext);
-  const { rides, wasAsked } = useOpenRides();
+  const { rides, wasAsked, areFresh } = useOpenRides();
   useMyRides();
 
-  // A ride booked long ago may lie beyond the first page of the list.
-  useEffect(() => rides?.forEach((ride) => putRide(client, ride)), [client, rides]);
+  // A ride booked long ago may lie beyond the first page of the list. Putting a kept one again
+  // would pass it off as today's news.
+  useEffect(() => {
+    if (areFresh) rides?.forEach((ride) => putRide(client, ride));
+  }, [client, rides, areFresh]);
 
   const resume = useEffectEvent(() => {
     const live = rides?.find(({ status }) => LIVE.includes(status));

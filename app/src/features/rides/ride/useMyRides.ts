@@ -17,8 +17,17 @@ export function useMyRides(): Pages<Ride> {
   );
 }
 
-/** Live and scheduled rides, soonest first. `wasAsked` once the server has answered, or cannot. */
-export function useOpenRides(): { rides: Ride[] | undefined; wasAsked: boolean } {
+interface OpenRides {
+  rides: Ride[] | undefined;
+  /** The server has answered, or cannot. */
+  wasAsked: boolean;
+  /** They are its answer, and not what the phone had kept. */
+  areFresh: boolean;
+}
+
+/** Live and scheduled rides, soonest first. */
+export function useOpenRides(): OpenRides {
   const read = useRead('rides.open', undefined, { enabled: useUser() !== null, keep: true });
-  return { rides: read.data?.items, wasAsked: read.isFetchedAfterMount };
+  const wasAsked = read.isFetchedAfterMount;
+  return { rides: read.data?.items, wasAsked, areFresh: read.isSuccess && wasAsked };
 }
