@@ -16,6 +16,7 @@ export { CarMarker, DelayBanner, Eta } from './live/tracking';
 export { useCar } from './live/useCar';
 export { FareHeadline } from './quote/FareHeadline';
 export { PartyChoices } from './quote/PartyChoices';
+export { QuotedLines } from './quote/QuotedLines';
 export type { CrossingQuoteProps } from './quote/QuoteScreen';
 export { quoteText } from './quote/text';
 export { useOpenQuote, useUsualChoices } from './quote/useOpenQuote';

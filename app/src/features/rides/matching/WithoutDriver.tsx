@@ -8,6 +8,7 @@ import { ActionButton, Button, Loaded, MapScreen, Skeleton, Text } from '../../.
 import { OfficeCard } from '../../office';
 import { CancelledBanner } from '../cancel/CancelledBanner';
 import { FareHeadline } from '../quote/FareHeadline';
+import { QuotedLines } from '../quote/QuotedLines';
 import { sameTripAs, useOpenQuote } from '../quote/useOpenQuote';
 import { atQuotedPrice, refusalBy, useQuote } from '../quote/useQuote';
 import { useSecondTaxiQuestion } from '../quote/useSecondTaxiQuestion';
@@ -64,9 +65,10 @@ export function WithoutDriver({ ride }: { ride: RideWithEnds }): ReactNode {
       <Loaded read={read} skeleton={<Skeleton rows={1} />}>
         {(quote) => <FareHeadline quote={quote} pickupAt={pickupAt} />}
       </Loaded>
+      <Slot name="endedRide" with={{ ride }} />
       <OfficeCard />
       <Button kind="secondary" label={text.changeRide} onPress={() => openQuote(trip)} />
-      <Slot name="endedRide" with={{ ride }} />
+      <QuotedLines quote={current} />
     </MapScreen>
   );
 }

@@ -3,14 +3,14 @@ import type { Refusal } from '@island-ride/core/protocol';
 import type { Ride } from '@island-ride/core/rides';
 import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
-import { Banner, Loaded, MapScreen, Section, Skeleton, Text, useErrorText } from '../../../ui';
-import { FareBreakdown } from '../../fares';
+import { Banner, Loaded, MapScreen, Skeleton, Text, useErrorText } from '../../../ui';
 import { EndMarkers } from '../ride/EndMarkers';
 import { rideText } from '../ride/text';
 import { ConfirmButton } from './ConfirmButton';
 import type { RideDraft } from './draft';
 import { DraftEnds } from './DraftEnds';
 import { FareHeadline } from './FareHeadline';
+import { QuotedLines } from './QuotedLines';
 import { RideChoices } from './RideChoices';
 import { quoteText } from './text';
 import { useQuote } from './useQuote';
@@ -66,16 +66,8 @@ export function TaxiQuote({ draft, problem, onBooked }: Props): ReactNode {
       )}
 
       {!problem && <RideChoices draft={draft} durationMin={out.read.data?.durationMin} />}
-      {out.current && (
-        <Section title={text.breakdown}>
-          <FareBreakdown lines={out.current.fareLines} />
-        </Section>
-      )}
-      {back.current && (
-        <Section title={text.returnBreakdown}>
-          <FareBreakdown lines={back.current.fareLines} />
-        </Section>
-      )}
+      <QuotedLines quote={out.current} />
+      <QuotedLines quote={back.current} title={text.returnBreakdown} />
     </MapScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useClient } from '../../../api';
 import { useText } from '../../../i18n';
 import { ActionButton, Dialog, Loaded, Skeleton, toast } from '../../../ui';
 import { FareHeadline } from '../quote/FareHeadline';
+import { QuotedLines } from '../quote/QuotedLines';
 import { atQuotedPrice, useQuote } from '../quote/useQuote';
 import type { RideWithEnds } from '../ride/hasEnds';
 import { putRide } from '../ride/useRide';
@@ -49,6 +50,7 @@ export function MoveDialog({
         blockedBy={pickupAt === ride.pickupAt ? text.sameTime : !current}
         action={move}
       />
+      <QuotedLines quote={current} />
     </Dialog>
   );
 }

@@ -5,6 +5,7 @@ import { Slot } from '../../../navigation';
 import { Card, IconDisc, Inline, Screen, Stack, Text } from '../../../ui';
 import { PushBanner } from '../../notifications';
 import { CancelRideButton } from '../cancel/CancelRideButton';
+import { QuotedLines } from '../quote/QuotedLines';
 import type { RideWithEnds } from '../ride/hasEnds';
 import { RideFacts } from '../ride/RideFacts';
 import { rideText } from '../ride/text';
@@ -38,6 +39,7 @@ export function ScheduledRide({ ride }: { ride: RideWithEnds }): ReactNode {
         <PushBanner />
         <CancelRideButton ride={ride} />
       </Stack>
+      <QuotedLines quote={ride} />
     </Screen>
   );
 }
