@@ -21,6 +21,14 @@ async function giveAllAboard(phone, time) {
   await phone.tap('Save');
 }
 
+async function askForTourRide(phone) {
+  await launch(phone);
+  await phone.tap('Bookings');
+  await fireEvent.press(await phone.screen.findByRole('radio', { name: 'Tours' }));
+  await phone.tap(/^Catamaran sail/);
+  await phone.tap(/^Ride to my tour/);
+}
+
 async function askForNevis(phone) {
   await phone.tap('Where to?');
   await searchFor(phone, 'Oualie Water Taxi');
@@ -30,12 +38,9 @@ test('Ride to my tour: booked 15 minutes early, then moved and cancelled with it
   const { world, person, phone, pickups } = await visitorAt(FRIGATE_BAY);
   const { book, office, bySlot } = await scheduleTour(world);
   await book(person, { people: 2 });
-  await launch(phone);
-  await phone.tap('Bookings');
-  await fireEvent.press(await phone.screen.findByRole('radio', { name: 'Tours' }));
-  await phone.tap(/^Catamaran sail/);
-  await phone.tap(/^Ride to my tour/);
+  await askForTourRide(phone);
   await phone.sees('You arrive at 08:45 for the 09:00 tour.');
+  await phone.sees('Base fare');
   await phone.tap('Confirm');
   await phone.sees('Thu 14 Jan, 08:37');
 
@@ -54,6 +59,24 @@ test('Ride to my tour: booked 15 minutes early, then moved and cancelled with it
   await phone.sees('Do you still want your ride?');
   await phone.tap('Cancel my ride');
   await phone.stopsSeeing('Getting there');
+  expect(await pickups()).toEqual([]);
+});
+
+test('the taxis to a tour on the other island are asked about together when it moves', async () => {
+  const { world, person, phone, pickups } = await visitorAt(FRIGATE_BAY);
+  await addFerry(world);
+  const onNevis = { island: 'Nevis', meetLat: OUALIE.lat, meetLon: OUALIE.lon };
+  const { book, office, bySlot } = await scheduleTour(world, onNevis);
+  await book(person, { people: 2 });
+  await askForTourRide(phone);
+  await phone.tap('Plan the crossing');
+  await phone.sees('Arrive 08:04');
+  await phone.tap('Confirm');
+  await phone.sees('Taxi from the boat, 07:50');
+
+  await office.slots.edit({ ...bySlot, startsAt: '2027-01-14T17:00:00Z' });
+  await phone.tap('Cancel and plan again');
+  await phone.sees(/^Leave by Thu 14 Jan, 10:36/);
   expect(await pickups()).toEqual([]);
 });
 
@@ -127,6 +150,7 @@ test('Across the Narrows: one Confirm books both taxis, and a later boat moves t
   await addFerry(world);
   await phone.sees('Arrive 12:04');
   await phone.sees('45 min · EC$30.00, paid at the pier');
+  expect(phone.screen.getAllByText('Base fare')).toHaveLength(2);
   await phone.tap('Confirm');
   await phone.tap("I'm on a later boat");
   expect(await pickups()).toEqual(['10:36', '11:50']);

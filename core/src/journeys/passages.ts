@@ -1,5 +1,6 @@
 import { type Island, islandAt, metresBetween, placeRefusals, type Point } from '../places';
-import { earlier, iso, later, millis, MINUTE, type Moment } from '../time';
+import { canMoveRide, type Ride } from '../rides';
+import { DAY, earlier, iso, later, millis, MINUTE, type Moment } from '../time';
 import { type Crossing, type Sailing, sailingsFrom } from './crossings';
 import { isWalk } from './timing';
 
@@ -9,6 +10,8 @@ const LANDING = 5 * MINUTE;
 /** A taxi that is asked for now has still to be found, and to come. */
 const TAXI_WAIT = 10 * MINUTE;
 const WALKED_METRES_A_MINUTE = 60;
+/** Somebody who must arrive by a time sets off at most this long before it. */
+export const LONGEST_WAY = DAY;
 
 interface Ends {
   pickup: Point;
@@ -28,6 +31,12 @@ export interface Connection {
 /** When a taxi should be waiting for a boat. */
 export function meetsBoatAt({ landsAt }: Sailing): string {
   return iso(later(landsAt, LANDING));
+}
+
+/** A rider who is late may find that their taxi never had a driver, or that the driver gave up. */
+export function canMeetLaterBoat({ status, endedBy, pickup }: Ride): boolean {
+  const isStranded = status === 'expired' || (status === 'cancelled' && endedBy === 'driver');
+  return pickup !== null && (isStranded || canMoveRide(status, 'cancel', 'rider'));
 }
 
 /** The island that a trip leaves, or null if it stays on one. */
@@ -82,8 +91,12 @@ export function bestConnections(
   const { pickup, pickupAt = now, arriveBy } = trip;
   const canBeReached = ({ sailing, leaveAt }: Connection): boolean =>
     isWalk(pickup, sailing.from) || millis(leaveAt) >= millis(now) + TAXI_WAIT;
+  const from = Math.max(
+    millis(pickupAt),
+    arriveBy === undefined ? 0 : millis(arriveBy) - LONGEST_WAY,
+  );
   const each = crossings.map((crossing) =>
-    connections(crossing, trip, pickupAt, drive).filter(canBeReached),
+    connections(crossing, trip, from, drive).filter(canBeReached),
   );
 
   if (arriveBy === undefined) {

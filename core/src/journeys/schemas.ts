@@ -31,6 +31,8 @@ export const TourRide = type({
   id: 'string',
   booking: TourBooking,
   ride: Ride,
+  /** Shared by the taxis on either side of a boat. */
+  passageId: 'string | null',
   /** The tour has moved or been cancelled, and the rider has not said what becomes of the ride. */
   inQuestion: 'boolean',
 });

@@ -102,6 +102,39 @@ test.for(['scheduled', 'requested', 'accepted'])(
   },
 );
 
+test('a rider whose second taxi found no driver can still be on a later boat, for a day', async ({
+  world,
+}) => {
+  await addFerry(world);
+  const rider = await world.rider();
+  const { open, passages } = rider.api.journeys;
+  const book = () => bookPassage(rider, { pickup: PORT_ZANTE });
+  const [late, forgotten, calledOff] = [await book(), await book(), await book()];
+  const listed = async () => (await open()).passages.map(({ id }) => id).sort();
+  await rider.api.rides.cancel({ id: calledOff.fromPier.id });
+  await world.pass(85 * MINUTE);
+  await world.pass(HOUR);
+  expect((await rider.api.rides.get({ id: late.fromPier.id })).status).toBe('expired');
+  expect(await listed()).toEqual([late.id, forgotten.id].sort());
+
+  const [boat] = (await passages.laterBoats({ id: late.id })).items;
+  expect(await outcome(passages.changeBoat({ id: calledOff.id, ...boat }))).toBe(
+    'WRONG_RIDE_STATUS',
+  );
+  await Promise.all(many(2, () => passages.changeBoat({ id: late.id, ...boat })));
+  expect(await pickups(rider)).toEqual(['13:50']);
+
+  await world.pass(2 * DAY);
+  expect(await listed()).not.toContain(forgotten.id);
+});
+
+test('the last boat in time is found for a day that is weeks away', async ({ world }) => {
+  await addFerry(world);
+  expect(await quotes(world, { arriveBy: '2027-02-03T13:00:00-04:00' })).toMatchObject([
+    { sailing: { departsAt: '2027-02-03T15:00:00.000Z' } },
+  ]);
+});
+
 test('the office keeps the crossings on the record, and riders hear when their boat changes', async ({
   world,
 }) => {

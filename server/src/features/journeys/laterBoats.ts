@@ -1,5 +1,6 @@
 import {
   type BoatChange,
+  canMeetLaterBoat,
   isSameSailing,
   isWalk,
   journeyRefusals,
@@ -8,6 +9,7 @@ import {
   type Sailing,
   sailingsFrom,
 } from '@island-ride/core/journeys';
+import { rideRefusals } from '@island-ride/core/rides';
 import { millis } from '@island-ride/core/time';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
@@ -15,7 +17,7 @@ import { notFound } from '../../db';
 import type { Router } from '../../ports';
 import { lockUser } from '../accounts';
 import { quoteTrip } from '../fares';
-import { lockRide } from '../rides';
+import { lockRide, readRide } from '../rides';
 import { listCrossings } from './crossings';
 import { readPassage } from './passages';
 import { type Reading, unlessRefused } from './quotes';
@@ -65,6 +67,9 @@ export async function changeBoat(
   if (!sailing) throw journeyRefusals.BOAT_GONE();
 
   const ride = await lockRide(tx, fromPier.id);
+  if (!canMeetLaterBoat(await readRide(tx.db, rider, ride.id))) {
+    throw rideRefusals.WRONG_RIDE_STATUS({ status: ride.status });
+  }
   await retimeRide(tx, router, rider, ride, { pickupAt: meetsBoatAt(sailing), fareEstimate });
   await tx.db.updateTable('passages').set({ sailing }).where('id', '=', id).execute();
 }

@@ -1,4 +1,5 @@
 import {
+  canMeetLaterBoat,
   connections,
   isSameSailing,
   journeyRefusals,
@@ -8,15 +9,16 @@ import {
 } from '@island-ride/core/journeys';
 import { refusals } from '@island-ride/core/protocol';
 import type { NewRide } from '@island-ride/core/rides';
-import { DAY, millis } from '@island-ride/core/time';
-import type { Selectable } from 'kysely';
+import { DAY, earlier, iso, millis } from '@island-ride/core/time';
+import { type Selectable, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
 import { type Db, notFound, type Tables } from '../../db';
 import type { Router } from '../../ports';
 import { bookRide, readRide } from '../rides';
 import { listCrossings } from './crossings';
-import { driveTimeBy, priceConnection } from './quotes';
+import { driveTimeBy, priceConnection, type Reading } from './quotes';
+import { tieToTour } from './tourRides';
 
 type Row = Selectable<Tables['passages']>;
 
@@ -39,7 +41,8 @@ export async function readPassage(db: Db, rider: Caller, id: string): Promise<Pa
   return toPassage(db, rider, row);
 }
 
-export async function listOpenPassages(db: Db, rider: Caller): Promise<Passage[]> {
+/** Those with a taxi to come and, for a day, those whose rider may yet land with none to meet them. */
+export async function listOpenPassages({ db, now }: Reading, rider: Caller): Promise<Passage[]> {
   const openRides = db
     .selectFrom('rides')
     .select('rides.id')
@@ -49,9 +52,17 @@ export async function listOpenPassages(db: Db, rider: Caller): Promise<Passage[]
     .selectFrom('passages')
     .selectAll()
     .where('user_id', '=', rider.id)
-    .where((eb) => eb('to_pier_id', 'in', openRides).or('from_pier_id', 'in', openRides))
+    .where((eb) =>
+      eb('to_pier_id', 'in', openRides)
+        .or('from_pier_id', 'in', openRides)
+        .or(sql`sailing ->> 'departsAt'`, '>', iso(earlier(now, DAY))),
+    )
     .execute();
-  return Promise.all(rows.map((row) => toPassage(db, rider, row)));
+  const passages = await Promise.all(rows.map((row) => toPassage(db, rider, row)));
+  return passages.filter(
+    ({ toPier, fromPier }) =>
+      toPier?.endedAt === null || (fromPier && (!fromPier.endedAt || canMeetLaterBoat(fromPier))),
+  );
 }
 
 export async function bookPassage(
@@ -91,14 +102,14 @@ export async function bookPassage(
   ): Promise<string | null> =>
     taxi && (await bookRide(tx, router, { ...taxi, ...party, ...more })).id;
 
+  const taxis = {
+    to_pier_id: await book(toPier, { flightNumber }),
+    from_pier_id: await book(fromPier),
+  };
   await tx.db
     .insertInto('passages')
-    .values({
-      id,
-      user_id: rider.id,
-      sailing,
-      to_pier_id: await book(toPier, { flightNumber }),
-      from_pier_id: await book(fromPier),
-    })
+    .values({ id, user_id: rider.id, sailing, ...taxis })
     .execute();
+  const rideIds = Object.values(taxis).filter((rideId) => rideId !== null);
+  await tieToTour(tx, rider, { ...connection, dropoff: wanted.dropoff }, rideIds);
 }

@@ -26,7 +26,7 @@ export async function followReplacement(tx: Change, oldId: string, newId: string
 
 /**
  * Moves a locked ride to a new plan. One that cannot be moved, since it has a driver, was for now
- * or goes somewhere else, is cancelled and booked again.
+ * or goes somewhere else, is cancelled and booked again. One that has ended is only booked again.
  */
 export async function retimeRide(
   tx: Change,
@@ -48,7 +48,7 @@ export async function retimeRide(
     });
   }
 
-  await endAsCancelled(tx, ride, 'rider', CANCEL_REASONS.rider[0]);
+  if (!ride.ended_at) await endAsCancelled(tx, ride, 'rider', CANCEL_REASONS.rider[0]);
   const replacement = await bookRide(tx, router, {
     riderId: rider.id,
     pickup: ride.pickup,

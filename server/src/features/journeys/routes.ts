@@ -24,7 +24,7 @@ export function startJourneys(services: Services): Handlers<Contract['journeys']
   return {
     open: async ({ caller }) => ({
       tourRides: await listOpenTourRides(db, caller),
-      passages: await listOpenPassages(db, caller),
+      passages: await listOpenPassages(reading(), caller),
     }),
     quoteArrival: ({ input }) => quoteArrival(reading(), router, input),
     tourRides: {

@@ -1,5 +1,16 @@
-import type { NewTourRide, TourRide, TourRideTerms } from '@island-ride/core/journeys';
-import { RIDE_MOVES } from '@island-ride/core/rides';
+import { randomUUID } from 'node:crypto';
+import {
+  type Connection,
+  dueAtTour,
+  isWalk,
+  LONGEST_WAY,
+  type NewTourRide,
+  type TourRide,
+  type TourRideTerms,
+} from '@island-ride/core/journeys';
+import type { Point } from '@island-ride/core/places';
+import { RIDE_MOVES, rideRefusals } from '@island-ride/core/rides';
+import { millis } from '@island-ride/core/time';
 import { meetingPoint, type TourBooking, tourRefusals } from '@island-ride/core/tours';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Caller } from '../../caller';
@@ -32,8 +43,14 @@ function findOwn(db: Db, rider: Caller, id: string): Promise<Row> {
 }
 
 async function toTourRide(db: Db, rider: Caller, row: Row): Promise<TourRide> {
+  const passage = await db
+    .selectFrom('passages')
+    .select('id')
+    .where((eb) => eb('to_pier_id', '=', row.ride_id).or('from_pier_id', '=', row.ride_id))
+    .executeTakeFirst();
   return {
     id: row.id,
+    passageId: passage?.id ?? null,
     booking: await readTourBooking(db, row.booking_id),
     ride: await readRide(db, rider, row.ride_id),
     inQuestion: row.in_question,
@@ -83,6 +100,34 @@ export async function bookTourRide(
     .execute();
 }
 
+/** A crossing to the meeting point of the rider's coming tour is their ride to it, wherever it was booked from. */
+export async function tieToTour(
+  tx: Change,
+  rider: Caller,
+  { leaveAt, arrivesAt, dropoff }: Connection & { dropoff: Point },
+  rideIds: string[],
+): Promise<void> {
+  const coming = await tx.db
+    .selectFrom('tour_bookings')
+    .innerJoin('tour_slots', 'tour_slots.id', 'slot_id')
+    .select('tour_bookings.id')
+    .where('user_id', '=', rider.id)
+    .where('status', '=', 'confirmed')
+    .where('starts_at', '>=', new Date(arrivesAt))
+    .orderBy('starts_at')
+    .execute();
+  for (const { id } of coming) {
+    const { tour, startsAt } = await readTourBooking(tx.db, id);
+    if (millis(dueAtTour(startsAt)) - millis(leaveAt) > LONGEST_WAY) return;
+    if (!isWalk(dropoff, meetingPoint(tour))) continue;
+
+    await lockTourAsSeen(tx, rider, id, startsAt);
+    const links = rideIds.map((ride_id) => ({ id: randomUUID(), booking_id: id, ride_id }));
+    await tx.db.insertInto('tour_rides').values(links).execute();
+    return;
+  }
+}
+
 export async function keepTourRide(tx: Change, rider: Caller, id: string): Promise<void> {
   await findOwn(tx.db, rider, id);
   await tx.db.updateTable('tour_rides').set('in_question', false).where('id', '=', id).execute();
@@ -99,6 +144,7 @@ export async function moveTourRide(
   const link = await findOwn(tx.db, rider, id);
   if (!link.in_question) return;
   const ride = await lockRide(tx, link.ride_id);
+  if (ride.ended_at) throw rideRefusals.WRONG_RIDE_STATUS({ status: ride.status });
   const { tour } = await lockTourAsSeen(tx, rider, link.booking_id, startsAt);
   await retimeRide(tx, router, rider, ride, { ...terms, dropoff: meetingPoint(tour) });
   await keepTourRide(tx, rider, id);

@@ -23,7 +23,7 @@ import {
   toast,
   usePriceText,
 } from '../../../ui';
-import { type CrossingQuoteProps, EndMarkers, quoteText, rideText } from '../../rides';
+import { type CrossingQuoteProps, EndMarkers, QuotedLines, quoteText, rideText } from '../../rides';
 import { usePassageQuotes } from '../reading';
 import { bookPassage } from './bookPassage';
 import { Itinerary } from './Itinerary';
@@ -161,6 +161,12 @@ export function CrossingQuote({
         </Section>
       )}
       {choices}
+      {[quote?.toPier, quote?.fromPier].map(
+        (taxi) =>
+          taxi && (
+            <QuotedLines key={taxi.island} quote={taxi} title={text.taxiTo(taxi.dropoff.address)} />
+          ),
+      )}
     </MapScreen>
   );
 }

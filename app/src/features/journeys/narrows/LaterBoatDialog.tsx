@@ -59,7 +59,7 @@ export function LaterBoatDialog({
           boat ? (
             <>
               <Text size="small" tone="muted">
-                {fromPier?.acceptedAt ? text.letsDriverGo : text.onlySecond}
+                {fromPier?.acceptedAt && !fromPier.endedAt ? text.letsDriverGo : text.onlySecond}
               </Text>
               <Choice
                 fill

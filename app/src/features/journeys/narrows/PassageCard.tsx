@@ -1,5 +1,4 @@
-import type { Passage } from '@island-ride/core/journeys';
-import { canMoveRide } from '@island-ride/core/rides';
+import { canMeetLaterBoat, type Passage } from '@island-ride/core/journeys';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Ship from 'lucide-react-native/icons/ship';
 import { type ReactNode, useState } from 'react';
@@ -55,7 +54,7 @@ export function PassageCard({
         )}
       />
       {otherTaxi(fromPier, text.taxiFromBoat)}
-      {fromPier && canMoveRide(fromPier.status, 'cancel', 'rider') && (
+      {fromPier && canMeetLaterBoat(fromPier) && (
         <Button
           kind="secondary"
           size="compact"

@@ -5,18 +5,18 @@ import { meetingPoint } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
 import { useClient } from '../../../api';
 import { useDates, useText } from '../../../i18n';
+import { useNavigator } from '../../../navigation';
 import { ActionButton, Banner, Inline, Text, toast, useErrorText, usePriceText } from '../../../ui';
 import { onceShown, useArrivalQuote } from '../reading';
 import { tourRideText } from './text';
+import { waysToTour, type WayToTour } from './useTourRides';
 
 interface Props {
   tourRide: TourRide;
+  pickup: Place;
 }
 
-function MoveOffer({
-  tourRide: { id, booking, ride },
-  pickup,
-}: Props & { pickup: Place }): ReactNode {
+function MoveOffer({ tourRide: { id, booking, ride }, pickup }: Props): ReactNode {
   const client = useClient();
   const text = useText(tourRideText);
   const { dayAndTime } = useDates();
@@ -56,41 +56,56 @@ function MoveOffer({
   );
 }
 
-/** Asks what becomes of a ride whose tour has moved or been cancelled. Each answer is one tap. */
-export function RideQuestion({ tourRide }: Props): ReactNode {
+function RideQuestion({ taxis }: { taxis: WayToTour }): ReactNode {
   const client = useClient();
+  const navigator = useNavigator();
   const text = useText(tourRideText);
   const { dayAndTime } = useDates();
-  const { id, booking, ride, inQuestion } = tourRide;
-  if (!inQuestion || !canMoveRide(ride.status, 'cancel', 'rider')) return null;
+  const [first] = taxis;
+  const { booking, ride, passageId } = first;
+  const { rides, journeys } = client.api;
 
   const { title, meetAddress } = booking.tour;
   const isCancelled = booking.status === 'cancelled';
   const news = isCancelled
     ? text.cancelled(title)
     : text.moved(title, dayAndTime(booking.startsAt), meetAddress);
+  const stillBooked = taxis.length > 1 ? text.bothStillBooked : text.stillBooked;
+
+  const forEveryTaxi = (write: (taxi: TourRide) => Promise<unknown>): Promise<unknown> =>
+    onceShown(client, Promise.all(taxis.map(write)));
 
   async function cancel(): Promise<void> {
-    await onceShown(
-      client,
-      client.api.rides.cancel({ id: ride.id, reason: CANCEL_REASONS.rider[0] }),
+    await forEveryTaxi((taxi) =>
+      rides.cancel({ id: taxi.ride.id, reason: CANCEL_REASONS.rider[0] }),
     );
     toast.success(text.rideCancelled);
   }
 
+  /** Another boat is the rider's to choose, with its own times and price. */
+  async function planAgain(): Promise<void> {
+    await cancel();
+    navigator.navigate('TourRide', { id: booking.id });
+  }
+
+  const offer = passageId ? (
+    <ActionButton size="compact" label={text.planAgain} action={planAgain} />
+  ) : (
+    ride.pickup && <MoveOffer tourRide={first} pickup={ride.pickup} />
+  );
   return (
     <Banner
       tone="warning"
-      message={`${news} ${text.stillBooked(dayAndTime(ride.pickupAt ?? ride.requestedAt))}`}
+      message={`${news} ${stillBooked(dayAndTime(ride.pickupAt ?? ride.requestedAt))}`}
     >
-      {!isCancelled && ride.pickup && <MoveOffer tourRide={tourRide} pickup={ride.pickup} />}
+      {!isCancelled && offer}
       <Inline wrap>
         <ActionButton
           grow
           kind="plain"
           size="compact"
           label={text.keep}
-          action={() => onceShown(client, client.api.journeys.tourRides.keep({ id }))}
+          action={() => forEveryTaxi(({ id }) => journeys.tourRides.keep({ id }))}
         />
         <ActionButton
           grow
@@ -102,4 +117,12 @@ export function RideQuestion({ tourRide }: Props): ReactNode {
       </Inline>
     </Banner>
   );
+}
+
+/** Asks what becomes of each ride whose tour has moved or been cancelled. An answer is one tap. */
+export function RideQuestions({ tourRides }: { tourRides: TourRide[] | undefined }): ReactNode {
+  const inQuestion = tourRides?.filter(
+    (taxi) => taxi.inQuestion && canMoveRide(taxi.ride.status, 'cancel', 'rider'),
+  );
+  return waysToTour(inQuestion).map((taxis) => <RideQuestion key={taxis[0].id} taxis={taxis} />);
 }

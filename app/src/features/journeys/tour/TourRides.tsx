@@ -7,7 +7,7 @@ import { useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import { Card, Row, Section } from '../../../ui';
 import { OpenRides } from '../../rides';
-import { RideQuestion } from './RideQuestion';
+import { RideQuestions } from './RideQuestion';
 import { tourRideText } from './text';
 import { useTourRides } from './useTourRides';
 
@@ -27,9 +27,7 @@ export function TourRides({ booking }: { booking: TourBooking }): ReactNode {
       : { title: text.another, detail: text.withoutSeat(unseated) };
   return (
     <Section title={text.gettingThere}>
-      {booked.map((tourRide) => (
-        <RideQuestion key={tourRide.id} tourRide={tourRide} />
-      ))}
+      <RideQuestions tourRides={booked} />
       {booked.length > 0 && <OpenRides rides={booked.map(({ ride }) => ride)} />}
       {isOffered && (
         <Card padding="rows">

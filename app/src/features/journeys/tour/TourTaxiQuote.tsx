@@ -13,6 +13,7 @@ import {
   EndMarkers,
   FareHeadline,
   PartyChoices,
+  QuotedLines,
   rideText,
   useSecondTaxiQuestion,
 } from '../../rides';
@@ -92,6 +93,7 @@ export function TourTaxiQuote({ booking, pickup, ends }: Props): ReactNode {
         )}
       </Loaded>
       <PartyChoices value={party} onChange={(more) => setChanges({ ...changes, ...more })} />
+      <QuotedLines quote={terms && read.data} />
     </MapScreen>
   );
 }

@@ -26,6 +26,9 @@ export const tourRideText = translated({
       `Move your ride too?\n${tour} now starts ${start}, at ${place}.`,
     cancelled: (tour: string) => `Do you still want your ride?\n${tour} is cancelled.`,
     stillBooked: (when: string) => `Your taxi is still booked for ${when}.`,
+    bothStillBooked: (when: string) =>
+      `Your taxis to and from the boat are still booked, the first for ${when}.`,
+    planAgain: 'Cancel and plan again',
     newTerms: (when: string, price: string) => `New pickup: ${when} · ${price}`,
     now: 'now',
     move: 'Move my ride',
@@ -61,6 +64,9 @@ export const tourRideText = translated({
       `¿Cambiamos también tu viaje?\n${tour} ahora sale el ${start}, desde ${place}.`,
     cancelled: (tour) => `¿Aún quieres tu viaje?\n${tour} se canceló.`,
     stillBooked: (when) => `Tu taxi sigue reservado para el ${when}.`,
+    bothStillBooked: (when) =>
+      `Tus taxis al barco y desde el barco siguen reservados, el primero para el ${when}.`,
+    planAgain: 'Cancelar y volver a planificar',
     newTerms: (when, price) => `Nueva recogida: ${when} · ${price}`,
     now: 'ahora',
     move: 'Cambiar mi viaje',
