@@ -11,6 +11,8 @@ create function person_words(name text, phone text) returns text language sql im
 return plain_words(name) || ' ' || ltrim(phone, '+') || ' ' || right(phone, 10) || ' ' || right(phone, 7);
 
 alter table users add column found_by text generated always as (person_words(full_name, phone)) stored;
+-- The usual sample of 100 can miss even a common name.
+alter table users alter found_by set statistics 1000;
 create index on users using gin (found_by gin_trgm_ops) with (gin_pending_list_limit = 256);
 create index passengers_by_words on rides
   using gin (person_words(passenger ->> 'fullName', passenger ->> 'phone') gin_trgm_ops)

@@ -35,7 +35,9 @@ export function searchDrivers(
   { search, status, ...page }: DriverSearch,
 ): Promise<Page<ListedDriver>> {
   const byVehicle = mentions(['vehicle_make', 'vehicle_plate'], search?.replace(IN_A_PLATE, ' '));
-  const found = listedDrivers(db).where((eb) => eb.or([isUser(search), byVehicle]));
+  // A subquery, since a test that spans the join would have every account read.
+  const people = db.selectFrom('users').select('id').where(isUser(search));
+  const found = listedDrivers(db).where((eb) => eb.or([byVehicle, eb('user_id', 'in', people)]));
   const shown = status ? found.where('status', '=', status) : found;
   return newestFirst(shown, 'drivers.seq', page, toListedDriver);
 }
