@@ -113,6 +113,7 @@ test('reminders and matching fire once, across restarts and with two servers', a
   expect(await toldTo(rider)).toEqual(toRider);
   expect(mailedTo(world, rider)).toEqual(toRider);
   expect(mailedTo(world, driver)).toEqual([
+    'You are approved to drive',
     'Your reserved ride is within the hour',
     'A reservation has ended',
   ]);
