@@ -4,7 +4,7 @@ import {
   newOrders,
   orderRefundsDue,
   ordersBlockingDeletion,
-  ordersForDownload,
+  exportOrders,
 } from '@island-ride/server/features/store/index';
 import { expect } from 'vitest';
 import { toldTo } from '../../support/people';
@@ -175,7 +175,7 @@ test('a deletion waits for an order under way or a refund, then frees stock and 
   await shop.moveThrough(paid, 'cancelled');
   await shop.orders.recordPayment({ id: paid.id, paymentState: 'refunded' });
   expect(await ordersBlockingDeletion(world.db, account)).toEqual([]);
-  expect(await ordersForDownload(world.db, account)).toHaveLength(3);
+  expect(await exportOrders(world.db, account)).toHaveLength(3);
 
   expect(await erase(account)).toBe(3);
   expect(await shop.stockOf(honey)).toBe(7);

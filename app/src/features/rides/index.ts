@@ -36,7 +36,7 @@ export { useOpenRides } from './ride/useMyRides';
 export { putRide, useRide } from './ride/useRide';
 export { MoveRideButton } from './scheduled/MoveRideButton';
 export { PickupTimeFields } from './scheduled/PickupTimeFields';
-export { type PickupTime, usePickupTime } from './scheduled/usePickupTime';
+export { usePickupTime } from './scheduled/usePickupTime';
 
 declare module '../../navigation/feature' {
   interface Screens {

@@ -26,7 +26,7 @@ import { BookingStatus, TOUR_PHOTO } from './looks';
 import { MeetingPoint } from './MeetingPoint';
 import { Receipt } from './Receipt';
 import { toursText } from './text';
-import { keepBooking } from './tourBookings';
+import { putTourBooking } from './tourBookings';
 
 interface Props {
   booking: TourBooking;
@@ -73,7 +73,7 @@ function Details({ booking }: Props): ReactNode {
   useNewsSeen(booking);
 
   async function cancel(): Promise<void> {
-    keepBooking(client, await client.api.tours.bookings.cancel({ id: booking.id }));
+    putTourBooking(client, await client.api.tours.bookings.cancel({ id: booking.id }));
     void client.cache.refresh('tours');
   }
 

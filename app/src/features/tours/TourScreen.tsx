@@ -25,7 +25,7 @@ import { MeetingPoint } from './MeetingPoint';
 import { PartyFields } from './PartyFields';
 import { type FirstDay, SlotChoice } from './SlotChoice';
 import { toursText } from './text';
-import { keepBooking } from './tourBookings';
+import { putTourBooking } from './tourBookings';
 import { TourStory } from './TourStory';
 import { useReveal } from './useReveal';
 
@@ -62,7 +62,7 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
       : { slotId, startsAt: slot?.startsAt, people, paymentMethod, total };
     try {
       const booking = await client.api.tours.bookings.create(wanted, attempt);
-      keepBooking(client, booking);
+      putTourBooking(client, booking);
       toast.success(text.booked);
       navigator.replace('TourBooking', { id: booking.id });
       pushes.ask();

@@ -2,7 +2,7 @@ import type { TourBooking } from '@island-ride/core/tours';
 import { type Client, type Pages, putAnswer, useClient, usePages } from '../../api';
 
 /** Its screen then opens at once, and offline. */
-export function keepBooking(client: Client, booking: TourBooking): void {
+export function putTourBooking(client: Client, booking: TourBooking): void {
   putAnswer(client, ['tours.bookings.get', { id: booking.id }], booking, { keep: true });
 }
 
@@ -11,7 +11,7 @@ export function useTourBookings(): Pages<TourBooking> {
   return usePages(
     'tours.bookings.list',
     {},
-    { keep: true, onItem: (booking) => keepBooking(client, booking) },
+    { keep: true, onItem: (booking) => putTourBooking(client, booking) },
   );
 }
 

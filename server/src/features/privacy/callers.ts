@@ -6,7 +6,7 @@ import type { Db } from '../../db';
 import { changed } from '../../realtime';
 import { logChange } from '../audit';
 import { takeOperatorsTurn } from '../operator';
-import { ordersForDownload } from '../store';
+import { exportOrders } from '../store';
 import { callerObstacles } from './obstacles';
 import { eraseCaller } from './personalData';
 
@@ -16,7 +16,7 @@ export async function findCallerRecords(db: Db, phone: string): Promise<CallerRe
     .select(sql<string>`passenger ->> 'fullName'`.as('fullName'))
     .where(sql<boolean>`passenger ->> 'phone' = ${phone} and passenger is not null`)
     .execute();
-  const orders = await ordersForDownload(db, { phone });
+  const orders = await exportOrders(db, { phone });
   const named = [...rides, ...orders.map((order) => order.customer)];
   return {
     names: [...new Set(named.map(({ fullName }) => fullName))],

@@ -8,7 +8,7 @@ import { exportJourneys } from '../journeys';
 import { exportNotifications } from '../notifications';
 import { eraseRidesOf, eraseRidesOfCaller, exportRides } from '../rides';
 import { eraseSafetyOfCaller, exportSafety } from '../safety';
-import { eraseOrders, ordersForDownload } from '../store';
+import { eraseOrders, exportOrders } from '../store';
 import { eraseTourBookings, exportTourBookings } from '../tours';
 import {
   accountObstacles,
@@ -29,7 +29,7 @@ export async function exportPerson(db: Db, { id, language }: User): Promise<obje
     ...(await exportJourneys(db, id)),
     ...(await exportSafety(db, id)),
     tourBookings: await exportTourBookings(db, id),
-    orders: await ordersForDownload(db, { userId: id }),
+    orders: await exportOrders(db, { userId: id }),
     notifications: await exportNotifications(db, id),
     changesByTheOffice: await exportChangesTo(db, id, language),
   };

@@ -30,7 +30,7 @@ export async function endAsCancelled(
 }
 
 /** The office may cancel at any stage. The check of role is left to the route. */
-export async function callOffRide(
+async function callOffRide(
   tx: Change,
   operator: Pick<Caller, 'id'>,
   { id, reason }: Cancellation,

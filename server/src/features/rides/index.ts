@@ -1,7 +1,7 @@
 export { blockPair } from './blocking';
 export { bookRide } from './booking';
-export { callOffRide, endAsCancelled } from './cancelling';
-export { isOpenTo, readCommitments, toCommitment } from './dispatch/candidates';
+export { endAsCancelled } from './cancelling';
+export { isOpenTo } from './dispatch/candidates';
 export { driversFor } from './dispatch/choices';
 export { readWork } from './dispatch/offers';
 export { takeDispatchTurn } from './dispatch/step';

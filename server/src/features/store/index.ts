@@ -1,3 +1,3 @@
 export { newOrders, orderRefundsDue } from './orders/attention';
-export { eraseOrders, ordersBlockingDeletion, ordersForDownload } from './orders/privacy';
+export { eraseOrders, exportOrders, ordersBlockingDeletion } from './orders/personalData';
 export { startStore } from './routes';

@@ -3,7 +3,7 @@ import type { QueuedStep, StepKind, Track } from '@island-ride/core/duty';
 import type { Refusal } from '@island-ride/core/protocol';
 import type { Storage } from '../../../ports';
 
-const KEY = 'logbook';
+const STORAGE_KEY = 'logbook';
 
 /** What a driver's phone holds for the server. It survives a restart. */
 export interface Logbook {
@@ -25,10 +25,10 @@ let lastEdit: Promise<unknown> = Promise.resolve();
 /** One edit at a time, since the screens and the background task can both be at work. */
 export function editLogbook(storage: Storage, edit: Edit): Promise<Logbook> {
   const edited = lastEdit.then(async () => {
-    const saved = await storage.getItem(KEY);
+    const saved = await storage.getItem(STORAGE_KEY);
     const before = saved ? (JSON.parse(saved) as Logbook) : EMPTY;
     const after = edit(before);
-    if (after !== before) await storage.setItem(KEY, JSON.stringify(after));
+    if (after !== before) await storage.setItem(STORAGE_KEY, JSON.stringify(after));
     return after;
   });
   lastEdit = edited.catch(() => undefined);
@@ -39,7 +39,7 @@ export function followTrip(rideId: string | null): Edit {
   return (book) => (book.rideId === rideId ? book : { ...book, rideId, track: NO_TRACK });
 }
 
-export function isTracking({ rideId, steps }: Logbook): boolean {
+function isTracking({ rideId, steps }: Logbook): boolean {
   return (
     rideId !== null && !steps.some((step) => step.rideId === rideId && step.kind === 'complete')
   );

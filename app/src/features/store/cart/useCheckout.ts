@@ -3,7 +3,7 @@ import { checkLine, type Fulfilment, type Totals, totalsOf } from '@island-ride/
 import { type Attempt, useClient, useRead, useUser } from '../../../api';
 import { useNavigator } from '../../../navigation';
 import { usePushes } from '../../notifications';
-import { keepOrder } from '../orders/keeping';
+import { putOrder } from '../orders/keeping';
 import type { EditableLine } from '../orders/LineEditor';
 import { useCart } from './cart';
 
@@ -52,7 +52,7 @@ export function useCheckout(): Checkout {
     const wanted = lines.map(({ productId, qty }) => ({ productId, qty }));
     try {
       const order = await cart.place({ ...choices, lines: wanted, total: totals.total }, context);
-      keepOrder(client, order);
+      putOrder(client, order);
       navigator.replace('Order', { id: order.id });
       cart.empty();
       pushes.ask();

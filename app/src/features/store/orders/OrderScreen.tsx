@@ -18,7 +18,7 @@ import {
 import { useNewsSeen } from '../../notifications';
 import { OfficeCard } from '../../office';
 import { storeText } from '../text';
-import { keepOrder } from './keeping';
+import { putOrder } from './keeping';
 import { OrderProgress } from './OrderProgress';
 import { OrderReceipt } from './OrderReceipt';
 
@@ -65,7 +65,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
   const mayCancel = read.data && isOwn(read.data) && orderAllows(read.data, 'cancelAsCustomer');
 
   async function cancel(): Promise<void> {
-    keepOrder(client, await client.api.store.orders.cancel({ id }));
+    putOrder(client, await client.api.store.orders.cancel({ id }));
     void client.cache.refresh('store');
   }
 

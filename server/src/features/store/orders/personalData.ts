@@ -21,7 +21,7 @@ function belongsTo(person: Person): Expression<SqlBool> {
     : sql`caller is not null and caller ->> 'phone' = ${person.phone}`;
 }
 
-export function ordersForDownload(db: Db, person: Person): Promise<Order[]> {
+export function exportOrders(db: Db, person: Person): Promise<Order[]> {
   return oldestFirst(everyOrder(db).where(belongsTo(person)));
 }
 
