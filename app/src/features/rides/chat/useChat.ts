@@ -7,7 +7,9 @@ export function useChat(ride: Ride): Pages<ChatMessage> {
   const isOpen = UNDER_WAY.includes(ride.status);
   const messages = usePages('rides.messages.list', { id: ride.id });
   useRoom(isOpen ? `ride:${ride.id}` : null, ({ type }) => {
-    if (type === 'chat' || type === 'joined') void messages.refetch();
+    if (type !== 'chat' && type !== 'joined') return;
+    // During the first read, `refetch` only joins it, and its answer may be older than this message.
+    void messages.refetch().then(() => messages.isPending && messages.refetch());
   });
   return messages;
 }
