@@ -9,7 +9,7 @@ export function useChat(ride: Ride): Pages<ChatMessage> {
   useRoom(isOpen ? `ride:${ride.id}` : null, ({ type }) => {
     if (type !== 'chat' && type !== 'joined') return;
     // During the first read, `refetch` only joins it, and its answer may be older than this message.
-    void messages.refetch().then(() => messages.isPending && messages.refetch());
+    void messages.refetch().then(() => messages.isPending && void messages.refetch());
   });
   return messages;
 }
