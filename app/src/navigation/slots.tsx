@@ -19,7 +19,5 @@ export function Slot<Name extends keyof Slots>({
   const fills = use(FeaturesContext).flatMap(
     (feature) => (feature.fills?.[name] as ComponentType | undefined) ?? [],
   );
-  return fills.length > 0
-    ? fills.map((Fill, index) => <Fill key={index} {...(props as object)} />)
-    : children;
+  return fills.length > 0 ? fills.map((Fill, index) => <Fill key={index} {...props} />) : children;
 }
