@@ -8,7 +8,6 @@ import {
   type NavigationState,
   StackActions,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { observer } from 'mobx-react-lite';
 import { type ComponentType, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -22,12 +21,13 @@ import { BannersContext, useColors, useIsWide } from '../ui';
 import type { ScreenParams } from './feature';
 import { FEATURES, firstTab, SCREENS, TABS } from './features';
 import { Gate } from './Gate';
+import { createStack } from './navigators';
 import { FeaturesContext } from './slots';
 import { TabBar } from './TabBar';
 import { Tabs } from './Tabs';
 import { useNavigator } from './useNavigator';
 
-const { Navigator, Screen } = createNativeStackNavigator();
+const { Navigator, Screen } = createStack();
 
 const BANNERS = (
   <>

@@ -1,17 +1,15 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
 import { useUser } from '../api';
 import { ProfileButton } from '../features/accounts';
 import { NotificationsButton } from '../features/notifications';
 import { TabActionsContext, useIsWide } from '../ui';
-import type { Tab, TabName } from './feature';
+import type { TabName } from './feature';
 import { firstTab, TABS } from './features';
 import { Gate } from './Gate';
+import { createTabs } from './navigators';
 import { TabBar } from './TabBar';
 
-const { Navigator, Screen } = createBottomTabNavigator<Record<TabName, undefined>>();
+const { Navigator, Screen } = createTabs<Record<TabName, undefined>>();
 
 const TAB_ACTIONS = (
   <>
@@ -19,18 +17,6 @@ const TAB_ACTIONS = (
     <ProfileButton />
   </>
 );
-
-function TabPage({ tab }: { tab: Tab }): ReactNode {
-  // A browser's Tab key would otherwise reach the controls of the pages behind this one.
-  const display = useIsFocused() ? 'flex' : 'none';
-  return (
-    <View style={{ flex: 1, display: Platform.OS === 'web' ? display : 'flex' }}>
-      <Gate audience={tab.audience}>
-        <tab.component />
-      </Gate>
-    </View>
-  );
-}
 
 export function Tabs(): ReactNode {
   const isWide = useIsWide();
@@ -51,9 +37,12 @@ export function Tabs(): ReactNode {
         }
       >
         {TABS.map((tab) => (
-          <Screen key={tab.name} name={tab.name}>
-            {() => <TabPage tab={tab} />}
-          </Screen>
+          <Screen
+            key={tab.name}
+            name={tab.name}
+            component={tab.component}
+            layout={({ children }) => <Gate audience={tab.audience}>{children}</Gate>}
+          />
         ))}
       </Navigator>
     </TabActionsContext>
