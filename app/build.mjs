@@ -5,19 +5,11 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
-/** Takes 34 KB off the first download, and adds a minute or two to the build. */
-const TREE_SHAKING = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
-
 function exportWebClient() {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web'], {
     stdio: 'inherit',
-    env: {
-      ...process.env,
-      ...(!process.env.QUICK_BUILD && TREE_SHAKING),
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-    },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
 

@@ -8,8 +8,7 @@ export function setup() {
   // Vitest's NODE_ENV of "test" would make Babel compile the app for Jest.
   execFileSync('npm', ['run', 'build'], {
     cwd: ROOT,
-    // Only CI waits for tree shaking, and so tests exactly what is released.
-    env: { QUICK_BUILD: '1', ...process.env, NODE_ENV: 'production' },
+    env: { ...process.env, NODE_ENV: 'production' },
     encoding: 'utf8',
   });
 }
