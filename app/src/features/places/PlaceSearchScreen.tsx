@@ -54,7 +54,7 @@ const Search = observer(function Search({ purpose, near, onPicked }: PlaceReques
 
   const from = near ?? here.point;
   const query = typed.trim();
-  const results = geocoder.search(query, from, MAX_RESULTS);
+  const results = query ? geocoder.search(query, from, MAX_RESULTS) : [];
 
   return (
     <Screen

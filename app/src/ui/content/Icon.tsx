@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Ink, radius, type Tone, useColors } from '../theme';
 
@@ -8,7 +8,7 @@ export type Glyph = LucideIcon;
 export const DISC_SIZE = 44;
 
 /** Decoration. The words or the label beside it carry the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Drawing,
   tone = 'text',
   size = 24,
@@ -25,7 +25,7 @@ export function Icon({
       <Drawing color={color} size={size} fill={filled ? color : 'none'} />
     </View>
   );
-}
+});
 
 export function IconDisc({
   glyph,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { type Ink, typeScale, useColors } from '../theme';
 import { useEnlargement } from '../display';
+import { type Ink, makeStyles, typeScale } from '../theme';
 
 /** What is large already grows less, as in the systems' own apps, so that a word still fits a line. */
 const MOST: Partial<Record<keyof typeof typeScale, number>> = { title: 1.6, display: 1.5 };
@@ -24,7 +24,7 @@ export function Text({
   style,
   ...props
 }: Props): ReactNode {
-  const colors = useColors();
+  const styles = useStyles();
   const most = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? MOST[size]);
   const scale = Math.min(useEnlargement(), most ?? Infinity);
   const { fontSize, lineHeight } = typeScale[size];
@@ -34,13 +34,27 @@ export function Text({
       {...props}
       maxFontSizeMultiplier={most}
       style={[
-        { color: colors[tone], flexShrink: 1 },
-        bold && { fontWeight: '600' },
-        center && { textAlign: 'center' },
-        typeScale[size],
+        styles.shrinking,
+        styles[tone],
+        bold && styles.bold,
+        center && styles.center,
+        styles[size],
         scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
         style,
       ]}
     />
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  ...typeScale,
+  shrinking: { flexShrink: 1 },
+  bold: { fontWeight: '600' },
+  center: { textAlign: 'center' },
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  primary: { color: colors.primary },
+  onPrimary: { color: colors.onPrimary },
+  warning: { color: colors.warning },
+  danger: { color: colors.danger },
+}));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Pages } from '../../api';
 import { commonText, useText } from '../../i18n';
@@ -16,6 +16,17 @@ export interface PagedListProps<Item> {
   columns?: number;
   gap?: number;
 }
+
+type CellProps<Item> = Required<Pick<PagedListProps<Item>, 'children' | 'columns' | 'gap'>> & {
+  item: Item;
+};
+
+function Cell<Item>({ item, children, columns, gap }: CellProps<Item>): ReactNode {
+  return <View style={{ padding: gap / 2, width: `${100 / columns}%` }}>{children(item)}</View>;
+}
+
+/** Scrolling draws the rows that come into view, and leaves the others as they are. */
+const KeptCell = memo(Cell) as typeof Cell;
 
 /** A list that loads more as it is scrolled. Its `Screen` takes `scroll={false}`. */
 export function PagedList<Item>({
@@ -43,10 +54,13 @@ export function PagedList<Item>({
       numColumns={columns}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
-        <View style={[cell, { width: `${100 / columns}%` }]}>{children(item)}</View>
+        <KeptCell item={item} columns={columns} gap={gap}>
+          {children}
+        </KeptCell>
       )}
       onEndReached={loadMore}
-      windowSize={7}
+      windowSize={5}
+      maxToRenderPerBatch={4}
       keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -gap / 2 }}
       contentContainerStyle={{ paddingBottom: space.xl }}

@@ -79,7 +79,8 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
     opened.on('error', () => onError());
     opened.on('move', ({ originalEvent }) => originalEvent && onPan());
     setMap(opened);
-    return () => opened.remove();
+    // Giving up a WebGL context is slow, so the screen that comes next is painted first.
+    return () => void requestAnimationFrame(() => setTimeout(() => opened.remove()));
   }, [serverUrl, isInteractive]);
 
   useEffect(() => {

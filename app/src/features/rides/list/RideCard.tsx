@@ -1,16 +1,15 @@
-import type { Ride } from '@island-ride/core/rides';
 import type { ReactNode } from 'react';
 import { commonText, useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import { Card, Inline, Price, space, Text, Touchable, usePriceText } from '../../../ui';
-import { BookAgainButton } from '../receipt/BookAgainButton';
+import { BookAgainInList, type ListedRide } from '../receipt/BookAgainButton';
 import { PaymentBadge } from '../receipt/Payment';
 import { RideStatusBadge } from '../ride/RideStatusBadge';
 import { rideText } from '../ride/text';
 import { TripEnds } from '../ride/TripEnds';
 
 /** A ride in the list of bookings. */
-export function RideCard({ ride }: { ride: Ride }): ReactNode {
+export function RideCard({ ride, openQuote }: ListedRide): ReactNode {
   const navigator = useNavigator();
   const text = useText(rideText);
   const common = useText(commonText);
@@ -53,7 +52,7 @@ export function RideCard({ ride }: { ride: Ride }): ReactNode {
             {reservation}
           </Text>
         )}
-        {ride.endedAt !== null && <BookAgainButton ride={ride} inList />}
+        {ride.endedAt !== null && <BookAgainInList ride={ride} openQuote={openQuote} />}
       </Inline>
     </Card>
   );

@@ -4,6 +4,7 @@ import { useText } from '../../../i18n';
 import { Button, EmptyState, PagedList, Skeleton } from '../../../ui';
 import { homeText } from '../home/text';
 import { useStartTrip } from '../home/useStartTrip';
+import { useOpenQuote } from '../quote/useOpenQuote';
 import { useMyRides } from '../ride/useMyRides';
 import { RideCard } from './RideCard';
 
@@ -19,6 +20,7 @@ function NoRides(): ReactNode {
 
 /** The account's rides, newest first. */
 export function RideList(): ReactNode {
+  const openQuote = useOpenQuote();
   return (
     <PagedList
       pages={useMyRides()}
@@ -26,7 +28,7 @@ export function RideList(): ReactNode {
       skeleton={<Skeleton rows={3} height={176} />}
       empty={<NoRides />}
     >
-      {(ride) => <RideCard ride={ride} />}
+      {(ride) => <RideCard ride={ride} openQuote={openQuote} />}
     </PagedList>
   );
 }

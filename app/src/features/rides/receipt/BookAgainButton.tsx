@@ -9,22 +9,37 @@ import { sameTripAs, useOpenQuote } from '../quote/useOpenQuote';
 import { hasEnds } from '../ride/hasEnds';
 import { receiptText } from './text';
 
-export const BookAgainButton = observer(function BookAgainButton({
-  ride,
-  inList,
-}: {
-  ride: Ride;
-  /** Small, and leaves it to the offline banner to say why it is disabled. */
-  inList?: boolean;
-}): ReactNode {
-  const { isOnline } = useClient().connectivity;
+export function BookAgainButton({ ride }: { ride: Ride }): ReactNode {
   const openQuote = useOpenQuote();
-  const look = { icon: RotateCw, label: useText(receiptText).bookAgain };
+  const { bookAgain } = useText(receiptText);
   if (!hasEnds(ride)) return null;
-  const open = (): void => openQuote(sameTripAs(ride));
-  return inList ? (
-    <Button {...look} kind="secondary" size="compact" disabled={!isOnline} onPress={open} />
-  ) : (
-    <ActionButton {...look} action={open} />
+  return (
+    <ActionButton icon={RotateCw} label={bookAgain} action={() => openQuote(sameTripAs(ride))} />
+  );
+}
+
+export interface ListedRide {
+  ride: Ride;
+  /** The list's, since the hook watches every ride, which is too much for each row to do. */
+  openQuote: ReturnType<typeof useOpenQuote>;
+}
+
+/** Small, and leaves it to the offline banner to say why it is disabled. */
+export const BookAgainInList = observer(function BookAgainInList({
+  ride,
+  openQuote,
+}: ListedRide): ReactNode {
+  const { isOnline } = useClient().connectivity;
+  const { bookAgain } = useText(receiptText);
+  if (!hasEnds(ride)) return null;
+  return (
+    <Button
+      icon={RotateCw}
+      label={bookAgain}
+      kind="secondary"
+      size="compact"
+      disabled={!isOnline}
+      onPress={() => openQuote(sameTripAs(ride))}
+    />
   );
 });
