@@ -1,7 +1,7 @@
 import { type Point, type Shelf, SHELVES, placesToBrowse } from '@island-ride/core/places';
 import Clock from 'lucide-react-native/icons/clock';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useText } from '../../i18n';
 import { Choice, Row, Stack, Text } from '../../ui';
@@ -12,6 +12,9 @@ import type { PickedPlace } from './picking';
 import { useRecents } from './recents';
 import { useSavedPlaces } from './saved/savedPlaces';
 import { placesText } from './text';
+
+/** The screen opens with this many places on its shelf, and the rest follow at once. */
+const FIRST_ROWS = 3;
 
 function Group({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
   if (!rows.some(Boolean)) return null;
@@ -36,6 +39,10 @@ export const Suggestions = observer(function Suggestions({
   const text = useText(placesText);
   const places = useGeocoder().places();
   const [shelf, setShelf] = useState<Shelf>('popular');
+  const shelved = placesToBrowse(places, shelf, near).slice(
+    0,
+    useDeferredValue(Infinity, FIRST_ROWS),
+  );
 
   const saved = useSavedPlaces().map(({ id, label, ...place }) => (
     <Row
@@ -80,7 +87,7 @@ export const Suggestions = observer(function Suggestions({
           onChange={setShelf}
         />
         <View>
-          {placesToBrowse(places, shelf, near).map((place) => (
+          {shelved.map((place) => (
             <KnownPlaceRow key={place.id} place={place} onPicked={onPicked} />
           ))}
         </View>
