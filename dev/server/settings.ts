@@ -1,7 +1,9 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { type ProductionSettings, readSettings, SetupError } from '@island-ride/server/settings';
+import getPort, { portNumbers } from 'get-port';
 import { databaseUrl } from './databases';
 
 export const LOOPBACK = '127.0.0.1';
@@ -28,6 +30,8 @@ function lanAddress(): string {
 
 /** Shows that a port is free before anything slow is started. Port 0 gives any free one. */
 export async function freePort(wanted: number, host = LOOPBACK): Promise<number> {
+  // A port of the system's choosing could be given to an outgoing connection before it is used.
+  if (wanted === 0) return getPort({ host, port: portNumbers(randomInt(20_000, 30_000), 32_000) });
   const probe = createServer().listen(wanted, host);
   await once(probe, 'listening').catch((error: unknown) => {
     const { code, message } = error as NodeJS.ErrnoException;
@@ -36,9 +40,8 @@ export async function freePort(wanted: number, host = LOOPBACK): Promise<number>
       `Could not listen on port ${wanted}: ${cause}.\nFree it, or set PORT, such as PORT=3100 npm run dev`,
     );
   });
-  const { port } = probe.address() as AddressInfo;
   await once(probe.close(), 'close');
-  return port;
+  return wanted;
 }
 
 export interface DevSettings extends ProductionSettings {
