@@ -50,7 +50,8 @@ export async function openDevice(
     storageState: person && signedInAs(person, island.url),
   });
   page.setDefaultTimeout(PATIENCE);
-  await page.addInitScript(`Date.now = () => ${island.now().getTime()}`);
+  // The clock all but stands still. The app tells one answer from the next by their times.
+  await page.addInitScript(`{ let now = ${island.now().getTime()}; Date.now = () => now += 0.01 }`);
 
   const errors: string[] = [];
   page.on('pageerror', ({ message }) => errors.push(message));
