@@ -25,6 +25,7 @@ export class Client {
   /** Tells a sign-out from the screens merely being unmounted, which a driver's duty outlives. */
   wasSignedOut = false;
   private readonly stops: Stop[] = [];
+  private readonly lastTasks = new Set<() => Promise<void>>();
   private isOpen = false;
   private onSignedOut?: () => void;
 
@@ -65,6 +66,19 @@ export class Client {
   untilClosed(stop: Stop): void {
     if (this.isOpen) this.stops.push(stop);
     else stop();
+  }
+
+  /** Has something finished before a sign-out, which it prevents by rejecting. */
+  beforeSignOut(task: () => Promise<void>): Stop {
+    this.lastTasks.add(task);
+    return () => void this.lastTasks.delete(task);
+  }
+
+  /** Needs the server, which would otherwise go on pushing this account's news to the phone. */
+  async signOut(): Promise<void> {
+    for (const finish of this.lastTasks) await finish();
+    await this.api.accounts.signOut();
+    await this.forgetAccount();
   }
 
   /** Leaves nothing of the account on the phone, and returns to Sign in. */

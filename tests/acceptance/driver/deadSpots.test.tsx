@@ -91,3 +91,34 @@ test('queued steps that the server refuses are dropped and explained, and the of
   await phone.stopsSeeing(/was not recorded/);
   expect(JSON.parse(phone.ports.storage.items.get('logbook')).steps).toEqual([]);
 });
+
+test('Sign out is refused while a finished trip cannot be sent, and sends it once it can', async () => {
+  const world = await startWorld();
+  const { rider, driver, id } = await rideAt(world, 'in_progress');
+  const phone = newPhone(world, { person: driver });
+  const { fetch } = phone.ports;
+  let losesSteps = true;
+  phone.ports.fetch = async (url, init) => {
+    if (!losesSteps || !String(url).endsWith('/complete')) return fetch(url, init);
+    const { headers } = await fetch(`${world.url}/health`, { method: 'HEAD' });
+    return new Response('{}', { status: 503, headers });
+  };
+  await launch(phone);
+  await phone.tap('Complete');
+  await phone.tap('Cash received');
+  await phone.tap('Done');
+
+  await phone.tap('Profile');
+  await phone.tap('Sign out');
+  await phone.tap('Yes, sign out');
+  await phone.sees(/signing out would lose it/);
+
+  await phone.tap('Sign out');
+  losesSteps = false;
+  await phone.tap('Yes, sign out');
+  await phone.sees('Send code');
+  expect(await rider.api.rides.get({ id })).toMatchObject({
+    status: 'completed',
+    paymentState: 'paid',
+  });
+});

@@ -5,23 +5,16 @@ import { useText } from '../../i18n';
 import { ActionButton } from '../../ui';
 import { accountsText } from './text';
 
-/** Needs the server, which would otherwise go on pushing this account's news to the phone. */
 export function SignOutButton(): ReactNode {
   const client = useClient();
   const text = useText(accountsText);
-
-  async function signOut(): Promise<void> {
-    await client.api.accounts.signOut();
-    await client.forgetAccount();
-  }
-
   return (
     <ActionButton
       kind="plain"
       icon={LogOut}
       label={text.signOut}
       confirm={text.askSignOut}
-      action={signOut}
+      action={() => client.signOut()}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { type Fix, FIX_INTERVAL } from '@island-ride/core/drivers';
+import { driverRefusals, type Fix, FIX_INTERVAL } from '@island-ride/core/drivers';
 import type { StepKind } from '@island-ride/core/duty';
 import type { Ride } from '@island-ride/core/rides';
 import { iso, MINUTE } from '@island-ride/core/time';
@@ -37,9 +37,11 @@ class Reporter {
       (isOnline) => void (isOnline ? outbox.send() : outbox.read()),
       { fireImmediately: true },
     );
+    const stopGuarding = client.beforeSignOut(() => this.sendEveryStep());
     return () => {
       stopTimer();
       stopReacting();
+      stopGuarding();
     };
   }
 
@@ -57,6 +59,13 @@ class Reporter {
   async take(kind: StepKind, rideId: string): Promise<void> {
     await this.outbox.edit(addStep({ kind, rideId, at: iso(this.client.serverClock.now()) }));
     void this.outbox.send();
+  }
+
+  /** Signing out empties the logbook, which may hold the only record of a finished trip. */
+  private async sendEveryStep(): Promise<void> {
+    await this.outbox.send();
+    const { steps } = await this.outbox.read();
+    if (steps.length > 0) throw driverRefusals.STEPS_UNSENT();
   }
 
   private async report(reading: Reading): Promise<void> {
