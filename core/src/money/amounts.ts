@@ -62,3 +62,10 @@ export function formatXcd(amount: Money): string {
 export function formatAsUsd(amount: Money): string {
   return written('US$', money(Big(amount).div(XCD_PER_USD)));
 }
+
+export function formatInBoth(amount: Money): string {
+  return `${formatXcd(amount)} (${formatAsUsd(amount)})`;
+}
+
+/** Writes an amount inside a sentence, in the dollars that its reader chose. */
+export type PriceText = (amount: Money) => string;

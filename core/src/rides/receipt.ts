@@ -1,7 +1,7 @@
 import type { User } from '../accounts';
 import { wordFareBasis, wordFareLine } from '../fares';
 import { formatDate, translated } from '../language';
-import { formatAsUsd, formatXcd } from '../money';
+import { formatInBoth, formatXcd } from '../money';
 import { islandTime } from '../time';
 import type { Ride } from './schemas';
 
@@ -38,6 +38,7 @@ export function writeReceipt(
   { language, showUsd }: Pick<User, 'language' | 'showUsd'>,
 ): { title: string; text: string } {
   const words = TEXT[language];
+  const price = showUsd ? formatInBoth : formatXcd;
   const { pickup, dropoff, driver, fareBasis } = ride;
   const title = words.title(ride.reference);
   const when = ride.startedAt ?? ride.pickupAt ?? ride.requestedAt;
@@ -50,9 +51,9 @@ export function writeReceipt(
       dropoff && `${words.to}: ${dropoff.address}`,
       driver && `${words.driver}: ${driver.fullName}, ${driver.vehiclePlate}`,
     ],
-    ride.fareLines.map((line) => `${wordFareLine(line, language)}: ${formatXcd(line.amount)}`),
+    ride.fareLines.map((line) => `${wordFareLine(line, language)}: ${price(line.amount)}`),
     [
-      `${words.total}: ${formatXcd(total)}${showUsd ? ` (${formatAsUsd(total)})` : ''}`,
+      `${words.total}: ${price(total)}`,
       words.payment[ride.paymentMethod][ride.paymentState === 'paid' ? 'paid' : 'due'],
     ],
     [fareBasis && wordFareBasis(fareBasis, language).explanation],

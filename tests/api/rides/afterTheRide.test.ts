@@ -78,6 +78,7 @@ test("a receipt is e-mailed line by line, in its rider's language, 20 times an h
   await driver.api.rides.recordPayment({ id, paymentState: 'paid' });
   await rider.api.accounts.editProfile({ language: 'es', showUsd: true });
   await send();
+  expect(world.mail.sent.at(-1).text).toContain(': EC$12.00 (US$4.44)\n');
   expect(world.mail.sent.at(-1).text).toContain('Total: EC$39.54 (US$14.64)\nPagado en efectivo');
 
   vi.spyOn(world.mail, 'send').mockRejectedValueOnce(new Error('Connection refused'));
@@ -86,3 +87,16 @@ test("a receipt is e-mailed line by line, in its rider's language, 20 times an h
   await world.pass(HOUR);
   expect(await outcome(send())).toBe('OK');
 });
+
+test.for([
+  [false, 'The fare is EC$39.54.'],
+  [true, 'The fare is EC$39.54 (US$14.64).'],
+])(
+  'a notice names an amount in the dollars that its reader chose (US$: %s)',
+  async ([showUsd, body], { world }) => {
+    const { rider, driver, id } = await rideAt(world, 'in_progress');
+    await rider.api.accounts.editProfile({ showUsd });
+    await driver.api.rides.complete({ id });
+    expect((await rider.api.notifications.list({})).items[0]).toMatchObject({ body });
+  },
+);

@@ -1,4 +1,10 @@
-import { formatAsUsd, formatXcd, type Money } from '@island-ride/core/money';
+import {
+  formatAsUsd,
+  formatInBoth,
+  formatXcd,
+  type Money,
+  type PriceText,
+} from '@island-ride/core/money';
 import type { ReactNode } from 'react';
 import { useUser } from '../../api';
 import { Inline } from '../layout/Stack';
@@ -28,8 +34,6 @@ export function Price({ amount, inBoth = false, ...look }: Props): ReactNode {
 }
 
 /** For an amount inside a sentence or a label. */
-export function usePriceText(): (amount: Money) => string {
-  const showUsd = useUser()?.showUsd;
-  return (amount) =>
-    showUsd ? `${formatXcd(amount)} (${formatAsUsd(amount)})` : formatXcd(amount);
+export function usePriceText(): PriceText {
+  return useUser()?.showUsd ? formatInBoth : formatXcd;
 }

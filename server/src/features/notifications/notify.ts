@@ -1,4 +1,5 @@
 import type { Translated } from '@island-ride/core/language';
+import { formatInBoth, formatXcd, type PriceText } from '@island-ride/core/money';
 import type { PushChannel, Target } from '@island-ride/core/notifications';
 import { sql } from 'kysely';
 import type { Change } from '../../change';
@@ -10,7 +11,8 @@ export type Wording = Translated<{ title: string; body: string }>;
 export interface Notice extends Target {
   /** Null tells nobody: a caller has no account, and a deleted person no longer has one. */
   userId: string | null;
-  wording: Wording;
+  /** One that names an amount is handed the way to write it. */
+  wording: Wording | ((price: PriceText) => Wording);
   /** Someone else whose name or words it holds. It is deleted with their data. */
   about?: string | null;
   channel?: PushChannel;
@@ -22,7 +24,14 @@ export interface Notice extends Target {
 
 export const pushesDue: Signal<null> = { name: 'pushesDue', reach: 'this process' };
 
-/** Stores each notice in its reader's language, with its deliveries, as part of the change. */
+/** The query that stores a notice picks its reader's wording, so it is given every one. */
+function spelledOut({ wording, ...notice }: Notice): Notice & { withUsd?: Wording } {
+  return typeof wording === 'function'
+    ? { ...notice, wording: wording(formatXcd), withUsd: wording(formatInBoth) }
+    : { ...notice, wording };
+}
+
+/** Stores each notice in its reader's language and dollars, with its deliveries, in the change. */
 export async function notify(tx: Change, ...notices: Notice[]): Promise<void> {
   const addressed = notices.filter((notice) => notice.userId !== null);
   if (addressed.length === 0) return;
@@ -31,12 +40,13 @@ export async function notify(tx: Change, ...notices: Notice[]): Promise<void> {
   // session. A subquery with a LIMIT is looked up row by row.
   const { rows: deliveries } = await sql<{ step: string }>`
     with notice as (
-      select gen_random_uuid() as id, given.*, given.wording -> users.language as words,
+      select gen_random_uuid() as id, given.*,
+        coalesce(case when show_usd then "withUsd" end, wording) -> users.language as words,
         (select true from sessions where user_id = "userId" and push_token is not null limit 1) as has_push
-      from jsonb_to_recordset(${json(addressed)}) as given(
-        "userId" uuid, wording jsonb, about uuid, "targetType" text, "targetId" uuid,
-        prospective boolean, channel text, important boolean, "expiresAt" timestamptz)
-      cross join lateral (select language from users where id = "userId" limit 1) users
+      from jsonb_to_recordset(${json(addressed.map(spelledOut))}) as given(
+        "userId" uuid, wording jsonb, "withUsd" jsonb, about uuid, "targetType" text,
+        "targetId" uuid, prospective boolean, channel text, important boolean, "expiresAt" timestamptz)
+      cross join lateral (select language, show_usd from users where id = "userId" limit 1) users
     ), stored as (
       insert into notifications (id, user_id, about_user_id, title, body, target_type, target_id,
         prospective, channel, mail_if_unpushed, expires_at, created_at)

@@ -41,7 +41,13 @@ export async function acknowledgePayment(
   operator: Pick<Caller, 'id'>,
   { paymentState, reference, total, userId, targetType, targetId }: Recorded,
 ): Promise<void> {
-  const { wording, summary } = WORDS[paymentState](formatXcd(total), reference);
-  await notify(tx, { userId, targetType, targetId, wording });
+  const words = WORDS[paymentState];
+  await notify(tx, {
+    userId,
+    targetType,
+    targetId,
+    wording: (price) => words(price(total), reference).wording,
+  });
+  const { summary } = words(formatXcd(total), reference);
   await logChange(tx, operator, { summary, personId: userId });
 }

@@ -1,9 +1,9 @@
 import { formatDayAndTime, type Language } from '@island-ride/core/language';
-import { formatXcd } from '@island-ride/core/money';
+import type { PriceText } from '@island-ride/core/money';
 import type { TourBooking } from '@island-ride/core/tours';
-import type { Notice, Wording } from '../notifications';
+import type { Notice } from '../notifications';
 
-function notice(booking: TourBooking, wording: Wording, important = true): Notice {
+function notice(booking: TourBooking, wording: Notice['wording'], important = true): Notice {
   return { userId: booking.userId, targetType: 'tour', targetId: booking.id, wording, important };
 }
 
@@ -26,8 +26,8 @@ function ticket(booking: TourBooking, title: Record<Language, string>): Notice {
   });
 }
 
-function cancellation(booking: TourBooking, language: Language): string {
-  const amount = formatXcd(booking.total);
+function cancellation(booking: TourBooking, language: Language, price: PriceText): string {
+  const amount = price(booking.total);
   const refund = { en: `We owe you ${amount}.`, es: `Te debemos ${amount}.` }[language];
   return [
     `${outing(booking, language)} (${booking.reference}).`,
@@ -55,10 +55,10 @@ export const tourNotices = {
     ticket(booking, { en: 'Your tour is coming up', es: 'Tu excursión se acerca' }),
 
   cancelled: (booking: TourBooking): Notice =>
-    notice(booking, {
-      en: { title: 'Your tour is cancelled', body: cancellation(booking, 'en') },
-      es: { title: 'Tu excursión se canceló', body: cancellation(booking, 'es') },
-    }),
+    notice(booking, (price) => ({
+      en: { title: 'Your tour is cancelled', body: cancellation(booking, 'en', price) },
+      es: { title: 'Tu excursión se canceló', body: cancellation(booking, 'es', price) },
+    })),
 
   completed: (booking: TourBooking): Notice =>
     notice(

@@ -1,4 +1,4 @@
-import type { Notice, Wording } from '../../notifications';
+import type { Notice } from '../../notifications';
 import type { RideRow } from '../tables';
 
 export interface NamedDriver {
@@ -8,6 +8,10 @@ export interface NamedDriver {
   vehiclePlate: string;
 }
 
-export function rideNotice(ride: RideRow, userId: string | null, wording: Wording): Notice {
+export function rideNotice(
+  ride: RideRow,
+  userId: string | null,
+  wording: Notice['wording'],
+): Notice {
   return { userId, wording, targetType: 'ride', targetId: ride.id };
 }

@@ -1,5 +1,5 @@
 import type { Offer } from '@island-ride/core/drivers';
-import { formatXcd, type Money } from '@island-ride/core/money';
+import type { Money } from '@island-ride/core/money';
 import type { Party } from '@island-ride/core/rides';
 import type { Notice } from '../../notifications';
 import { rideReference } from '../reading';
@@ -20,10 +20,10 @@ export const tripNotices = {
   ): Notice => {
     const body = `${pickup.address} → ${dropoff.address}`;
     return {
-      ...rideNotice(ride, driverId, {
-        en: { title: `New ride: ${formatXcd(fare)}`, body },
-        es: { title: `Nuevo viaje: ${formatXcd(fare)}`, body },
-      }),
+      ...rideNotice(ride, driverId, (price) => ({
+        en: { title: `New ride: ${price(fare)}`, body },
+        es: { title: `Nuevo viaje: ${price(fare)}`, body },
+      })),
       about: ride.rider_id,
       prospective: true,
       channel: 'offers',
@@ -62,10 +62,10 @@ export const tripNotices = {
     }),
 
   completed: (ride: RideRow, fare: Money): Notice =>
-    rideNotice(ride, ride.rider_id, {
-      en: { title: 'Your ride is complete', body: `The fare is ${formatXcd(fare)}.` },
-      es: { title: 'Tu viaje ha terminado', body: `La tarifa es de ${formatXcd(fare)}.` },
-    }),
+    rideNotice(ride, ride.rider_id, (price) => ({
+      en: { title: 'Your ride is complete', body: `The fare is ${price(fare)}.` },
+      es: { title: 'Tu viaje ha terminado', body: `La tarifa es de ${price(fare)}.` },
+    })),
 
   expired: (ride: RideRow): Notice => ({
     ...rideNotice(ride, ride.rider_id, {

@@ -1,4 +1,4 @@
-import { formatXcd } from '@island-ride/core/money';
+import type { PriceText } from '@island-ride/core/money';
 import type { Order, OrderStatus } from '@island-ride/core/store';
 import type { Notice, Wording } from '../../notifications';
 
@@ -6,15 +6,15 @@ function sentences(...parts: (string | false)[]): string {
   return parts.filter(Boolean).join(' ');
 }
 
-const WORDINGS: Record<OrderStatus, (order: Order) => Wording> = {
-  placed: ({ reference, total }) => ({
+const WORDINGS: Record<OrderStatus, (order: Order, price: PriceText) => Wording> = {
+  placed: ({ reference, total }, price) => ({
     en: {
       title: 'We have your order',
-      body: `Order ${reference} comes to ${formatXcd(total)}. You pay when you get it.`,
+      body: `Order ${reference} comes to ${price(total)}. You pay when you get it.`,
     },
     es: {
       title: 'Recibimos tu pedido',
-      body: `El pedido ${reference} suma ${formatXcd(total)}. Pagas al recibirlo.`,
+      body: `El pedido ${reference} suma ${price(total)}. Pagas al recibirlo.`,
     },
   }),
 
@@ -53,12 +53,12 @@ const WORDINGS: Record<OrderStatus, (order: Order) => Wording> = {
     es: { title: 'Pedido completado', body: `Gracias por el pedido ${reference}. ¡Disfrútalo!` },
   }),
 
-  cancelled: ({ reference, total, paymentState, cancelReason }) => ({
+  cancelled: ({ reference, total, paymentState, cancelReason }, price) => ({
     en: {
       title: 'Your order was cancelled',
       body: sentences(
         `Order ${reference} is cancelled.`,
-        paymentState === 'refund_due' && `We will refund ${formatXcd(total)}.`,
+        paymentState === 'refund_due' && `We will refund ${price(total)}.`,
         cancelReason,
       ),
     },
@@ -66,14 +66,18 @@ const WORDINGS: Record<OrderStatus, (order: Order) => Wording> = {
       title: 'Tu pedido se canceló',
       body: sentences(
         `El pedido ${reference} está cancelado.`,
-        paymentState === 'refund_due' && `Te reembolsaremos ${formatXcd(total)}.`,
+        paymentState === 'refund_due' && `Te reembolsaremos ${price(total)}.`,
         cancelReason,
       ),
     },
   }),
 };
 
-function orderNotice({ id, userId }: Order, wording: Wording, important: boolean): Notice {
+function orderNotice(
+  { id, userId }: Order,
+  wording: Notice['wording'],
+  important: boolean,
+): Notice {
   return { userId, wording, important, targetType: 'order', targetId: id };
 }
 
@@ -82,15 +86,15 @@ export const orderNotices = {
     const { status, fulfilment } = order;
     const awaitsCustomer = status === 'ready' && fulfilment === 'pickup';
     const important = status === 'placed' || status === 'cancelled' || awaitsCustomer;
-    return orderNotice(order, WORDINGS[status](order), important);
+    return orderNotice(order, (price) => WORDINGS[status](order, price), important);
   },
 
   edited(order: Order): Notice {
-    const total = formatXcd(order.total);
-    const wording = {
-      en: { title: 'Your order was changed', body: `Order ${order.reference} comes to ${total}.` },
-      es: { title: 'Tu pedido cambió', body: `El pedido ${order.reference} suma ${total}.` },
-    };
+    const { reference, total } = order;
+    const wording = (price: PriceText): Wording => ({
+      en: { title: 'Your order was changed', body: `Order ${reference} comes to ${price(total)}.` },
+      es: { title: 'Tu pedido cambió', body: `El pedido ${reference} suma ${price(total)}.` },
+    });
     return orderNotice(order, wording, true);
   },
 };
