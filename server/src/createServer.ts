@@ -8,7 +8,12 @@ import { startDesk } from './features/desk';
 import { startDrivers } from './features/drivers';
 import { startDuty } from './features/duty';
 import { startFares } from './features/fares';
-import { askAboutRides, followReplacement, startJourneys } from './features/journeys';
+import {
+  askAboutRides,
+  askAboutStrandedTaxis,
+  followReplacement,
+  startJourneys,
+} from './features/journeys';
 import { startNotifications } from './features/notifications';
 import { startOffice } from './features/office';
 import { startOperator } from './features/operator';
@@ -46,7 +51,7 @@ export async function createServer(ports: Ports, settings: Settings): Promise<Se
     accounts: accounts.routes,
     audit: startAudit(services),
     closures: startClosures(services),
-    desk: startDesk(services, tourHooks),
+    desk: startDesk(services, { ...tourHooks, onClosed: askAboutStrandedTaxis }),
     drivers: startDrivers(services, { readWork }),
     duty: startDuty(services),
     fares: startFares(services),

@@ -1,6 +1,7 @@
+import { straightLineDrive } from '@island-ride/core/fares';
 import { atIslandTime, DAY, HOUR, islandTime } from '@island-ride/core/time';
 import { act, fireEvent } from '@testing-library/react-native';
-import { addFerry } from '../support/journeys';
+import { addFerry, bookPassage } from '../support/journeys';
 import { BRIMSTONE_HILL, FRIGATE_BAY, OUALIE } from '../support/places';
 import { scheduleTour } from '../support/tours';
 import { searchFor } from './rides/steps';
@@ -101,6 +102,9 @@ test('Back to the ship: when to leave, which tours fit, one tap to book, and gon
   await launch(phone);
   await phone.sees('Leave by 15:03');
   await act(() => phone.line.restore());
+  await phone.tap('How the fare adds up');
+  await phone.sees('Base fare');
+  await phone.tap('Close');
   await phone.tap(/^Book for 15:03 · EC\$/);
   await phone.sees('No driver reserved yet');
   expect(await pickups()).toEqual(['15:03']);
@@ -109,6 +113,28 @@ test('Back to the ship: when to leave, which tours fit, one tap to book, and gon
 
   await act(() => world.pass(DAY));
   await phone.sees('Here on a cruise?');
+});
+
+test("a slot's verdict goes by the server's roads, and says that it is rough without them", async () => {
+  const route = (from, to) => ({ ...straightLineDrive(from, to), distanceKm: 30, speedKmh: 30 });
+  const world = await startWorld({ ports: { router: { route } } });
+  const atFortress = { meetLat: BRIMSTONE_HILL.lat, meetLon: BRIMSTONE_HILL.lon };
+  await scheduleTour(world, { ...atFortress, startsAt: '2027-01-11T12:00:00-04:00' });
+  const phone = newPhone(world, { person: await world.rider() });
+  const openTour = async () => {
+    await phone.tap('Tours');
+    await phone.tap(/^Catamaran sail/);
+  };
+  await launch(phone);
+  await giveAllAboard(phone, '16:30');
+  await openTour();
+  await phone.sees('Too tight for your ship: back at about 16:00');
+
+  const { fetch } = phone.ports;
+  phone.ports.fetch = (url, init) => fetch(String(url).replace('way-back', 'nowhere'), init);
+  await launch(phone);
+  await openTour();
+  expect(await phone.sees(/back by about 15:27\. A rough guess/)).toBeOnTheScreen();
 });
 
 test('a late visitor with location off says where they are, and gets a taxi now', async () => {
@@ -163,4 +189,19 @@ test('Across the Narrows: one Confirm books both taxis, and a later boat moves t
   await launch(phone);
   await askForNevis(phone);
   await phone.sees('This is tomorrow’s first, at 07:00.');
+});
+
+test('the taxi that a storm leaves of a crossing is cancelled in a tap from its notice', async () => {
+  const { world, person, phone, pickups } = await visitorAt(FRIGATE_BAY);
+  await addFerry(world);
+  await bookPassage(person, { pickupAt: '2027-01-12T14:00:00Z' });
+  const storm = { islands: ['Nevis'], endsAt: '2027-01-16T00:00:00Z', message: 'Storm' };
+  await (await world.operator()).api.desk.storm.close(storm);
+  await launch(phone);
+  await phone.tap(/^Notifications/);
+  await phone.tap(/Do you still want your taxi/);
+  await phone.sees('Your taxi on the other island was cancelled');
+  await phone.tap('Cancel this taxi too');
+  await phone.stopsSeeing('Your taxi on the other island was cancelled');
+  expect(await pickups()).toEqual([]);
 });

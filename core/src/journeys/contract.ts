@@ -13,6 +13,8 @@ import {
   TimedQuote,
   TourRide,
   TourRideTerms,
+  WayBack,
+  WayBackRequest,
 } from './schemas';
 
 export const journeysContract = {
@@ -24,6 +26,11 @@ export const journeysContract = {
     summary: 'When a ride must leave to arrive by a time, and its price',
     input: ArrivalRequest,
     output: TimedQuote,
+  }),
+  timeWayBack: route('anyone', 'POST /quotes/way-back', {
+    summary: 'When someone who sets off at a time reaches a port, by road and any boat',
+    input: WayBackRequest,
+    output: WayBack,
   }),
   tourRides: {
     book: route('customer', 'POST /tour-bookings/{id}/rides', {

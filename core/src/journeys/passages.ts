@@ -40,7 +40,7 @@ export function canMeetLaterBoat({ status, endedBy, pickup }: Ride): boolean {
 }
 
 /** The island that a trip leaves, or null if it stays on one. */
-function islandLeft({ pickup, dropoff }: Ends): Island | null {
+export function islandLeft({ pickup, dropoff }: Ends): Island | null {
   const [from, to] = [islandAt(pickup), islandAt(dropoff)];
   if (!from || !to) throw placeRefusals.OFF_ISLAND({ end: from ? 'dropoff' : 'pickup' });
   return from === to ? null : from;

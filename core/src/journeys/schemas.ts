@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { Quote, QuoteRequest } from '../fares';
 import { Money, Price } from '../money';
-import { Place } from '../places';
+import { Place, Point } from '../places';
 import { Id, Instant } from '../protocol';
 import { NewRide, Ride } from '../rides';
 import { TourBooking } from '../tours';
@@ -17,6 +17,11 @@ export const TimedQuote = Quote.merge({
   arrivesAt: 'string',
 });
 export type TimedQuote = typeof TimedQuote.infer;
+
+export const WayBackRequest = type({ from: Point, port: Point, leaveAt: Instant });
+
+/** Null where it takes a boat, and none is known. */
+export const WayBack = type({ backAt: 'string | null' });
 
 /** The time and price that the rider saw, and the tour's start that they were worked out from. */
 export const TourRideTerms = NewRide.pick('pickupAt', 'fareEstimate').merge({ startsAt: Instant });

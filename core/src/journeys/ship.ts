@@ -1,8 +1,8 @@
-import { bundledPlace, FERRY_TERMINALS, islandAt, type Place, type Point } from '../places';
+import { bundledPlace, FERRY_TERMINALS, type Place, type Point } from '../places';
 import { drivingTime, type Ride } from '../rides';
 import { earlier, islandDay, iso, later, millis, MINUTE, type Moment } from '../time';
 import type { Crossing } from './crossings';
-import { bestConnections } from './passages';
+import { bestConnections, type DriveTime, islandLeft } from './passages';
 import type { Passage } from './schemas';
 import { isWalk } from './timing';
 
@@ -34,19 +34,21 @@ export function punctuality(call: ShipCall, backAt: Moment): Punctuality {
 }
 
 /**
- * About when someone who sets off at a time reaches the port. It needs no server, since visitors
- * often have no roaming. Null where that takes a boat, and none is known.
+ * About when someone who sets off at a time reaches the port. Null where that takes a boat, and
+ * none is known. Visitors often have no roaming, so it also works without the server's roads.
  */
 export function backAtPort(
-  { port }: ShipCall,
+  { port }: { port: Point },
   from: Point,
   at: Moment,
   crossings: readonly Crossing[],
+  drive: DriveTime = drivingTime,
 ): string | null {
-  if (islandAt(from) === islandAt(port)) {
-    return iso(later(at, isWalk(from, port) ? 0 : drivingTime(from, port)));
+  const trip = { pickup: from, dropoff: port };
+  if (!islandLeft(trip)) {
+    return iso(later(at, isWalk(from, port) ? 0 : drive(from, port)));
   }
-  const [best] = bestConnections(crossings, { pickup: from, dropoff: port }, at, drivingTime);
+  const [best] = bestConnections(crossings, trip, at, drive);
   return best?.arrivesAt ?? null;
 }
 

@@ -1,11 +1,13 @@
 import { expect } from 'vitest';
 import { addFerry, bestPassage, bookPassage, bookTourRide } from '../../support/journeys';
 import { toldTo } from '../../support/people';
-import { CHARLESTOWN } from '../../support/places';
+import { CHARLESTOWN, OUALIE, PORT_ZANTE } from '../../support/places';
 import { bookRide } from '../../support/rides';
 import { everythingStored } from '../../support/stored';
 import { outcome, test } from '../../support/test';
 import { scheduleTour, THURSDAY } from '../../support/tours';
+
+const STRANDED = 'Do you still want your taxi?';
 
 async function close(world, island, startsAt) {
   const { api } = await world.operator();
@@ -22,6 +24,37 @@ test('a storm that catches a tour but not its ride asks the rider', async ({ wor
   await bookTourRide(rider, await (await scheduleTour(world)).book(rider));
   await close(world, 'St Kitts', THURSDAY);
   expect(await toldTo(rider)).toContain('Do you still want your ride?');
+});
+
+test.for(['St Kitts', 'Nevis'])(
+  'closing %s asks about the taxi on the other island',
+  async (island, { world }) => {
+    await addFerry(world);
+    const [caught, afterwards] = [await world.rider(), await world.rider()];
+    await bookPassage(caught, { pickupAt: THURSDAY });
+    await bookPassage(afterwards, { pickupAt: '2027-01-18T12:00:00Z' });
+    await close(world, island);
+    expect((await toldTo(caught)).filter((title) => title === STRANDED)).toHaveLength(1);
+    expect(await toldTo(afterwards)).not.toContain(STRANDED);
+  },
+);
+
+test('a storm that catches only the boat asks about the taxi to it', async ({ world }) => {
+  await addFerry(world);
+  const rider = await world.rider();
+  await bookPassage(rider, { pickupAt: THURSDAY, dropoff: CHARLESTOWN });
+  await close(world, 'Nevis');
+  expect(await toldTo(rider)).toContain(STRANDED);
+});
+
+test('the way back to a port counts the boat, and is refused from the sea', async ({ world }) => {
+  const { api } = await world.rider();
+  const backFrom = (from) =>
+    api.journeys.timeWayBack({ from, port: PORT_ZANTE, leaveAt: '2027-01-11T17:00:00Z' });
+  expect(await backFrom(OUALIE)).toEqual({ backAt: null });
+  await addFerry(world);
+  expect((await backFrom(OUALIE)).backAt).toMatch(/^2027-01-11T18:5/);
+  expect(await outcome(backFrom({ lat: 0, lon: 0 }))).toBe('OFF_ISLAND');
 });
 
 test('no boat is offered to a closed island, even with no taxi on that side', async ({ world }) => {

@@ -5,7 +5,6 @@ import { wholeList } from '../../db';
 import type { Handlers } from '../../http';
 import type { Services } from '../../services';
 import { changingRide, dismissDispute, offerRideTo, reserveRideFor, settleRide } from '../rides';
-import type { TourHooks } from '../tours';
 import { readAttention, readBoard } from './board';
 import { bookForCaller, lastRideFor } from './callers';
 import { readDeskDriver, readFleet, readStanding } from './fleet';
@@ -13,15 +12,15 @@ import { readFigures } from './records/figures';
 import { searchRides } from './records/searching';
 import { writeRideSheet } from './records/sheet';
 import { listCalls, markTold } from './storm/calls';
-import { enforceClosures, previewClosure } from './storm/cancelling';
+import { enforceClosures, previewClosure, type StormHooks } from './storm/cancelling';
 import { closeIslands, reopenIslands } from './storm/switching';
 
-export function startDesk(services: Services, tourHooks: TourHooks): Handlers<Contract['desk']> {
+export function startDesk(services: Services, hooks: StormHooks): Handlers<Contract['desk']> {
   const { db, clock, jobs } = services;
   const present = (): Pick<Change, 'db' | 'now'> => ({ db, now: clock.now() });
   const changing = changingRide(services);
   jobs.repeat('enforce closures', MINUTE, () =>
-    change(services, (tx) => enforceClosures(tx, tourHooks)),
+    change(services, (tx) => enforceClosures(tx, hooks)),
   );
 
   return {
@@ -45,7 +44,7 @@ export function startDesk(services: Services, tourHooks: TourHooks): Handlers<Co
     },
     storm: {
       preview: ({ caller, input }) => previewClosure(present(), caller, input),
-      close: (call) => closeIslands(services, tourHooks, call),
+      close: (call) => closeIslands(services, hooks, call),
       reopen: ({ caller, input }) => change(services, (tx) => reopenIslands(tx, caller, input.id)),
       calls: ({ caller, input }) => listCalls(db, caller, input),
       markTold: ({ caller, input }) => change(services, (tx) => markTold(tx, caller, input.id)),

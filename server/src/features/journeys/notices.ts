@@ -42,3 +42,17 @@ export function boatChanged(userId: string, rideId: string, { name, departsAt }:
   };
   return { userId, targetType: 'ride', targetId: rideId, important: true, wording };
 }
+
+export function taxiStranded(userId: string, rideId: string, { name, departsAt }: Sailing): Notice {
+  const wording = {
+    en: {
+      title: 'Do you still want your taxi?',
+      body: `A closure affects your crossing (${name}, ${formatDayAndTime(departsAt, 'en')}), but a taxi for it is still booked. Open the ride to cancel it.`,
+    },
+    es: {
+      title: '¿Aún quieres tu taxi?',
+      body: `Un cierre afecta a tu travesía (${name}, ${formatDayAndTime(departsAt, 'es')}), pero aún tienes un taxi reservado. Abre el viaje para cancelarlo.`,
+    },
+  };
+  return { userId, targetType: 'ride', targetId: rideId, important: true, wording };
+}

@@ -1,4 +1,5 @@
 import type { Contract } from '@island-ride/core/api';
+import { backAtPort } from '@island-ride/core/journeys';
 import { change } from '../../change';
 import { wholeList } from '../../db';
 import type { Handlers } from '../../http';
@@ -7,7 +8,7 @@ import { once } from '../accounts';
 import { listCrossings, lockCrossing } from './crossings';
 import { changeBoat, listLaterBoats } from './laterBoats';
 import { bookPassage, listOpenPassages, readPassage } from './passages';
-import { quoteArrival, quotePassages, type Reading } from './quotes';
+import { driveTimeBy, quoteArrival, quotePassages, type Reading } from './quotes';
 import { addCrossing, deleteCrossing, editCrossing } from './timetable';
 import {
   bookTourRide,
@@ -27,6 +28,12 @@ export function startJourneys(services: Services): Handlers<Contract['journeys']
       passages: await listOpenPassages(reading(), caller),
     }),
     quoteArrival: ({ input }) => quoteArrival(reading(), router, input),
+    timeWayBack: async ({ input }) => {
+      const crossings = await listCrossings(db);
+      return {
+        backAt: backAtPort(input, input.from, input.leaveAt, crossings, driveTimeBy(router)),
+      };
+    },
     tourRides: {
       book: ({ caller, input, attempt }) =>
         change(services, async (tx) => {

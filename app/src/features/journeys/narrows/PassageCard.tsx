@@ -6,6 +6,7 @@ import { useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import { Button, Card, Row } from '../../../ui';
 import { rideText } from '../../rides';
+import { StrandedTaxi } from '../storm/StrandedTaxi';
 import { LaterBoatDialog } from './LaterBoatDialog';
 import { narrowsText } from './text';
 
@@ -43,6 +44,7 @@ export function PassageCard({
 
   return (
     <Card>
+      <StrandedTaxi passage={passage} rideId={shownRideId} />
       {otherTaxi(toPier, text.taxiToBoat)}
       <Row
         icon={Ship}

@@ -27,6 +27,7 @@ import {
 } from '../../rides';
 import { bookPassage } from '../narrows/bookPassage';
 import { onceShown, useArrivalQuote, usePassageQuotes } from '../reading';
+import { FareDetails } from './FareDetails';
 import type { ShoreDay } from './shoreDay';
 import { shipText } from './text';
 
@@ -113,6 +114,7 @@ export function ByRoad({ day, pickup, children }: Props): ReactNode {
           }
         />
       )}
+      {terms && read.data && <FareDetails taxis={[{ ...read.data, dropoff: day.port }]} />}
       {!terms &&
         (read.error ? (
           <Banner tone="muted" message={wordError(read.error)} />
@@ -163,6 +165,7 @@ export function ByBoat({ day, pickup, children }: Props): ReactNode {
           book={(attempt) => bookPassage(client, trip, best, attempt)}
         />
       )}
+      {firstTaxi && <FareDetails taxis={[toPier, fromPier].filter((taxi) => taxi !== null)} />}
     </>
   );
 }

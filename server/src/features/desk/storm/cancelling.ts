@@ -10,6 +10,11 @@ import { endAsCancelled, PICKUP_TIME, selectRides, takeDispatchTurn, toRide } fr
 import { cancelSlotsIn, listSlotsIn, type TourHooks } from '../../tours';
 import { oweCalls } from './calls';
 
+export interface StormHooks extends TourHooks {
+  /** Runs once a closure has cancelled these rides. */
+  onClosed: (tx: Change, period: ClosedPeriod, cancelledIds: string[]) => Promise<void>;
+}
+
 /** An open ride that no driver has set off for, and whose pickup falls in the period. */
 function isCaught({ startsAt, endsAt }: ClosedPeriod, now: Date): RawBuilder<boolean> {
   return sql`driver_id is null
@@ -51,7 +56,7 @@ export async function previewClosure(
 }
 
 /** Cancels what new closures cover. Rides go first, so that nobody is asked about a ride to a tour. */
-export async function enforceClosures(tx: Change, tourHooks: TourHooks): Promise<void> {
+export async function enforceClosures(tx: Change, hooks: StormHooks): Promise<void> {
   const due = await tx.db.deleteFrom('closures_to_enforce').returning('closure_id').execute();
   for (const { closure_id } of due) {
     const closure = await readClosure(tx.db, closure_id);
@@ -68,6 +73,11 @@ export async function enforceClosures(tx: Change, tourHooks: TourHooks): Promise
       await endAsCancelled(tx, ride, 'operator', closure.message, { isPublic: true });
     }
     await oweCalls(tx, rides);
-    await cancelSlotsIn(tx, tourHooks, closure, closure.message);
+    await hooks.onClosed(
+      tx,
+      closure,
+      rides.map(({ id }) => id),
+    );
+    await cancelSlotsIn(tx, hooks, closure, closure.message);
   }
 }

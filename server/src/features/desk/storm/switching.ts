@@ -12,8 +12,7 @@ import type { Services } from '../../../services';
 import { once } from '../../accounts';
 import { logChange } from '../../audit';
 import { addClosure, readClosure, removeClosure } from '../../closures';
-import type { TourHooks } from '../../tours';
-import { enforceClosures } from './cancelling';
+import { enforceClosures, type StormHooks } from './cancelling';
 
 function deed(
   verb: Translated<string>,
@@ -33,7 +32,7 @@ function deed(
  */
 export async function closeIslands(
   services: Services,
-  tourHooks: TourHooks,
+  hooks: StormHooks,
   { caller, input, attempt }: Call<NewClosure>,
 ): Promise<Closure> {
   const closureId = await change(services, (tx) =>
@@ -44,7 +43,7 @@ export async function closeIslands(
       await tx.db.insertInto('closures_to_enforce').values({ closure_id: id }).execute();
     }),
   );
-  await change(services, (tx) => enforceClosures(tx, tourHooks));
+  await change(services, (tx) => enforceClosures(tx, hooks));
   return readClosure(services.db, closureId);
 }
 
