@@ -11,12 +11,16 @@ import { use, useMemo } from 'react';
 import { useUser } from '../api';
 import type { ScreenParams } from './feature';
 
+type Navigation = NativeStackNavigationProp<ScreenParams>;
+/** Its methods alone: the library types this plain object as an instance of a class. */
+type Navigator = Pick<Navigation, keyof Navigation>;
+
 /**
  * An answer can come after its screen has been left or covered. So `replace` and `goBack` act on
  * the screen that calls them, if it is still open, and not on whichever is in front.
  */
-export function useNavigator(): NativeStackNavigationProp<ScreenParams> {
-  const navigation = useNavigation<NativeStackNavigationProp<ScreenParams>>();
+export function useNavigator(): Navigator {
+  const navigation: Navigator = useNavigation<Navigation>();
   const ownKey = use(NavigationRouteContext)?.key;
   return useMemo(() => {
     function onOwnScreen(action: NavigationAction): void {
