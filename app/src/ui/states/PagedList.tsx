@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Pages } from '../../api';
 import { commonText, useText } from '../../i18n';
@@ -42,8 +42,16 @@ export function PagedList<Item>({
   const text = useText(commonText);
   const cell = { padding: gap / 2 };
 
+  // A list tells of its end only once, which may be while a refresh is under way or about to begin.
+  const [reached, setReached] = useState<number>();
+  const { hasNextPage, isFetching, isError, fetchNextPage } = pages;
+  const isOwedPage = hasNextPage && !isFetching && !isError && reached === pages.data?.length;
+  useEffect(() => {
+    if (isOwedPage) void fetchNextPage();
+  }, [isOwedPage, reached, fetchNextPage]);
+
   function loadMore(): void {
-    if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage();
+    if (!isFetching) void fetchNextPage();
   }
 
   return (
@@ -58,9 +66,8 @@ export function PagedList<Item>({
           {children}
         </KeptCell>
       )}
-      onEndReached={loadMore}
-      windowSize={5}
-      maxToRenderPerBatch={4}
+      onEndReached={() => setReached(pages.data?.length)}
+      windowSize={7}
       keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -gap / 2 }}
       contentContainerStyle={{ paddingBottom: space.xl }}
