@@ -2,8 +2,9 @@ import type { Topic } from '@island-ride/core/api';
 import { coalesce } from '@island-ride/core/tasks';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
+  type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/query-persist-client-core';
 import {
   type InfiniteData,
@@ -16,7 +17,7 @@ import type { Stop, Storage } from '../ports';
 /** Nothing expires, but Android reads no stored value over 2 MB, and a ride is about 1.3 KB. */
 const MAX_KEPT_FOR_A_ROUTE = 200;
 /** Every page that a list holds is read again, in turn, whenever its topic changes. */
-const MAX_KEPT_PAGES = 2;
+export const MAX_KEPT_PAGES = 2;
 
 export interface ReadMeta extends Record<string, unknown> {
   /** Saved on the phone, to be shown offline. */
@@ -43,6 +44,35 @@ function isKept({ meta, state }: Query): boolean {
   return (
     meta?.kept === true && state.data !== undefined && (meta.keptIf?.(state.data as never) ?? true)
   );
+}
+
+type KeptQuery = PersistedClient['clientState']['queries'][number];
+
+function newestOfEachRoute(queries: KeptQuery[]): KeptQuery[] {
+  const counts = new Map<string, number>();
+  return queries
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(({ queryKey }) => {
+      const route = queryKey.filter((part) => typeof part === 'string').join();
+      const count = (counts.get(route) ?? 0) + 1;
+      counts.set(route, count);
+      return count <= MAX_KEPT_FOR_A_ROUTE;
+    });
+}
+
+function firstPagesOf(query: KeptQuery): KeptQuery {
+  if (query.queryKey.at(-1) !== 'pages') return query;
+  const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
+  const data = {
+    pages: pages.slice(0, MAX_KEPT_PAGES),
+    pageParams: pageParams.slice(0, MAX_KEPT_PAGES),
+  };
+  return { ...query, state: { ...query.state, data } };
+}
+
+function serialize({ clientState, ...kept }: PersistedClient): string {
+  const queries = newestOfEachRoute(clientState.queries).map(firstPagesOf);
+  return JSON.stringify({ ...kept, clientState: { ...clientState, queries } });
 }
 
 /** The server's answers, for one account. */
@@ -80,39 +110,22 @@ export class Cache {
   async keepIn(storage: Storage): Promise<Stop> {
     const options = {
       queryClient: this.queries,
-      persister: createAsyncStoragePersister({ storage, key: 'cache', throttleTime: 250 }),
+      persister: createAsyncStoragePersister({
+        storage,
+        key: 'cache',
+        throttleTime: 250,
+        serialize,
+      }),
       maxAge: Infinity,
       hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
       dehydrateOptions: { shouldDehydrateQuery: isKept },
     };
     // A cache that cannot be read is dropped by the persister, and the server fills a new one.
     await persistQueryClientRestore(options).catch(() => undefined);
-    this.dropOldest();
-    this.shortenLists();
-    return persistQueryClientSubscribe(options);
-  }
-
-  private shortenLists(): void {
-    this.queries.setQueriesData<InfiniteData<unknown>>(
-      { predicate: ({ queryKey }) => queryKey.at(-1) === 'pages' },
-      (list) =>
-        list && {
-          pages: list.pages.slice(0, MAX_KEPT_PAGES),
-          pageParams: list.pageParams.slice(0, MAX_KEPT_PAGES),
-        },
-    );
-  }
-
-  private dropOldest(): void {
-    const all = this.queries.getQueryCache();
-    const counts = new Map<string, number>();
-    for (const query of all
-      .getAll()
-      .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
-      const route = query.queryKey.filter((part) => typeof part === 'string').join();
-      const count = (counts.get(route) ?? 0) + 1;
-      counts.set(route, count);
-      if (count > MAX_KEPT_FOR_A_ROUTE) all.remove(query);
-    }
+    // A page of a list changes twenty answers at once, and they share one save.
+    const save = coalesce(() => persistQueryClientSave(options));
+    return this.queries.getQueryCache().subscribe(({ type }) => {
+      if (type === 'updated' || type === 'removed') void save();
+    });
   }
 }

@@ -1,6 +1,7 @@
 import type { ApiClient, Contract, Topic } from '@island-ride/core/api';
 import type { Page, Route } from '@island-ride/core/protocol';
 import {
+  type InfiniteData,
   keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
@@ -8,7 +9,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { ReadMeta } from './cache';
+import { MAX_KEPT_PAGES, type ReadMeta } from './cache';
 import type { Client } from './client';
 import { useClient } from './context';
 
@@ -109,6 +110,7 @@ export type Pages<Item> = UseInfiniteQueryResult<Item[]>;
 
 interface PagesOptions<Item> extends Omit<ReadOptions<never>, 'keep'> {
   keep?: boolean;
+  /** Called for the items of the first pages, which are the ones kept offline. */
   onItem?: (item: Item) => void;
 }
 
@@ -128,12 +130,17 @@ export function usePages<Name extends ListName>(
     ...settings,
     queryKey: [...queryKey, 'pages'],
     initialPageParam: '',
-    async queryFn({ pageParam: cursor }): Promise<Page<ItemOf<Name>>> {
+    async queryFn({ pageParam: cursor, client, queryKey: key }): Promise<Page<ItemOf<Name>>> {
       const page: Page<ItemOf<Name>> = await call(api, name, {
         ...(input as object),
         cursor: cursor || undefined,
       });
-      for (const item of page.items) options.onItem?.(item);
+      // Items from further down would crowd the newest out of what is kept.
+      const before = client
+        .getQueryData<InfiniteData<Page<unknown>>>(key)
+        ?.pages.slice(0, MAX_KEPT_PAGES - 1);
+      const isKeptPage = !cursor || before?.some(({ nextCursor }) => nextCursor === cursor);
+      if (isKeptPage) for (const item of page.items) options.onItem?.(item);
       return page;
     },
     getNextPageParam: (page) => page.nextCursor,
