@@ -102,7 +102,7 @@ test('a list that was once scrolled far back starts short again', async () => {
     meta: { kept: true },
     pages: 3,
   });
-  await waitFor(() => expect(phone.ports.storage.items.get('cache')).toContain('"passengers":1'));
+  await waitFor(() => expect(phone.ports.storage.items.get('cache')).toContain('"passengers":2'));
 
   const { pages } = (await openClient(phone)).cache.queries.getQueryData(queryKey);
 
