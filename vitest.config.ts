@@ -10,7 +10,7 @@ Map.groupBy ??= (items, keyOf) =>
 export default defineConfig({
   test: {
     // Each test runs a server with a pool of its own, and PostgreSQL allows 100 connections.
-    maxWorkers: 2,
+    maxWorkers: 3,
     globalSetup: 'tests/support/databases.ts',
     projects: [
       {

@@ -23,7 +23,7 @@ const MAX_ROOMS = 50;
 const MAX_UNSENT_BYTES = 512 * 1024;
 
 const POLICY_VIOLATION = 1008;
-const SERVICE_RESTART = 1012;
+export const SERVICE_RESTART = 1012;
 
 export interface ConnectionServices extends Pick<Ports, 'clock' | 'log'> {
   bus: Bus;
@@ -67,10 +67,6 @@ export class Connection {
     this.inTurn(() => this.authenticate(this.token));
   }
 
-  askToReconnect(): void {
-    this.socket.close(SERVICE_RESTART);
-  }
-
   /** A client that never signs in counts as silent, however much it says. */
   private heard(): void {
     if (this.caller) this.silentChecks = 0;
@@ -91,7 +87,7 @@ export class Connection {
     this.turn = this.turn.then(work).catch((err: unknown) => {
       if (err instanceof Refusal) return this.refuse(err);
       this.services.log.error({ err }, 'A socket message failed');
-      this.askToReconnect();
+      this.socket.close(SERVICE_RESTART);
     });
   }
 

@@ -2,7 +2,7 @@ import websocket from '@fastify/websocket';
 import { MAX_SOCKET_MESSAGE_BYTES } from '@island-ride/core/api';
 import { SECOND } from '@island-ride/core/time';
 import type { FastifyInstance } from 'fastify';
-import { CHECK_INTERVAL, Connection, type ConnectionServices } from './connection';
+import { CHECK_INTERVAL, Connection, type ConnectionServices, SERVICE_RESTART } from './connection';
 import type { Jobs } from '../jobs';
 import { accountChanged, announcementsMissed } from './signals';
 
@@ -19,7 +19,7 @@ export async function registerSockets(
   const connections = new Set<Connection>();
 
   function askAllToReconnect(): void {
-    for (const connection of connections) connection.askToReconnect();
+    for (const socket of http.websocketServer.clients) socket.close(SERVICE_RESTART);
   }
 
   await http.register(websocket, {
