@@ -42,6 +42,47 @@ test('a booking of the last seat whose answer is lost can be sent again, and is 
   await waitFor(() => expect(phone.ports.push.requestPermission).toHaveBeenCalled());
 });
 
+async function confirmAfterRestart(phone) {
+  await launch(phone);
+  for (const control of ['Tours', /^Catamaran sail/, /seats left/, 'Confirm'])
+    await phone.tap(control);
+}
+
+async function bookWithoutAnswer() {
+  const world = await startWorld();
+  const { seatsTaken } = await scheduleTour(world, { capacity: 9 });
+  const person = await world.rider();
+  const phone = newPhone(world, { person });
+  phone.line.loseNextAnswerTo('POST /tour-bookings');
+  await confirmAfterRestart(phone);
+  await waitFor(async () => expect(await seatsTaken()).toBe(1));
+  await world.clock.advance(15 * SECOND);
+  return { person, phone, seatsTaken };
+}
+
+test('the same booking after a restart repeats an unanswered one, but not an answered one', async () => {
+  const { phone, seatsTaken } = await bookWithoutAnswer();
+
+  await confirmAfterRestart(phone);
+  await phone.sees('T1001');
+  expect(await seatsTaken()).toBe(1);
+
+  await confirmAfterRestart(phone);
+  await phone.sees('T1002');
+  expect(await seatsTaken()).toBe(2);
+});
+
+test('an unanswered booking that has since been cancelled can be made anew', async () => {
+  const { person, phone, seatsTaken } = await bookWithoutAnswer();
+  const [{ id }] = (await person.api.tours.bookings.list({})).items;
+  await person.api.tours.bookings.cancel({ id });
+
+  await confirmAfterRestart(phone);
+
+  await phone.sees('T1002');
+  expect(await seatsTaken()).toBe(1);
+});
+
 test('a tour booking that was never opened is there when the app starts offline', async () => {
   const world = await startWorld();
   const person = await world.rider();

@@ -11,6 +11,7 @@ import { ServerClock } from './serverClock';
 import { Session } from './session';
 import { Socket } from './socket';
 import { every, POLL_INTERVAL } from './timing';
+import { Unanswered } from './unanswered';
 
 /** The app's link to its server, from before someone signs in until they sign out. */
 export class Client {
@@ -24,6 +25,7 @@ export class Client {
   readonly socket: Socket;
   /** Tells a sign-out from the screens merely being unmounted, which a driver's duty outlives. */
   wasSignedOut = false;
+  private readonly unanswered: Unanswered;
   private readonly stops: Stop[] = [];
   private readonly lastTasks = new Set<() => Promise<void>>();
   private isOpen = false;
@@ -38,12 +40,13 @@ export class Client {
     this.session = new Session(this.storage, ports.tokenStore);
     this.serverClock = new ServerClock(ports.clock, this.storage);
     this.connectivity = new Connectivity(ports, this.serverClock);
+    this.unanswered = new Unanswered(this.connectivity.fetch, this.storage, this.serverClock);
     this.api = createApiClient({
       serverUrl: ports.serverUrl,
       token: () => this.session.token,
       fetch: async (url, init) => {
         const wasSignedIn = this.session.token !== null;
-        const response = await this.connectivity.fetch(url, init);
+        const response = await this.unanswered.fetch(url, init);
         if (response.status === 401 && wasSignedIn) void this.forgetAccount();
         return response;
       },
@@ -103,7 +106,7 @@ export class Client {
       // The keychain is locked. Nobody is signed out for that.
       return this.untilClosed(this.ports.clock.after(SECOND, () => void this.start()));
     }
-    await this.serverClock.restore();
+    await Promise.allSettled([this.serverClock.restore(), this.unanswered.restore()]);
     this.untilClosed(await this.cache.keepIn(this.storage));
     if (!this.isOpen) return;
     this.stayInSync();
