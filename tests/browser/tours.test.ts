@@ -151,7 +151,7 @@ test('the demo tours can be booked and run on a small phone, in Spanish and in t
   await tab.type('Título', 'Tren del azúcar');
   await tab.tap('Guardar');
   await tab.sees('Tren del azúcar');
-  for (const step of ['Eliminar excursión', 'Sí, eliminarla']) await tab.tap(step);
-  await tab.sees('Nueva excursión');
+  for (const step of ['Eliminar tour', 'Sí, eliminarlo']) await tab.tap(step);
+  await tab.sees('Nuevo tour');
   await expect.poll(async () => (await person.api.tours.list({})).items).toHaveLength(8);
 });

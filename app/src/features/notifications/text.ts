@@ -19,7 +19,7 @@ export const notificationsText = translated({
   es: {
     title: 'Notificaciones',
     none: 'Aún no hay notificaciones',
-    noneHint: 'Aquí verás las novedades de tus viajes, excursiones y pedidos.',
+    noneHint: 'Aquí verás las novedades de tus viajes, tours y pedidos.',
     unread: 'Nueva',
     readAll: 'Marcar todas como leídas',
     pushOff: 'Las notificaciones están desactivadas: solo verás los cambios con la app abierta.',

@@ -1,3 +1,3 @@
-export { TourBookingScreen } from './TourBookingScreen';
-export { TourScreen } from './TourScreen';
-export { ToursScreen } from './ToursScreen';
+export { TourBookingScreen } from './bookings/TourBookingScreen';
+export { TourScreen } from './catalogue/TourScreen';
+export { ToursScreen } from './catalogue/ToursScreen';

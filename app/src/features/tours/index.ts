@@ -1,9 +1,9 @@
 import type { Tour, TourBooking, TourSlot } from '@island-ride/core/tours';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { consolePages, type Feature, lazyScreen } from '../../navigation';
-import { TourBookingsWatcher } from './tourBookings';
+import { TourBookingsWatcher } from './bookings/keeping';
 
-export { TourBookingList } from './TourBookingList';
+export { TourBookingList } from './bookings/TourBookingList';
 
 declare module '../../navigation/feature' {
   interface Screens {

@@ -38,7 +38,7 @@ export const deletionText = translated({
       points: [
         [
           'Se elimina para siempre',
-          'Tu perfil, lugares guardados, chats, comentarios, notificaciones, reservas de excursiones y pedidos. Si conduces, también tu vehículo y tus recorridos.',
+          'Tu perfil, lugares guardados, chats, comentarios, notificaciones, reservas de tours y pedidos. Si conduces, también tu vehículo y tus recorridos.',
         ],
         [
           'Se conserva sin ti',

@@ -107,7 +107,7 @@ export const noticeText = translated({
             'Origen y destino, horas, tarifas, notas, números de vuelo, barcos, chat y valoraciones, y el nombre y teléfono de la persona para quien reserves. También los reportes sobre un viaje y las alertas de emergencia, con su posición.',
           ],
           [
-            'Excursiones y pedidos',
+            'Tours y pedidos',
             'Lo que reservaste o compraste, la dirección de entrega y si está pagado. Pagas en persona, así que ningún número de tarjeta llega a la app.',
           ],
           [

@@ -4,10 +4,10 @@ import { useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
 import { Button, Choice, Screen } from '../../../ui';
 import { toursText } from '../text';
-import { BookingTable } from './BookingTable';
-import { SlotTable } from './SlotTable';
+import { BookingTable } from './guests/BookingTable';
+import { SlotTable } from './slots/SlotTable';
 import { consoleText } from './text';
-import { TourTable } from './TourTable';
+import { TourTable } from './catalogue/TourTable';
 
 export function ConsoleToursScreen({ route }: ScreenProps<'ConsoleTours'>): ReactNode {
   const navigator = useNavigator();

@@ -1,6 +1,6 @@
-export { ConsoleTourScreen } from './ConsoleTourScreen';
+export { ConsoleTourScreen } from './catalogue/ConsoleTourScreen';
 export { ConsoleToursScreen } from './ConsoleToursScreen';
-export { GuestListScreen } from './GuestListScreen';
-export { GuestScreen } from './GuestScreen';
-export { NewSlotsScreen } from './NewSlotsScreen';
-export { EditTourScreen, NewTourScreen } from './TourFormScreens';
+export { GuestListScreen } from './guests/GuestListScreen';
+export { GuestScreen } from './guests/GuestScreen';
+export { NewSlotsScreen } from './slots/NewSlotsScreen';
+export { EditTourScreen, NewTourScreen } from './catalogue/TourFormScreens';

@@ -2,12 +2,12 @@ import type { Guest } from '@island-ride/core/tours';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
-import { useClient, useShown } from '../../../api';
-import { useText } from '../../../i18n';
-import { ActionButton, Inline } from '../../../ui';
-import { PaymentActions } from '../../payments';
-import { toursText } from '../text';
-import { consoleText } from './text';
+import { useClient, useShown } from '../../../../api';
+import { useText } from '../../../../i18n';
+import { ActionButton, Inline } from '../../../../ui';
+import { PaymentActions } from '../../../payments';
+import { toursText } from '../../text';
+import { consoleText } from '../text';
 
 /** Check-in, which a second tap undoes, and the payment or refund that is outstanding. */
 export function GuestActions({ guest }: { guest: Guest }): ReactNode {

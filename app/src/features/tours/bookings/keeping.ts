@@ -1,5 +1,5 @@
 import type { TourBooking } from '@island-ride/core/tours';
-import { type Client, type Pages, putAnswer, useClient, usePages } from '../../api';
+import { type Client, type Pages, putAnswer, useClient, usePages } from '../../../api';
 
 /** Its screen then opens at once, and offline. */
 export function putTourBooking(client: Client, booking: TourBooking): void {

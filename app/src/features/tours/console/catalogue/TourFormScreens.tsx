@@ -1,10 +1,10 @@
 import { NewTour, type Tour } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
-import { useClient, useRead, useShown } from '../../../api';
-import { commonText, useText } from '../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../navigation';
-import { editsIn, OnceFresh, Screen, SubmitButton, useForm } from '../../../ui';
-import { consoleText } from './text';
+import { useClient, useRead, useShown } from '../../../../api';
+import { commonText, useText } from '../../../../i18n';
+import { type ScreenProps, useNavigator } from '../../../../navigation';
+import { editsIn, OnceFresh, Screen, SubmitButton, useForm } from '../../../../ui';
+import { consoleText } from '../text';
 import { TourFields } from './TourFields';
 
 export function NewTourScreen(): ReactNode {

@@ -4,9 +4,9 @@ import type { NewTourBooking, TourWithSlots } from '@island-ride/core/tours';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { type Attempt, POLL_INTERVAL, useClient, useRead, useUser } from '../../api';
-import { commonText, useText } from '../../i18n';
-import { type ScreenProps, useNavigator, useRequireAccount } from '../../navigation';
+import { type Attempt, POLL_INTERVAL, useClient, useRead, useUser } from '../../../api';
+import { commonText, useText } from '../../../i18n';
+import { type ScreenProps, useNavigator, useRequireAccount } from '../../../navigation';
 import {
   ActionButton,
   Fact,
@@ -19,13 +19,13 @@ import {
   Stack,
   toast,
   useIsWide,
-} from '../../ui';
-import { usePushes } from '../notifications';
+} from '../../../ui';
+import { usePushes } from '../../notifications';
 import { MeetingPoint } from './MeetingPoint';
 import { PartyFields } from './PartyFields';
 import { type FirstDay, SlotChoice } from './SlotChoice';
-import { toursText } from './text';
-import { putTourBooking } from './tourBookings';
+import { toursText } from '../text';
+import { putTourBooking } from '../bookings/keeping';
 import { TourStory } from './TourStory';
 import { useReveal } from './useReveal';
 

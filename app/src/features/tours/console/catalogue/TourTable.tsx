@@ -4,15 +4,15 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { usePages } from '../../../api';
-import { commonText, useDates, useText } from '../../../i18n';
-import { useNavigator } from '../../../navigation';
-import { Chip, type Column, EmptyState, Inline, Price, Status, Table, Text } from '../../../ui';
-import { Photo } from '../../photos';
-import { TOUR_PHOTO } from '../looks';
-import { toursText } from '../text';
-import { Filters } from './Filters';
-import { consoleText } from './text';
+import { usePages } from '../../../../api';
+import { commonText, useDates, useText } from '../../../../i18n';
+import { useNavigator } from '../../../../navigation';
+import { Chip, type Column, EmptyState, Inline, Price, Status, Table, Text } from '../../../../ui';
+import { Photo } from '../../../photos';
+import { TOUR_PHOTO } from '../../looks';
+import { toursText } from '../../text';
+import { Filters } from '../Filters';
+import { consoleText } from '../text';
 
 export function TourStatus({ tour }: { tour: Tour }): ReactNode {
   const text = useText(consoleText);

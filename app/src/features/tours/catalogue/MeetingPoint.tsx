@@ -1,10 +1,10 @@
 import { meetingPoint, type TourBooking } from '@island-ride/core/tours';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useText } from '../../i18n';
-import { Row, Section, useDirections } from '../../ui';
-import { InlineMap, PlaceMarker } from '../places';
-import { toursText } from './text';
+import { useText } from '../../../i18n';
+import { Row, Section, useDirections } from '../../../ui';
+import { InlineMap, PlaceMarker } from '../../places';
+import { toursText } from '../text';
 
 export function MeetingPoint({ tour }: Pick<TourBooking, 'tour'>): ReactNode {
   const text = useText(toursText);

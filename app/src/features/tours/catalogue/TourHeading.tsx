@@ -1,8 +1,8 @@
 import type { Tour } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
-import { useText } from '../../i18n';
-import { Inline, Price, Stack, Text } from '../../ui';
-import { formatDuration, toursText } from './text';
+import { useText } from '../../../i18n';
+import { Inline, Price, Stack, Text } from '../../../ui';
+import { formatDuration, toursText } from '../text';
 
 interface Props {
   tour: Tour;

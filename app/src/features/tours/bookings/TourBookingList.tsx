@@ -2,8 +2,8 @@ import { PAYMENT_WORDS } from '@island-ride/core/payments';
 import type { TourBooking } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDates, useText } from '../../i18n';
-import { useNavigator } from '../../navigation';
+import { useDates, useText } from '../../../i18n';
+import { useNavigator } from '../../../navigation';
 import {
   Button,
   Card,
@@ -14,12 +14,12 @@ import {
   Stack,
   Text,
   usePriceText,
-} from '../../ui';
-import { PaymentStatus } from '../payments';
-import { Photo } from '../photos';
-import { BookingStatus, TOUR_PHOTO } from './looks';
-import { toursText } from './text';
-import { useTourBookings } from './tourBookings';
+} from '../../../ui';
+import { PaymentStatus } from '../../payments';
+import { Photo } from '../../photos';
+import { BookingStatus, TOUR_PHOTO } from '../looks';
+import { toursText } from '../text';
+import { useTourBookings } from './keeping';
 
 function BookingCard({ booking }: { booking: TourBooking }): ReactNode {
   const { id, tour, status, reference } = booking;

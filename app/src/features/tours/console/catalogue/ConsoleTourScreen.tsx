@@ -3,17 +3,17 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useClient, useRead, useShown } from '../../../api';
-import { commonText, useText } from '../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../navigation';
-import { Button, Card, Inline, Loaded, Screen, Stack } from '../../../ui';
-import { Photo } from '../../photos';
-import { TOUR_PHOTO } from '../looks';
-import { toursText } from '../text';
-import { TourHeading } from '../TourHeading';
-import { DeleteButton } from './DeleteButton';
-import { SlotTable } from './SlotTable';
-import { consoleText } from './text';
+import { useClient, useRead, useShown } from '../../../../api';
+import { commonText, useText } from '../../../../i18n';
+import { type ScreenProps, useNavigator } from '../../../../navigation';
+import { Button, Card, Inline, Loaded, Screen, Stack } from '../../../../ui';
+import { Photo } from '../../../photos';
+import { TOUR_PHOTO } from '../../looks';
+import { toursText } from '../../text';
+import { TourHeading } from '../../catalogue/TourHeading';
+import { DeleteButton } from '../DeleteButton';
+import { SlotTable } from '../slots/SlotTable';
+import { consoleText } from '../text';
 import { TourStatus } from './TourTable';
 
 function TourSummary({ tour }: { tour: Tour }): ReactNode {

@@ -4,14 +4,14 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
-import { useNow, usePages } from '../../../api';
-import { commonText, useDates, useText } from '../../../i18n';
-import { useNavigator } from '../../../navigation';
-import { type Column, EmptyState, Status, Table, WhenPicker } from '../../../ui';
-import { BookingStatus } from '../looks';
-import { toursText } from '../text';
-import { Filters } from './Filters';
-import { consoleText } from './text';
+import { useNow, usePages } from '../../../../api';
+import { commonText, useDates, useText } from '../../../../i18n';
+import { useNavigator } from '../../../../navigation';
+import { type Column, EmptyState, Status, Table, WhenPicker } from '../../../../ui';
+import { BookingStatus } from '../../looks';
+import { toursText } from '../../text';
+import { Filters } from '../Filters';
+import { consoleText } from '../text';
 
 export function SlotStatus({ slot, now }: { slot: TitledSlot; now: number }): ReactNode {
   const text = useText(consoleText);

@@ -3,15 +3,15 @@ import { Cancellation, type Guest } from '@island-ride/core/tours';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useClient, useRead, useShown } from '../../../api';
-import { useDates, useText } from '../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../navigation';
-import { Card, dial, Loaded, ReasonButton, Row, Screen, Stack, Text } from '../../../ui';
-import { BookingStatus } from '../looks';
-import { Receipt } from '../Receipt';
-import { toursText } from '../text';
+import { useClient, useRead, useShown } from '../../../../api';
+import { useDates, useText } from '../../../../i18n';
+import { type ScreenProps, useNavigator } from '../../../../navigation';
+import { Card, dial, Loaded, ReasonButton, Row, Screen, Stack, Text } from '../../../../ui';
+import { BookingStatus } from '../../looks';
+import { TourReceipt } from '../../bookings/TourReceipt';
+import { toursText } from '../../text';
 import { GuestActions } from './GuestActions';
-import { consoleText } from './text';
+import { consoleText } from '../text';
 
 function Details({ guest }: { guest: Guest }): ReactNode {
   const navigator = useNavigator();
@@ -42,7 +42,7 @@ function Details({ guest }: { guest: Guest }): ReactNode {
           onPress={() => dial(guest.phone)}
         />
       </Card>
-      <Receipt booking={guest} />
+      <TourReceipt booking={guest} />
       {guest.status === 'confirmed' && (
         <ReasonButton
           kind="danger"

@@ -4,9 +4,9 @@ import type { Guest, TitledSlot } from '@island-ride/core/tours';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useClient, useNow, useRead } from '../../../api';
-import { commonText, useDates, useText } from '../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../navigation';
+import { useClient, useNow, useRead } from '../../../../api';
+import { commonText, useDates, useText } from '../../../../i18n';
+import { type ScreenProps, useNavigator } from '../../../../navigation';
 import {
   Card,
   EmptyState,
@@ -21,15 +21,15 @@ import {
   space,
   Stack,
   Text,
-} from '../../../ui';
-import { PaymentStatus } from '../../payments';
-import { ExportButton } from '../../spreadsheets';
-import { BookingStatus } from '../looks';
-import { toursText } from '../text';
+} from '../../../../ui';
+import { PaymentStatus } from '../../../payments';
+import { ExportButton } from '../../../spreadsheets';
+import { BookingStatus } from '../../looks';
+import { toursText } from '../../text';
 import { GuestActions } from './GuestActions';
-import { SlotActions } from './SlotActions';
-import { SlotStatus } from './SlotTable';
-import { consoleText } from './text';
+import { SlotActions } from '../slots/SlotActions';
+import { SlotStatus } from '../slots/SlotTable';
+import { consoleText } from '../text';
 
 /** A list no longer than this is read at a glance, and needs no search. */
 const SHORT_LIST = 6;

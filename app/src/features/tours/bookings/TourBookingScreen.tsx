@@ -2,9 +2,9 @@ import { MINUTE } from '@island-ride/core/time';
 import { slotEnds, type TourBooking, whyNotCancellable } from '@island-ride/core/tours';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
-import { useClient, useNow, useRead } from '../../api';
-import { useDates, useText } from '../../i18n';
-import { type ScreenProps, Slot } from '../../navigation';
+import { useClient, useNow, useRead } from '../../../api';
+import { useDates, useText } from '../../../i18n';
+import { type ScreenProps, Slot } from '../../../navigation';
 import {
   ActionButton,
   Banner,
@@ -18,15 +18,15 @@ import {
   Text,
   useAnnouncement,
   usePriceText,
-} from '../../ui';
-import { useNewsSeen } from '../notifications';
-import { OfficeCard } from '../office';
-import { Photo } from '../photos';
-import { BookingStatus, TOUR_PHOTO } from './looks';
-import { MeetingPoint } from './MeetingPoint';
-import { Receipt } from './Receipt';
-import { toursText } from './text';
-import { putTourBooking } from './tourBookings';
+} from '../../../ui';
+import { useNewsSeen } from '../../notifications';
+import { OfficeCard } from '../../office';
+import { Photo } from '../../photos';
+import { BookingStatus, TOUR_PHOTO } from '../looks';
+import { MeetingPoint } from '../catalogue/MeetingPoint';
+import { TourReceipt } from './TourReceipt';
+import { toursText } from '../text';
+import { putTourBooking } from './keeping';
 
 interface Props {
   booking: TourBooking;
@@ -99,7 +99,7 @@ function Details({ booking }: Props): ReactNode {
       </Stack>
       <Slot name="tourBooking" with={{ booking }} />
       {booking.status === 'confirmed' && <MeetingPoint tour={booking.tour} />}
-      <Receipt booking={booking} />
+      <TourReceipt booking={booking} />
       <OfficeCard />
       {canCancel && (
         <ActionButton

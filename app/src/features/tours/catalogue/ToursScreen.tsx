@@ -5,9 +5,9 @@ import type { ListedTour } from '@island-ride/core/tours';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { usePages } from '../../api';
-import { useDates, useText } from '../../i18n';
-import { useNavigator } from '../../navigation';
+import { usePages } from '../../../api';
+import { useDates, useText } from '../../../i18n';
+import { useNavigator } from '../../../navigation';
 import {
   Choice,
   EmptyState,
@@ -18,10 +18,10 @@ import {
   Text,
   Touchable,
   useFontScale,
-} from '../../ui';
-import { Photo } from '../photos';
-import { TOUR_PHOTO } from './looks';
-import { formatDuration, toursText } from './text';
+} from '../../../ui';
+import { Photo } from '../../photos';
+import { TOUR_PHOTO } from '../looks';
+import { formatDuration, toursText } from '../text';
 import { TourHeading } from './TourHeading';
 
 const NARROWEST_CARD = 380;

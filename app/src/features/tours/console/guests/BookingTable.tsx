@@ -2,15 +2,15 @@ import type { Guest } from '@island-ride/core/tours';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
-import { usePages } from '../../../api';
-import { commonText, useDates, useText } from '../../../i18n';
-import { useNavigator } from '../../../navigation';
-import { Chip, type Column, EmptyState, Table } from '../../../ui';
-import { PaymentStatus } from '../../payments';
-import { BookingStatus } from '../looks';
-import { toursText } from '../text';
-import { Filters } from './Filters';
-import { consoleText } from './text';
+import { usePages } from '../../../../api';
+import { commonText, useDates, useText } from '../../../../i18n';
+import { useNavigator } from '../../../../navigation';
+import { Chip, type Column, EmptyState, Table } from '../../../../ui';
+import { PaymentStatus } from '../../../payments';
+import { BookingStatus } from '../../looks';
+import { toursText } from '../../text';
+import { Filters } from '../Filters';
+import { consoleText } from '../text';
 
 interface Props {
   header: ReactNode;

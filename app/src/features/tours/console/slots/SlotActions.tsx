@@ -2,8 +2,8 @@ import { atIslandTime, islandDay, islandTime, iso } from '@island-ride/core/time
 import { Cancellation, NewSlot, type TourSlot } from '@island-ride/core/tours';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
-import { useClient, useShown } from '../../../api';
-import { commonText, useText } from '../../../i18n';
+import { useClient, useShown } from '../../../../api';
+import { commonText, useText } from '../../../../i18n';
 import {
   Banner,
   Button,
@@ -15,10 +15,10 @@ import {
   useField,
   useForm,
   WhenPicker,
-} from '../../../ui';
-import { toursText } from '../text';
-import { DeleteButton } from './DeleteButton';
-import { consoleText } from './text';
+} from '../../../../ui';
+import { toursText } from '../../text';
+import { DeleteButton } from '../DeleteButton';
+import { consoleText } from '../text';
 
 function SlotEditor({ slot, onClose }: { slot: TourSlot; onClose: () => void }): ReactNode {
   const { tours } = useClient().api;

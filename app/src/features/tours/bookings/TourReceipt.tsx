@@ -1,11 +1,11 @@
 import type { TourBooking } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
-import { commonText, useDates, useText } from '../../i18n';
-import { Card, Fact, Price, Section, usePriceText } from '../../ui';
-import { PaymentStatus } from '../payments';
-import { toursText } from './text';
+import { commonText, useDates, useText } from '../../../i18n';
+import { Card, Fact, Price, Section, usePriceText } from '../../../ui';
+import { PaymentStatus } from '../../payments';
+import { toursText } from '../text';
 
-export function Receipt({ booking }: { booking: TourBooking }): ReactNode {
+export function TourReceipt({ booking }: { booking: TourBooking }): ReactNode {
   const text = useText(toursText);
   const common = useText(commonText);
   const each = usePriceText()(booking.pricePerPerson);

@@ -2,10 +2,10 @@ import type { PaymentMethod } from '@island-ride/core/money';
 import { millis, MINUTE } from '@island-ride/core/time';
 import { cancelDeadline, type TourSlot } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
-import { useNow } from '../../api';
-import { useDates, useText } from '../../i18n';
-import { PaymentChoice, space, Stack, Stepper, Text } from '../../ui';
-import { toursText } from './text';
+import { useNow } from '../../../api';
+import { useDates, useText } from '../../../i18n';
+import { PaymentChoice, space, Stack, Stepper, Text } from '../../../ui';
+import { toursText } from '../text';
 
 interface Props {
   slot: TourSlot;

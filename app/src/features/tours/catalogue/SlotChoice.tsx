@@ -5,9 +5,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
-import { useNow } from '../../api';
-import { useDates, useText } from '../../i18n';
-import { Slot } from '../../navigation';
+import { useNow } from '../../../api';
+import { useDates, useText } from '../../../i18n';
+import { Slot } from '../../../navigation';
 import {
   Banner,
   Button,
@@ -20,8 +20,8 @@ import {
   Text,
   Touchable,
   WhenPicker,
-} from '../../ui';
-import { toursText } from './text';
+} from '../../../ui';
+import { toursText } from '../text';
 
 const SHOWN_AT_FIRST = 4;
 const SHOWN_MORE = 10;

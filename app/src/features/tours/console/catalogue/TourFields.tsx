@@ -2,7 +2,7 @@ import { islandAt, type Place } from '@island-ride/core/places';
 import type { NewTour } from '@island-ride/core/tours';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useText } from '../../../i18n';
+import { useText } from '../../../../i18n';
 import {
   Button,
   Field,
@@ -12,12 +12,12 @@ import {
   Toggle,
   UnsavedGuard,
   useField,
-} from '../../../ui';
-import { PhotoField } from '../../photos';
-import { InlineMap, PlaceMarker, usePickPlace } from '../../places';
-import { TOUR_PHOTO } from '../looks';
-import { toursText } from '../text';
-import { consoleText } from './text';
+} from '../../../../ui';
+import { PhotoField } from '../../../photos';
+import { InlineMap, PlaceMarker, usePickPlace } from '../../../places';
+import { TOUR_PHOTO } from '../../looks';
+import { toursText } from '../../text';
+import { consoleText } from '../text';
 
 interface Props {
   form: Form<NewTour>;

@@ -1,10 +1,10 @@
 import type { Tour } from '@island-ride/core/tours';
 import { type ReactNode, useState } from 'react';
-import { useText } from '../../i18n';
-import { Button, Stack, Text } from '../../ui';
-import { Photo } from '../photos';
-import { TOUR_PHOTO } from './looks';
-import { toursText } from './text';
+import { useText } from '../../../i18n';
+import { Button, Stack, Text } from '../../../ui';
+import { Photo } from '../../photos';
+import { TOUR_PHOTO } from '../looks';
+import { toursText } from '../text';
 import { TourHeading } from './TourHeading';
 
 /** A longer description would push the dates off a phone's screen. */

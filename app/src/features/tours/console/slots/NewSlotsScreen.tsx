@@ -2,9 +2,9 @@ import { Refusal } from '@island-ride/core/protocol';
 import { DAY, EVERY_DAY, islandDay, later, MINUTE } from '@island-ride/core/time';
 import { Series, seriesStarts } from '@island-ride/core/tours';
 import { type ReactNode, useState } from 'react';
-import { useClient, useNow, useShown } from '../../../api';
-import { useDates, useText } from '../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../navigation';
+import { useClient, useNow, useShown } from '../../../../api';
+import { useDates, useText } from '../../../../i18n';
+import { type ScreenProps, useNavigator } from '../../../../navigation';
 import {
   Card,
   Choice,
@@ -21,8 +21,8 @@ import {
   useForm,
   WeekdayChoice,
   WhenPicker,
-} from '../../../ui';
-import { consoleText } from './text';
+} from '../../../../ui';
+import { consoleText } from '../text';
 
 const PREVIEWED = 5;
 
