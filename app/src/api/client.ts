@@ -12,6 +12,7 @@ import { Session } from './session';
 import { Socket } from './socket';
 import { every, POLL_INTERVAL } from './timing';
 import { Unanswered } from './unanswered';
+import { clearAllButUnsent, restoreUnsent } from './unsent';
 
 /** The app's link to its server, from before someone signs in until they sign out. */
 export class Client {
@@ -29,13 +30,17 @@ export class Client {
   private readonly stops: Stop[] = [];
   private readonly lastTasks = new Set<() => Promise<void>>();
   private isOpen = false;
+  private isSigningOut = false;
+  private unsentRestored: Promise<unknown> = Promise.resolve();
   private onSignedOut?: () => void;
 
   constructor(readonly ports: Ports) {
     this.storage = {
       ...ports.storage,
+      getItem: (key) => this.unsentRestored.then(() => ports.storage.getItem(key)),
       setItem: (key, value) =>
         this.isOpen ? ports.storage.setItem(key, value) : Promise.resolve(),
+      clear: () => clearAllButUnsent(ports),
     };
     this.session = new Session(this.storage, ports.tokenStore);
     this.serverClock = new ServerClock(ports.clock, this.storage);
@@ -80,18 +85,26 @@ export class Client {
   /** Needs the server, which would otherwise go on pushing this account's news to the phone. */
   async signOut(): Promise<void> {
     for (const finish of this.lastTasks) await finish();
-    await this.api.accounts.signOut();
-    await this.forgetAccount();
+    // The socket can hear that the session is over before this request is answered.
+    this.isSigningOut = true;
+    try {
+      await this.api.accounts.signOut();
+      await this.forgetAccount();
+    } finally {
+      this.isSigningOut = false;
+    }
   }
 
-  /** Leaves nothing of the account on the phone, and returns to Sign in. */
-  async forgetAccount(): Promise<void> {
+  /** Returns to Sign in. Someone who never chose to leave keeps what is unsent, and nothing else. */
+  private async forgetAccount(): Promise<void> {
     if (!this.isOpen) return;
     this.wasSignedOut = true;
     this.close();
-    const { storage, tokenStore, files, push } = this.ports;
+    const { tokenStore, files, push } = this.ports;
+    const { user } = this.session;
+    const choseToLeave = this.isSigningOut || Boolean(user?.deletionRequestedAt);
     await Promise.allSettled([
-      storage.clear(),
+      clearAllButUnsent(this.ports, choseToLeave ? undefined : user?.id),
       tokenStore.clear(),
       files.clear?.(),
       push?.dismissAll(),
@@ -150,6 +163,7 @@ export class Client {
   private followAccount(): void {
     const { api, cache, session, socket } = this;
     if (!session.user || !session.token) return;
+    this.unsentRestored = Promise.allSettled([restoreUnsent(this.ports, session.user.id)]);
 
     const account = new QueryObserver(cache.queries, {
       queryKey: ['accounts', 'me'],

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@island-ride/core/time';
 import { PORT_ZANTE } from '../../support/places';
 import { rideAt } from '../../support/rides';
+import { signIn } from '../rides/steps';
 import { launch, newPhone, startWorld } from '../support/phone';
 import { drive, ROAD, ROAD_END, serverSays } from './driving';
 
@@ -121,4 +122,61 @@ test('Sign out is refused while a finished trip cannot be sent, and sends it onc
     status: 'completed',
     paymentState: 'paid',
   });
+});
+
+async function signOut(phone) {
+  await phone.tap('Profile');
+  await phone.tap('Sign out');
+  await phone.tap('Yes, sign out');
+  await phone.sees('Send code');
+}
+
+test('steps outlive a session that the server ends, and wait for their own driver', async () => {
+  const world = await startWorld();
+  const { rider, driver, id } = await rideAt(world, 'in_progress');
+  const colleague = await world.driver({ online: false });
+  const read = () => rider.api.rides.get({ id });
+  const phone = newPhone(world, { person: driver });
+  const { items } = phone.ports.storage;
+  await launch(phone);
+  await phone.sees('Drive to Frigate Bay');
+
+  phone.line.cut();
+  await phone.tap('Complete');
+  await phone.tap('Cash received');
+  await phone.sees('Paid in cash');
+  await driver.api.accounts.signOut();
+  phone.line.restore();
+  await phone.sees('Send code');
+  expect([...items.values()].join()).not.toContain(driver.fullName);
+
+  await launch(phone);
+  await signIn(phone, world, colleague.email);
+  await phone.sees('Go online');
+  expect(items.get('logbook')).toBeUndefined();
+  await signOut(phone);
+  expect((await read()).status).toBe('in_progress');
+
+  await signIn(phone, world, driver.email);
+  await serverSays(read, { status: 'completed', paymentState: 'paid' });
+  expect(items.has('unsent')).toBe(false);
+});
+
+test('a deletion leaves no step on the phone', async () => {
+  const world = await startWorld();
+  const { rider, driver, id } = await rideAt(world, 'in_progress');
+  const account = await driver.api.privacy.requestDeletion();
+  const phone = newPhone(world, { person: { ...driver, ...account } });
+  await launch(phone);
+  await phone.tap('Complete');
+  await serverSays(() => rider.api.rides.get({ id }), { status: 'completed' });
+
+  phone.line.cut();
+  await phone.tap('Cash received');
+  await phone.sees('Paid in cash');
+  await (await world.operator()).api.privacy.requests.complete({ userId: driver.id });
+  phone.line.restore();
+
+  await phone.sees('Send code');
+  expect([...phone.ports.storage.items.values()].join()).not.toContain(id);
 });

@@ -1,9 +1,13 @@
 import { type Fix, MAX_FIXES } from '@island-ride/core/drivers';
 import type { QueuedStep, StepKind, Track } from '@island-ride/core/duty';
 import type { Refusal } from '@island-ride/core/protocol';
+import { outlivesSession } from '../../../api';
 import type { Storage } from '../../../ports';
 
-const STORAGE_KEY = 'logbook';
+const STORAGE_KEY = outlivesSession(
+  'logbook',
+  ({ steps, rideId }: Logbook) => steps.length > 0 || rideId !== null,
+);
 
 /** What a driver's phone holds for the server. It survives a restart. */
 export interface Logbook {

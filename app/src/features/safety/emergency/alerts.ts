@@ -5,9 +5,9 @@ import { coalesce } from '@island-ride/core/tasks';
 import { iso, SECOND } from '@island-ride/core/time';
 import { makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
 import { nanoid } from 'nanoid/non-secure';
-import { type Client, defineStore, every } from '../../../api';
+import { type Client, defineStore, every, outlivesSession } from '../../../api';
 
-const STORAGE_KEY = 'emergencyAlerts';
+const STORAGE_KEY = outlivesSession('emergencyAlerts', (unsent: Alert[]) => unsent.length > 0);
 const RETRY_INTERVAL = 3 * SECOND;
 
 interface Alert {
