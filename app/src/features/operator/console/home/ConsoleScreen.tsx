@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useText } from '../../../../i18n';
-import { Inline, Screen, Stack, useIsWide } from '../../../../ui';
+import { Screen, Stack, useIsWide } from '../../../../ui';
 import { PushBanner } from '../../../notifications';
 import { AttentionList } from './AttentionList';
 import { Menu } from './Menu';
@@ -10,10 +10,9 @@ const PANEL_WIDTH = 375;
 
 export function ConsoleScreen(): ReactNode {
   const isWide = useIsWide();
-  const Panes = isWide ? Inline : Stack;
   return (
     <Screen title={useText(homeText).console} wide>
-      <Panes gap="xl" align="stretch">
+      <Stack gap="xl" style={isWide && { flexDirection: 'row' }}>
         <Stack style={isWide && { width: PANEL_WIDTH }}>
           <AttentionList />
           <PushBanner />
@@ -21,7 +20,7 @@ export function ConsoleScreen(): ReactNode {
         <Stack grow={isWide}>
           <Menu />
         </Stack>
-      </Panes>
+      </Stack>
     </Screen>
   );
 }
