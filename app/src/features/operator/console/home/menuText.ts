@@ -33,7 +33,7 @@ export const menuText = translated({
     orders: { title: 'Pedidos', detail: 'Prepara, entrega o toma uno' },
     products: { title: 'Productos', detail: 'Precios, existencias y fotos' },
     slots: { title: 'Listas de pasajeros', detail: 'Salidas, llegadas y pagos' },
-    tours: { title: 'Excursiones', detail: 'Qué se ofrece y cuándo' },
+    tours: { title: 'Tours', detail: 'Qué se ofrece y cuándo' },
     drivers: { title: 'Conductores', detail: 'Aprobaciones y vehículos' },
     accounts: { title: 'Cuentas', detail: 'Pasajeros y operadores' },
     fares: { title: 'Tarifas', detail: 'Precios y costo de envío' },

@@ -31,7 +31,7 @@ export const homeText = translated({
     orderRefund: (reference) => `Reembolso pendiente del pedido ${reference}`,
     moreOrderRefunds: (count) => `Más reembolsos de pedidos: ${count}`,
     tourRefund: (reference) => `Reembolso pendiente de la reserva ${reference}`,
-    moreTourRefunds: (count) => `Más reembolsos de excursiones: ${count}`,
+    moreTourRefunds: (count) => `Más reembolsos de tours: ${count}`,
     noOfficePhone: {
       title: 'Añade el teléfono de la oficina',
       detail: 'Los pasajeros llaman ahí si no hay conductor',
