@@ -53,7 +53,7 @@ export const safetyContract = {
   },
   reports: {
     file: route('account', 'POST /rides/{id}/reports', {
-      summary: 'Report a ride or its chat. Its rider and driver are never matched again',
+      summary: 'Report a ride or its chat. Its rider and driver are then kept apart',
       input: ById.merge(NewReport),
     }),
     list: route('operator', 'GET /operator/reports', {
@@ -64,6 +64,10 @@ export const safetyContract = {
     resolve: route('operator', 'POST /operator/reports/{id}/resolve', {
       summary: 'Mark a report as dealt with, and tell whoever made it',
       input: ById.merge(Resolution),
+    }),
+    unblock: route('operator', 'DELETE /operator/reports/{id}/block', {
+      summary: 'Let whoever made a report be matched with the other side again, and tell them',
+      input: ById,
     }),
   },
 };

@@ -59,8 +59,14 @@ export const NewReport = type({
 });
 export type NewReport = typeof NewReport.infer;
 
-export const Report = Incident.merge(NewReport).merge({ details: 'string' });
+export const Report = Incident.merge(NewReport).merge({
+  details: 'string',
+  /** Whoever made it is still kept apart from the other side. */
+  keptApart: 'boolean',
+});
 export type Report = typeof Report.infer;
 
-export const Resolution = type({ 'outcome?': text(500) });
+export const Outcome = text(500);
+
+export const Resolution = type({ 'outcome?': Outcome });
 export type Resolution = typeof Resolution.infer;

@@ -119,6 +119,7 @@ async function incidents(world, { safety }) {
   for (const kind of [safety.emergencies, safety.reports]) {
     await kind.resolve({ id: (await kind.list({})).items[0].id });
   }
+  await safety.reports.unblock({ id: (await safety.reports.list({})).items[0].id });
 }
 
 /** Between them, these make every change that only an operator can. */

@@ -1,3 +1,5 @@
+import { SECOND } from '@island-ride/core/time';
+import { makeOperator } from '@island-ride/dev/server/people';
 import { expect } from 'vitest';
 import { toldTo } from '../../support/people';
 import { AIRPORT } from '../../support/places';
@@ -10,7 +12,7 @@ test.for([
   ['rider', 'in_progress'],
   ['driver', 'completed'],
 ])(
-  'a report by the %s on a ride %s keeps the two apart for good',
+  'a report by the %s on a ride %s keeps the two apart, also once it is dealt with',
   async ([side, status], { world }) => {
     const trip = await rideAt(world, status);
     const { rider, driver, id } = trip;
@@ -37,6 +39,33 @@ test.for([
     expect(await offersTo(world, driver, farther)).toEqual([null, next.id]);
   },
 );
+
+test('the office lifts each side’s block by its report, and tells only that side', async ({
+  world,
+}) => {
+  const { rider, driver, id } = await rideAt(world, 'completed');
+  const { safety, audit } = (await world.operator()).api;
+  for (const { api } of [rider, driver]) await api.safety.reports.file({ id, ...RUDE });
+  const [ofDriver, ofRider] = (await safety.reports.list({})).items;
+  const timesTold = async (person) =>
+    (await toldTo(person)).filter((title) => title.includes('matched again')).length;
+
+  await makeOperator(world.services, driver);
+  expect(await outcome(driver.api.safety.reports.unblock({ id: ofRider.id }))).toBe('FORBIDDEN');
+  await Promise.all(many(2, () => safety.reports.unblock({ id: ofRider.id })));
+  expect((await safety.reports.list({})).items).toMatchObject([
+    { raisedBy: 'driver', keptApart: true },
+    { raisedBy: 'rider', keptApart: false },
+  ]);
+  expect([await timesTold(rider), await timesTold(driver)]).toEqual([1, 0]);
+  expect((await audit.list({ search: 'matched again' })).items).toHaveLength(1);
+  const next = await bookRide(rider);
+  expect(await offersTo(world, driver)).toEqual([null]);
+
+  await safety.reports.unblock({ id: ofDriver.id });
+  await world.pass(SECOND);
+  expect(await offersTo(world, driver)).toEqual([next.id]);
+});
 
 test('a report needs two people and one of them to make it, and a refused one blocks nobody', async ({
   world,

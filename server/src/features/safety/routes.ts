@@ -6,7 +6,7 @@ import type { Services } from '../../services';
 import { raiseEmergency } from './emergencies';
 import { listIncidents, resolveIncident } from './incidents';
 import { followTrip, purgeLinks, readToken, shareTrip, toLink, withdrawLink } from './links';
-import { fileReport, resolveReport } from './reports';
+import { fileReport, listReports, resolveReport, unblock } from './reports';
 
 export function startSafety(services: Services): Handlers<Contract['safety']> {
   const { db, jobs, settings } = services;
@@ -29,8 +29,9 @@ export function startSafety(services: Services): Handlers<Contract['safety']> {
     },
     reports: {
       file: (call) => change(services, (tx) => fileReport(tx, call)),
-      list: ({ caller, input }) => listIncidents(db, 'reports', caller, input),
+      list: ({ caller, input }) => listReports(db, caller, input),
       resolve: ({ caller, input }) => change(services, (tx) => resolveReport(tx, caller, input)),
+      unblock: ({ caller, input }) => change(services, (tx) => unblock(tx, caller, input.id)),
     },
   };
 }

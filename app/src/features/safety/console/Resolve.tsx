@@ -1,12 +1,15 @@
-import { type Incident, Resolution } from '@island-ride/core/safety';
+import { type Incident, Outcome } from '@island-ride/core/safety';
+import { type } from 'arktype';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useClient, useShown } from '../../../api';
 import { useDates, useText } from '../../../i18n';
-import { Banner, Button, Dialog, SubmitButton, TextField, useForm } from '../../../ui';
+import { Banner, ReasonButton } from '../../../ui';
 import { consoleText } from './text';
 
 export type IncidentKind = 'emergencies' | 'reports';
+
+const TypedOutcome = type({ reason: Outcome });
 
 /** The way to close an incident, or how it was closed. */
 export function Resolve({ kind, incident }: { kind: IncidentKind; incident: Incident }): ReactNode {
@@ -14,8 +17,6 @@ export function Resolve({ kind, incident }: { kind: IncidentKind; incident: Inci
   const shown = useShown('safety');
   const text = useText(consoleText);
   const dates = useDates();
-  const form = useForm(Resolution, { outcome: '' });
-  const [isOpen, setOpen] = useState(false);
   const { id, resolvedAt, outcome } = incident;
 
   if (resolvedAt) {
@@ -23,24 +24,12 @@ export function Resolve({ kind, incident }: { kind: IncidentKind; incident: Inci
     return <Banner icon={CircleCheck} message={outcome ? `${when}\n${outcome}` : when} />;
   }
   return (
-    <>
-      <Button label={text.resolve} onPress={() => setOpen(true)} />
-      {isOpen && (
-        <Dialog title={text.resolve} onClose={() => setOpen(false)}>
-          <TextField
-            form={form}
-            name="outcome"
-            label={text.outcome}
-            hint={text.officeOnly}
-            multiline
-          />
-          <SubmitButton
-            form={form}
-            label={text.resolve}
-            action={(resolution) => shown(api.safety[kind].resolve({ id, ...resolution }))}
-          />
-        </Dialog>
-      )}
-    </>
+    <ReasonButton
+      label={text.resolve}
+      schema={TypedOutcome}
+      question={{ title: text.resolve, label: text.resolve, kind: 'primary' }}
+      field={{ label: text.outcome, hint: text.officeOnly }}
+      action={(typed) => shown(api.safety[kind].resolve({ id, outcome: typed }))}
+    />
   );
 }

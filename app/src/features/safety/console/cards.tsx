@@ -11,6 +11,7 @@ import { Button, Card, dial, Inline, Row, Stack, Text } from '../../../ui';
 import { InlineMap, PlaceMarker } from '../../places';
 import { PlaceToReadOut } from '../emergency/PlaceToReadOut';
 import { reportText } from '../reporting/text';
+import { KeptApart } from './KeptApart';
 import { type IncidentKind, Resolve } from './Resolve';
 import { consoleText } from './text';
 
@@ -114,6 +115,7 @@ export function ReportCard({ incident }: { incident: Report }): ReactNode {
         <Text size="title">{categories[category]}</Text>
         {details !== '' && <Text selectable>{details}</Text>}
       </Stack>
+      <KeptApart report={incident} />
     </IncidentCard>
   );
 }

@@ -28,6 +28,13 @@ export const consoleText = translated({
     resolve: 'Mark as dealt with',
     outcome: 'What was done? (optional)',
     officeOnly: 'Only the office sees this.',
+    keptApart: 'These two are no longer matched.',
+    unblock: 'Allow matching again',
+    askUnblock: { title: 'Let these two be matched again?', label: 'Yes, allow it' },
+    onlyIfAsked: {
+      rider: 'Do this only if the rider asks for it. They will be told.',
+      driver: 'Do this only if the driver asks for it. They will be told.',
+    },
     silence: (minutes: number) => `Silence for ${minutes} minutes`,
   },
   es: {
@@ -56,6 +63,13 @@ export const consoleText = translated({
     resolve: 'Marcar como atendido',
     outcome: '¿Qué se hizo? (opcional)',
     officeOnly: 'Solo lo ve la oficina.',
+    keptApart: 'Estas dos personas ya no coinciden en viajes.',
+    unblock: 'Permitir que coincidan',
+    askUnblock: { title: '¿Permitir que vuelvan a coincidir?', label: 'Sí, permitirlo' },
+    onlyIfAsked: {
+      rider: 'Hazlo solo si el pasajero lo pide. Le avisaremos.',
+      driver: 'Hazlo solo si el conductor lo pide. Le avisaremos.',
+    },
     silence: (minutes) => `Silenciar ${minutes} minutos`,
   },
 });

@@ -1,0 +1,28 @@
+import type { Report } from '@island-ride/core/safety';
+import type { ReactNode } from 'react';
+import { useClient, useShown } from '../../../api';
+import { useText } from '../../../i18n';
+import { ActionButton, Inline, Text } from '../../../ui';
+import { consoleText } from './text';
+
+export function KeptApart({ report }: { report: Report }): ReactNode {
+  const { api } = useClient();
+  const shown = useShown('safety');
+  const text = useText(consoleText);
+  const { id, keptApart, raisedBy } = report;
+  if (!keptApart) return null;
+  return (
+    <Inline wrap spread>
+      <Text size="small" tone="muted">
+        {text.keptApart}
+      </Text>
+      <ActionButton
+        kind="plain"
+        size="compact"
+        label={text.unblock}
+        confirm={{ ...text.askUnblock, message: text.onlyIfAsked[raisedBy] }}
+        action={() => shown(api.safety.reports.unblock({ id }))}
+      />
+    </Inline>
+  );
+}
