@@ -3,7 +3,7 @@ import { nextPaymentState } from '@island-ride/core/payments';
 import { nextOrderStatus, type Order, ORDER_WORDS, type OrderStep } from '@island-ride/core/store';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
-import { useRead } from '../../../../api';
+import { useClient, useRead, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
 import type { ScreenProps } from '../../../../navigation';
 import { ActionButton, Avatar, Card, dial, IconButton, Loaded, Row, Screen } from '../../../../ui';
@@ -14,7 +14,6 @@ import { OrderReceipt } from '../../orders/OrderReceipt';
 import { storeText } from '../../text';
 import { OrderActions } from './OrderActions';
 import { ordersText } from './text';
-import { useOrderSteps } from './useOrderSteps';
 
 function CustomerCard({ order: { customer, fulfilment, address } }: { order: Order }): ReactNode {
   const text = useText(ordersText);
@@ -44,22 +43,28 @@ function CustomerCard({ order: { customer, fulfilment, address } }: { order: Ord
 
 function NextStep({ order, step }: { order: Order; step: OrderStep }): ReactNode {
   const text = useText(ordersText);
-  const { move } = useOrderSteps(order);
+  const { orders } = useClient().api.store.console;
+  const shown = useShown('store');
   const endsUnpaid = step === 'completed' && order.paymentState === 'pending';
   return (
     <ActionButton
       label={text.moves[step]}
       confirm={endsUnpaid ? { ...text.unpaidQuestion, kind: 'primary' } : undefined}
-      action={() => move(step)}
+      action={() => shown(orders.move({ id: order.id, status: step }))}
     />
   );
 }
 
 function Fulfil({ order }: { order: Order }): ReactNode {
-  const { recordPayment } = useOrderSteps(order);
+  const { orders } = useClient().api.store.console;
+  const shown = useShown('store');
   const step = nextOrderStatus(order);
   const payment = nextPaymentState(order) && (
-    <PaymentActions booking={order} record={recordPayment} kind={step ? 'secondary' : 'primary'} />
+    <PaymentActions
+      booking={order}
+      record={(record) => shown(orders.recordPayment({ id: order.id, ...record }))}
+      kind={step ? 'secondary' : 'primary'}
+    />
   );
   return (
     <Screen

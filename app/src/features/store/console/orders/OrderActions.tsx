@@ -3,14 +3,12 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useClient } from '../../../../api';
+import { useClient, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
 import { useNavigator } from '../../../../navigation';
 import { ActionButton, Button, Inline, ReasonButton } from '../../../../ui';
 import { storeText } from '../../text';
-import { useFinish } from '../useFinish';
 import { ordersText } from './text';
-import { useOrderSteps } from './useOrderSteps';
 
 /** What can be done to an order besides its next step. */
 export function OrderActions({ order }: { order: Order }): ReactNode {
@@ -19,8 +17,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
   const navigator = useNavigator();
   const text = useText(ordersText);
   const { cancelOrder, cancelQuestion } = useText(storeText);
-  const finish = useFinish();
-  const { move } = useOrderSteps(order);
+  const shown = useShown('store');
   const look = { size: 'compact', grow: true } as const;
   return (
     <Inline wrap align="flex-end">
@@ -42,7 +39,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
           schema={OrderCancellation}
           question={{ title: cancelQuestion.title, label: cancelQuestion.label }}
           field={{ label: text.reason, hint: text.reasonHint }}
-          action={(reason) => move('cancelled', reason)}
+          action={(reason) => shown(orders.move({ id, status: 'cancelled', reason }))}
         />
       )}
       <ActionButton
@@ -51,7 +48,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
         icon={Trash}
         label={text.delete}
         confirm={text.deleteQuestion}
-        action={() => orders.delete({ id }).then(finish)}
+        action={() => shown(orders.delete({ id }).then(navigator.goBack))}
       />
     </Inline>
   );

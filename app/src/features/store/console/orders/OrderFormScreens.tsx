@@ -1,11 +1,10 @@
 import type { Order, TakenOrder } from '@island-ride/core/store';
 import type { ReactNode } from 'react';
-import { type Attempt, useClient, useRead } from '../../../../api';
+import { type Attempt, useClient, useRead, useShown } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../../navigation';
 import { OnceFresh } from '../../../../ui';
 import { storeText } from '../../text';
-import { useFinish } from '../useFinish';
 import { type Draft, OrderForm, type Submission } from './OrderForm';
 import { ordersText } from './text';
 
@@ -34,7 +33,8 @@ function addressee(customer: Draft['customer'] | undefined): Pick<TakenOrder, 'u
 }
 
 export function NewOrderScreen(): ReactNode {
-  const { api, cache } = useClient();
+  const { orders } = useClient().api.store.console;
+  const shown = useShown('store');
   const navigator = useNavigator();
   const { take } = useText(ordersText);
   const { placeOrder } = useText(storeText);
@@ -42,9 +42,8 @@ export function NewOrderScreen(): ReactNode {
   async function save({ draft, total }: Submission, attempt: Attempt): Promise<void> {
     const { customer, ...fields } = draft;
     const request = { ...fields, ...addressee(customer), total };
-    const { id } = await api.store.console.orders.take(request, attempt);
+    const { id } = await shown(orders.take(request, attempt));
     navigator.replace('ConsoleOrder', { id });
-    void cache.refresh('store');
   }
 
   return <OrderForm title={take} label={placeOrder} initial={BLANK} save={save} />;
@@ -54,17 +53,20 @@ function EditOrder({ order }: { order: Order }): ReactNode {
   const { orders } = useClient().api.store.console;
   const text = useText(ordersText);
   const common = useText(commonText);
-  const finish = useFinish();
+  const navigator = useNavigator();
+  const shown = useShown('store');
 
   async function save({ edits: { customer, ...edits }, total }: Submission): Promise<void> {
     // The total on screen comes from the form's lines, so it binds only when they are sent.
-    await orders.edit({
-      ...edits,
-      ...addressee(customer),
-      id: order.id,
-      total: edits.lines && total,
-    });
-    finish();
+    await shown(
+      orders.edit({
+        ...edits,
+        ...addressee(customer),
+        id: order.id,
+        total: edits.lines && total,
+      }),
+    );
+    navigator.goBack();
   }
 
   return (

@@ -3,8 +3,9 @@ import type { ImportPreview } from '@island-ride/core/store';
 import Check from 'lucide-react-native/icons/check';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useState } from 'react';
-import { useClient } from '../../../../api';
+import { useClient, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
+import { useNavigator } from '../../../../navigation';
 import {
   ActionButton,
   Banner,
@@ -18,7 +19,6 @@ import {
   toast,
 } from '../../../../ui';
 import { ExportButton, PickSheetButton, SheetProblems } from '../../../spreadsheets';
-import { useFinish } from '../useFinish';
 import { ImportChanges } from './ImportChanges';
 import { productsText } from './text';
 
@@ -62,7 +62,8 @@ function Findings({ file, preview }: Chosen): ReactNode {
 export function ImportScreen(): ReactNode {
   const { products } = useClient().api.store.console;
   const text = useText(productsText);
-  const finish = useFinish();
+  const navigator = useNavigator();
+  const shown = useShown('store');
   const [chosen, setChosen] = useState<Chosen>();
 
   async function look(file: File): Promise<void> {
@@ -71,13 +72,13 @@ export function ImportScreen(): ReactNode {
 
   async function importFile({ file, preview: { fingerprint } }: Chosen): Promise<void> {
     try {
-      await products.import({ file, fingerprint });
+      await shown(products.import({ file, fingerprint }));
     } catch (error) {
       if (isRefusal(error, 'IMPORT_OUTDATED', 'IMPORT_HAS_PROBLEMS')) await look(file);
       throw error;
     }
     toast(text.imported);
-    finish();
+    navigator.goBack();
   }
 
   const preview = chosen?.preview;

@@ -2,9 +2,9 @@ import { isRefusal } from '@island-ride/core/api';
 import { NewProduct, type Product } from '@island-ride/core/store';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { type Attempt, useClient, useRead } from '../../../../api';
+import { type Attempt, useClient, useRead, useShown } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
-import type { ScreenProps } from '../../../../navigation';
+import { type ScreenProps, useNavigator } from '../../../../navigation';
 import {
   ActionButton,
   editsIn,
@@ -15,7 +15,6 @@ import {
   useField,
   useForm,
 } from '../../../../ui';
-import { useFinish } from '../useFinish';
 import { ProductFields } from './ProductFields';
 import { productsText } from './text';
 
@@ -25,12 +24,13 @@ export function NewProductScreen(): ReactNode {
   const { products } = useClient().api.store.console;
   const text = useText(productsText);
   const common = useText(commonText);
-  const finish = useFinish();
+  const navigator = useNavigator();
+  const shown = useShown('store');
   const form = useForm(NewProduct, BLANK);
 
   async function save(product: NewProduct, attempt: Attempt): Promise<void> {
-    await products.create(product, attempt);
-    finish();
+    await shown(products.create(product, attempt));
+    navigator.goBack();
   }
 
   return (
@@ -48,7 +48,8 @@ function EditProduct({ product: { id, ...current } }: { product: Product }): Rea
   const { products } = useClient().api.store.console;
   const text = useText(productsText);
   const common = useText(commonText);
-  const finish = useFinish();
+  const navigator = useNavigator();
+  const shown = useShown('store');
   const [isDeleting, setDeleting] = useState(false);
   const form = useForm(NewProduct, current);
   const stock = useField(form, 'stock');
@@ -63,7 +64,7 @@ function EditProduct({ product: { id, ...current } }: { product: Product }): Rea
 
   async function save(values: NewProduct): Promise<void> {
     try {
-      await products.edit({ id, stockWas, ...editsIn(form, values) });
+      await shown(products.edit({ id, stockWas, ...editsIn(form, values) }));
     } catch (error) {
       // The refusal shows the operator the new stock, so saving again is a decision made on it.
       if (isRefusal(error, 'STOCK_CHANGED')) {
@@ -72,14 +73,13 @@ function EditProduct({ product: { id, ...current } }: { product: Product }): Rea
       }
       throw error;
     }
-    finish();
+    navigator.goBack();
   }
 
   async function remove(): Promise<void> {
     setDeleting(true);
     try {
-      await products.delete({ id });
-      finish();
+      await shown(products.delete({ id }).then(navigator.goBack));
     } finally {
       setDeleting(false);
     }

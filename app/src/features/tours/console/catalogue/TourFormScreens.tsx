@@ -1,6 +1,6 @@
 import { NewTour, type Tour } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
-import { useClient, useRead, useShown } from '../../../../api';
+import { type Attempt, useClient, useRead, useShown } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../../navigation';
 import { editsIn, OnceFresh, Screen, SubmitButton, useForm } from '../../../../ui';
@@ -22,8 +22,8 @@ export function NewTourScreen(): ReactNode {
     active: true,
   });
 
-  async function create(tour: NewTour): Promise<void> {
-    const { id } = await shown(tours.console.create(tour));
+  async function create(tour: NewTour, attempt: Attempt): Promise<void> {
+    const { id } = await shown(tours.console.create(tour, attempt));
     navigator.replace('ConsoleTour', { id });
   }
 
