@@ -31,26 +31,35 @@ export function isPerson(personWords: RawBuilder<unknown>, search: string): Cond
   );
 }
 
+/** A query for the ids of the users for whom `isPerson` holds. */
+function peopleNamed(search: string): RawBuilder<unknown> {
+  const bearers = joinPhoneDigits(search)
+    .match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu)
+    ?.map((word) => sql`select user_id from user_words where word ^@ trim(plain_words(${word}))`);
+  return bearers ? sql.join(bearers, sql` intersect `) : sql`select null::uuid where false`;
+}
+
+async function firstPeopleNamed(db: Db, search: string, count: number): Promise<string[]> {
+  const { rows } = await sql<{ ids: string[] }>`
+    select to_json(array(${peopleNamed(search)} limit ${count})) as ids`.execute(db);
+  return rows.flatMap(({ ids }) => ids);
+}
+
 /**
  * True where one of the columns holds a user with this name or number. A few people are listed, so
- * that an index leads to their rows. Many are tested for row by row, so that none is gathered in vain.
+ * that an index leads to their rows. With many, the newest rows are read until a page is full:
+ * `is true` makes PostgreSQL gather the people once, and not look each row's person up.
  */
 export async function pointsToPerson(
   db: Db,
   columns: string[],
   search: string,
 ): Promise<Condition> {
-  const isNamed = isPerson(sql`named.found_by`, search);
-  const found = await db
-    .selectFrom('users as named')
-    .select('id')
-    .where(isNamed)
-    .limit(FEW_PEOPLE + 1)
-    .execute();
+  const found = await firstPeopleNamed(db, search, FEW_PEOPLE + 1);
   const tests = columns.map((column) =>
     found.length > FEW_PEOPLE
-      ? sql`(select ${isNamed} from users named where named.id = ${sql.ref(column)})`
-      : sql`${sql.ref(column)} = any(${found.map(({ id }) => id)})`,
+      ? sql`(${sql.ref(column)} in (${peopleNamed(search)})) is true`
+      : sql`${sql.ref(column)} = any(${found})`,
   );
   return sql`(${sql.join(tests, sql` or `)})`;
 }
@@ -74,11 +83,6 @@ export async function concerns(
   }
   const words = wordsOf(search);
   // Somebody's full name is kept whole, since it is far rarer than any of its words.
-  const bearer = db
-    .selectFrom('users')
-    .select('id')
-    .where(isPerson(sql`found_by`, search))
-    .limit(1);
-  if (words.length === 1 || (await bearer.executeTakeFirst())) return test(search);
+  if (words.length === 1 || (await firstPeopleNamed(db, search, 1)).length > 0) return test(search);
   return allOf(await Promise.all(words.map(test)));
 }

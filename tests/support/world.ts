@@ -13,8 +13,8 @@ import { openSocket } from './socket';
 export { lastDrop } from './databases';
 
 /** A real server on a database of its own, with the people and the clock of one test. */
-export async function startWorld({ ticking = false, webClient, ports, settings } = {}) {
-  const database = await createTestDatabase();
+export async function startWorld({ ticking = false, webClient, ports, settings, database } = {}) {
+  database ??= await createTestDatabase();
   const clock = createMovableClock({ ticking });
   const [mail, push, logs] = [createMailbox(), createPushBox(), []];
   const servers = [];

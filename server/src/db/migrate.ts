@@ -12,9 +12,9 @@ function toMigration(statements: string): Migration {
 }
 
 /** Safe when several processes start at once: the migrator takes a lock. */
-export async function migrate(db: Kysely<Tables>): Promise<void> {
+export async function migrate(db: Kysely<Tables>, wanted = MIGRATIONS): Promise<void> {
   const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, statements]) => [name, toMigration(statements)]),
+    Object.entries(wanted).map(([name, statements]) => [name, toMigration(statements)]),
   );
   const provider = { getMigrations: () => Promise.resolve(migrations) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();

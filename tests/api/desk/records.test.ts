@@ -2,7 +2,7 @@ import { atIslandTime, DAY, millis, MINUTE } from '@island-ride/core/time';
 import { expect } from 'vitest';
 import { bookForCaller } from '../../support/desk';
 import { bookAhead, bookRide, rideAt } from '../../support/rides';
-import { outcome, test } from '../../support/test';
+import { many, outcome, test } from '../../support/test';
 
 test('a ride is found by reference, name or number, however they are typed', async ({ world }) => {
   const { list } = (await world.operator()).api.desk.rides;
@@ -44,6 +44,29 @@ test('a ride is found by reference, name or number, however they are typed', asy
     { reference: 'R1003' },
   ]);
   expect(await outcome(list({ search: 'ivy', cursor: 'x' }))).toBe('INVALID_INPUT');
+});
+
+test('a name that hundreds share finds its rides, and a changed name takes them along', async ({
+  world,
+}) => {
+  const { list } = (await world.operator()).api.desk.rides;
+  const found = async (search) => (await list({ search })).items.map(({ reference }) => reference);
+  const namesake = (n) => ({
+    email: `${n}@example.com`,
+    full_name: 'Joy Williams',
+    created_at: world.clock.now(),
+  });
+  await world.db.insertInto('users').values(many(250, namesake)).execute();
+  const rider = await world.rider({ fullName: 'Joy Williams' });
+  await bookRide(rider);
+  await bookRide(await world.rider({ fullName: 'Joy Phipps' }));
+
+  expect(await found('joy')).toEqual(['R1002', 'R1001']);
+  expect(await found('will joy')).toEqual(['R1001']);
+
+  await rider.api.accounts.editProfile({ fullName: 'Joy Hanley' });
+  expect(await found('williams')).toEqual([]);
+  expect(await found('hanley')).toEqual(['R1001']);
 });
 
 test('figures and the export both count a ride on the island day of its pickup', async ({

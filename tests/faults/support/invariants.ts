@@ -23,6 +23,12 @@ const RULES = {
     where (ended_at is not null) <> (status in ('completed', 'cancelled', 'expired'))`,
   'no fare passes its cap': `
     select id from rides where fare_final_cents > 1.25 * fare_estimate_cents`,
+  "each day's figures are the sum of its rides": `
+    select (coalesce(pickup_at, requested_at) at time zone 'UTC' - interval '4 hours')::date,
+      count(fare_final_cents), count(*) - count(fare_final_cents) as unmatched,
+      coalesce(sum(fare_final_cents), 0)
+    from rides where status in ('completed', 'expired') group by 1
+    except select (midnight at time zone 'UTC')::date, completed, unmatched, takings_cents from ride_days`,
   'seats add up': `
     select id, seats_taken, booked, capacity from tour_slots slot, lateral (
       select coalesce(sum(people), 0) as booked from tour_bookings
