@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { createExpoPush } from './adapters/expoPush';
 import { loadExtract } from './adapters/extract';
-import { createLog } from './adapters/log';
+import { bufferedOutput, createLog } from './adapters/log';
 import { createSmtpMail } from './adapters/smtpMail';
 import { systemClock } from './adapters/systemClock';
 import { createServer } from './createServer';
@@ -14,7 +14,7 @@ await runProgram(async () => {
   const { http } = await createServer(
     {
       clock: systemClock,
-      log: createLog('info'),
+      log: createLog('info', bufferedOutput()),
       mail: createSmtpMail(settings),
       push: createExpoPush(),
       ...(await loadExtract(settings.mapExtract)),

@@ -4,13 +4,16 @@ export const Id = type('string.uuid').pipe((id) => id.toLowerCase());
 
 const isInThisEra = (time: string): boolean => /^2\d{3}-/.test(time) && Date.parse(time) > 0;
 
+/** Every fix comes like this, and is not worth writing out again. */
+const AS_WE_WRITE_IT = /^.{10}T(?!24).{8}\.\d{3}Z$/;
+
 /** A time that a client sends. It must name its zone; it comes out in UTC. */
 export const Instant = type('string.date.iso')
   .narrow(
     (time, ctx) =>
       (isInThisEra(time) && /T.+(Z|[+-]\d\d:\d\d)$/.test(time)) || ctx.mustBe('a date and time'),
   )
-  .pipe((time) => new Date(time).toISOString());
+  .pipe((time) => (AS_WE_WRITE_IT.test(time) ? time : new Date(time).toISOString()));
 
 /** A day on the islands: `2027-01-08`. */
 export const Day = type('string.date.iso').narrow(

@@ -21,5 +21,6 @@ export function earlier(moment: Moment, duration: number): Date {
 export function iso(moment: Moment): string;
 export function iso(moment: Moment | null): string | null;
 export function iso(moment: Moment | null): string | null {
-  return moment === null ? null : new Date(moment).toISOString();
+  if (moment === null) return null;
+  return (moment instanceof Date ? moment : new Date(moment)).toISOString();
 }

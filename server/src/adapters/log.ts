@@ -1,4 +1,10 @@
-import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+import { SECOND } from '@island-ride/core/time';
+import pino, { type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+/** Standard output in batches, so that no request waits for its line. The rest is written at exit. */
+export function bufferedOutput(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 8192, periodicFlush: SECOND / 4 });
+}
 
 export function createLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino(

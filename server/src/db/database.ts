@@ -14,6 +14,8 @@ export type Db = Kysely<Tables>;
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// V8 reads PostgreSQL's times in half the time of pg's own parser.
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (time) => new Date(time));
 
 export function unreachableDatabase(url: string, cause: unknown): SetupError {
   const { message, code } = cause as NodeJS.ErrnoException;

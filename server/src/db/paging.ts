@@ -34,8 +34,10 @@ export async function soonestFirst<DB, Table extends keyof DB, Row extends { seq
   if (cursor && !/^\d{1,14}-\d{1,15}$/.test(cursor)) throw badCursor();
   const [after = 0, seq = 0] = cursor ? cursor.split('-').map(Number) : [];
   const order = sql`${sql.ref(time)}, seq`;
-  const rows = (await query
-    .where(sql<boolean>`(${order}) > (${new Date(after)}, ${seq})`)
+  const rest = cursor
+    ? query.where(sql<boolean>`(${order}) > (${new Date(after)}, ${seq})`)
+    : query;
+  const rows = (await rest
     .orderBy(order)
     .limit(limit + 1)
     .execute()) as Row[];

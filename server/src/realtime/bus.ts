@@ -10,8 +10,8 @@ export interface Announcer {
 }
 
 export interface Bus extends Announcer {
-  /** Events arrive as JSON, written once however many sockets get them. */
-  subscribe: (room: Room, listener: (json: string) => void) => () => void;
+  /** Events arrive as JSON, encoded once however many sockets get them. */
+  subscribe: (room: Room, listener: (json: Buffer) => void) => () => void;
   on: <Payload>(signal: Signal<Payload>, listener: (payload: Payload) => void) => void;
   close: () => Promise<void>;
 }
@@ -22,13 +22,16 @@ export function changed(topic: Topic): RoomEvent {
 }
 
 export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
-  const listeners = new Map<string, Set<(json: string) => void>>();
+  const listeners = new Map<string, Set<(json: Buffer) => void>>();
 
   function deliver(channel: string, json: string): void {
-    listeners.get(channel)?.forEach((listener) => listener(json));
+    const members = listeners.get(channel);
+    if (!members) return;
+    const bytes = Buffer.from(json);
+    for (const listener of members) listener(bytes);
   }
 
-  function subscribe(channel: string, listener: (json: string) => void): () => void {
+  function subscribe(channel: string, listener: (json: Buffer) => void): () => void {
     const members = listeners.get(channel) ?? new Set();
     listeners.set(channel, members.add(listener));
     return () => {
@@ -54,7 +57,8 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
       deliver(name, json);
       if (reach === 'every process') peers.send(name, json);
     },
-    on: ({ name }, listener) => subscribe(name, (json) => listener(JSON.parse(json) as never)),
+    on: ({ name }, listener) =>
+      subscribe(name, (json) => listener(JSON.parse(String(json)) as never)),
     close: peers.close,
   };
 }

@@ -152,8 +152,8 @@ export class Connection {
     this.sendJson(JSON.stringify(message));
   }
 
-  private sendJson(json: string): void {
+  private sendJson(json: string | Buffer): void {
     if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
-    else this.socket.send(json);
+    else this.socket.send(json, { binary: false });
   }
 }

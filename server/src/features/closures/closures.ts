@@ -6,7 +6,7 @@ import {
 } from '@island-ride/core/closures';
 import type { Island } from '@island-ride/core/places';
 import { iso, type Moment } from '@island-ride/core/time';
-import { type Selectable, sql } from 'kysely';
+import { type Expression, type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Change } from '../../change';
 import { type Db, notFound, type Tables } from '../../db';
 import { changed } from '../../realtime';
@@ -15,17 +15,28 @@ function toClosure({ starts_at, ends_at, ...closure }: Selectable<Tables['closur
   return { ...closure, startsAt: iso(starts_at), endsAt: iso(ends_at) };
 }
 
-/** Even where it finds no row, FOR KEY SHARE holds off `addClosure` until this transaction ends. */
+/**
+ * The message of the closure that covers an island at a time, or null.
+ * Even where it finds no row, FOR KEY SHARE holds off `addClosure` until this transaction ends.
+ */
+export function closureMessage(
+  island: Island | Expression<Island>,
+  at: Date | Expression<Date>,
+): RawBuilder<string | null> {
+  return sql`(select message from closures
+    where ${island} = any(islands) and closures.starts_at <= ${at} and ends_at > ${at}
+    limit 1 for key share)`;
+}
+
+export function refuseIfClosed(island: Island, message: string | null): void {
+  if (message !== null) throw closureRefusals.ISLAND_CLOSED({ island, message });
+}
+
 export async function checkIslandOpen(db: Db, island: Island, at: Moment): Promise<void> {
-  const closure = await db
-    .selectFrom('closures')
-    .select('message')
-    .where((eb) => eb(eb.val(island), '=', eb.fn.any('islands')))
-    .where('starts_at', '<=', new Date(at))
-    .where('ends_at', '>', new Date(at))
-    .forKeyShare()
-    .executeTakeFirst();
-  if (closure) throw closureRefusals.ISLAND_CLOSED({ island, message: closure.message });
+  const { message } = await db
+    .selectNoFrom(closureMessage(island, new Date(at)).as('message'))
+    .executeTakeFirstOrThrow();
+  refuseIfClosed(island, message);
 }
 
 export async function listClosures({ db, now }: Pick<Change, 'db' | 'now'>): Promise<Closure[]> {

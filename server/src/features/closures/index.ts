@@ -1,2 +1,9 @@
-export { addClosure, checkIslandOpen, readClosure, removeClosure } from './closures';
+export {
+  addClosure,
+  checkIslandOpen,
+  closureMessage,
+  readClosure,
+  refuseIfClosed,
+  removeClosure,
+} from './closures';
 export { startClosures } from './routes';

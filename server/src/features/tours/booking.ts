@@ -8,36 +8,36 @@ import {
   type TourBooking,
   tourRefusals,
 } from '@island-ride/core/tours';
+import { type RawBuilder, sql } from 'kysely';
 import { type Change, change } from '../../change';
 import { notFound } from '../../db';
 import type { Call } from '../../http';
 import type { Services } from '../../services';
 import { lockUser, once } from '../accounts';
-import { checkIslandOpen } from '../closures';
+import { closureMessage, refuseIfClosed } from '../closures';
 import { notify } from '../notifications';
 import { OUTLINE } from './catalogue';
 import { tourNotices } from './notices';
 import { readBooking, toBooking } from './reading';
 import { announceBookings, onViolation } from './writing';
 
+const CLOSURE = closureMessage(sql`tours.island`, sql`tour_slots.starts_at`);
+
+function openBookingsOf(userId: string): RawBuilder<number> {
+  return sql`(select count(*) from tour_bookings where user_id = ${userId} and status = 'confirmed')`;
+}
+
 /** For a user who is locked. */
 async function makeBooking(
   tx: Change,
   { id, userId, slotId, people, ...seen }: NewTourBooking & { id: string; userId: string },
 ): Promise<TourBooking> {
-  const { held, ...slot } = await tx.db
+  const { held, closure, ...slot } = await tx.db
     .selectFrom('tour_slots')
     .innerJoin('tours', 'tours.id', 'tour_id')
     .select(['tour_id', 'starts_at', 'capacity', 'seats_taken', 'cancelled'])
     .select(['active', 'price_cents', ...OUTLINE])
-    .select((eb) =>
-      eb
-        .selectFrom('tour_bookings')
-        .select(eb.fn.countAll().as('count'))
-        .where('user_id', '=', userId)
-        .where('status', '=', 'confirmed')
-        .as('held'),
-    )
+    .select([openBookingsOf(userId).as('held'), CLOSURE.as('closure')])
     .where('tour_slots.id', '=', slotId)
     .forKeyShare('tour_slots')
     .executeTakeFirstOrThrow(notFound);
@@ -48,10 +48,10 @@ async function makeBooking(
   if (seen.startsAt && seen.startsAt !== iso(slot.starts_at)) throw tourRefusals.SLOT_MOVED();
   if (slot.seats_taken + people > slot.capacity) throw tourRefusals.SLOT_FULL();
   if (seen.total !== price) throw refusals.PRICE_CHANGED({ price });
-  if (Number(held) >= MAX_OPEN_TOUR_BOOKINGS) {
+  if (held >= MAX_OPEN_TOUR_BOOKINGS) {
     throw tourRefusals.TOO_MANY_TOUR_BOOKINGS({ max: MAX_OPEN_TOUR_BOOKINGS });
   }
-  await checkIslandOpen(tx.db, slot.island, slot.starts_at);
+  refuseIfClosed(slot.island, closure);
 
   const row = await tx.db
     .insertInto('tour_bookings')
