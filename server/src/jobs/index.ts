@@ -1,5 +1,5 @@
-import type { Ports } from '../ports';
 import { coalesce } from '@island-ride/core/tasks';
+import type { Ports } from '../ports';
 
 /**
  * Background work. A job reads what is due from the database and keeps nothing between runs, so a
@@ -8,6 +8,8 @@ import { coalesce } from '@island-ride/core/tasks';
 export interface Jobs {
   /** Runs now and then at an interval. Returns a function that asks for an extra run. */
   repeat: (name: string, interval: number, task: () => unknown) => () => void;
+  /** Runs once, with nobody waiting for it. It is for work that must leave nothing stored. */
+  aside: (name: string, task: () => unknown) => void;
   /** Resolves when no job is running. */
   idle: () => Promise<void>;
   /** Runs once the server has had its last request, to store whatever still waits in memory. */
@@ -29,6 +31,12 @@ export function createJobs({ clock, log }: Pick<Ports, 'clock' | 'log'>): Jobs {
     }
   }
 
+  async function track(run: Promise<void>): Promise<void> {
+    running.add(run);
+    await run;
+    running.delete(run);
+  }
+
   async function idle(): Promise<void> {
     while (running.size > 0) await Promise.all(running);
   }
@@ -38,16 +46,12 @@ export function createJobs({ clock, log }: Pick<Ports, 'clock' | 'log'>): Jobs {
       const start = coalesce(async () => {
         if (!stopped) await attempt(name, task);
       });
-      async function run(): Promise<void> {
-        const thisRun = start();
-        running.add(thisRun);
-        await thisRun;
-        running.delete(thisRun);
-      }
+      const run = (): Promise<void> => track(start());
       cancels.push(clock.every(interval, run));
       void run();
       return () => void run();
     },
+    aside: (name, task) => void track(attempt(name, task)),
     idle,
     atStop: (name, task) => void lastTasks.set(name, task),
     async stop() {

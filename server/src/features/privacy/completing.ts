@@ -41,5 +41,7 @@ export async function completeDeletion(
     return user;
   });
   // A retry would have to store the address. The deletion stands either way, and a failure is logged.
-  await mailNow(services, { to: email, ...farewell[language] }).catch(() => undefined);
+  services.jobs.aside('say farewell', () =>
+    mailNow(services, { to: email, ...farewell[language] }).catch(() => undefined),
+  );
 }

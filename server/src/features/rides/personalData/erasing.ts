@@ -57,6 +57,7 @@ async function anonymise(
     .orderBy('seq')
     .forNoKeyUpdate()
     .execute();
+  if (rides.length === 0) return 0;
   const ids = rides.map((ride) => ride.id);
   const ofThese = sql<boolean>`ride_id = any(${ids})`;
 
