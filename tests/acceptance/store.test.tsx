@@ -26,6 +26,7 @@ test('10. Store cancellation', async () => {
 
   await phone.tap('Place order');
   await phone.sees('Order S1001');
+  await phone.sees('We will tell you when it is ready.');
   await waitFor(() => expect(phone.ports.push.requestPermission).toHaveBeenCalled());
   expect(await shop.stockOf(honey)).toBe(1);
 

@@ -101,3 +101,18 @@ test('a tour booking that was never opened is there when the app starts offline'
   await phone.sees(/You can cancel until Wed 13 Jan, 09:00/);
   expect(screen.getByRole('button', { name: 'Cancel booking' })).toBeDisabled();
 });
+
+test('a listed tour opens with no signal, and shows where it meets', async () => {
+  const world = await startWorld();
+  await scheduleTour(world);
+  const phone = newPhone(world, { person: await world.rider() });
+  await launch(phone);
+  await phone.tap('Tours');
+  await phone.sees('Catamaran sail');
+
+  phone.line.cut();
+  await phone.tap(/^Catamaran sail/);
+
+  await phone.sees('The marina gate');
+  expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
+});

@@ -71,13 +71,14 @@ test('an operator stocks the store, a visitor signs in to order, and the operato
   await phone.check('store');
   await phone.tap('Pantry');
   await phone.control(/^Cane rum/).waitFor({ state: 'detached' });
-  await phone.tap('Nevis honey, EC$30.00');
+  await phone.tap(/^Nevis honey, EC\$30.00/);
   await phone.tap('Quantity: more');
   await phone.check('product');
   await phone.tap('Add to cart');
   await phone.tap('View cart (2)');
   await phone.type('Delivery address', 'Yellow house above the church, Cayon');
-  await phone.tap('Place order');
+  await phone.sees('Total with delivery');
+  await phone.tap('Sign in to order');
   await phone.type('E-mail address', email);
   await phone.tap('Send code');
   await phone.sees(email);
@@ -95,13 +96,11 @@ test('an operator stocks the store, a visitor signs in to order, and the operato
   await desk.tap('S1001, Ann Liburd');
   for (const step of ['Start preparing', 'Mark as ready', 'Send out for delivery'])
     await desk.tap(step);
-  await phone.sees('Out for delivery');
+  await phone.sees('It is on its way to you.');
   await desk.check('console-order');
-  await desk.tap('Record payment');
-  await desk.check('console-order-payment');
-  await desk.tap('Payment received');
-  await desk.sees(/^Paid$/);
   await desk.tap('Mark as completed');
+  await desk.check('console-order-payment');
+  await desk.tap('Paid: complete it');
   await phone.sees('Completed');
   await phone.sees(/^Paid$/);
   await phone.tap('Back');

@@ -2,14 +2,8 @@ import { nextPaymentState, type Payable, type PaymentRecord } from '@island-ride
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { type ReactNode, useState } from 'react';
 import { useText } from '../../i18n';
-import {
-  ActionButton,
-  type ActionButtonProps,
-  Button,
-  Dialog,
-  PaymentChoice,
-  Price,
-} from '../../ui';
+import { type ActionButtonProps, Button } from '../../ui';
+import { PaymentDialog } from './PaymentDialog';
 import { paymentsText } from './text';
 
 interface Props extends Pick<ActionButtonProps, 'kind' | 'size' | 'grow'> {
@@ -20,12 +14,11 @@ interface Props extends Pick<ActionButtonProps, 'kind' | 'size' | 'grow'> {
 /** An operator's button for the payment or the refund that is outstanding, if one is. */
 export function PaymentActions({ booking, record, ...look }: Props): ReactNode {
   const text = useText(paymentsText);
-  const [draft, setDraft] = useState<PaymentRecord | null>(null);
+  const [asked, setAsked] = useState<PaymentRecord['paymentState']>();
   const paymentState = nextPaymentState(booking);
   if (!paymentState) return null;
 
   const { ask, confirm } = text.recording[paymentState];
-  const paymentMethod = paymentState === 'paid' ? booking.paymentMethod : undefined;
   return (
     <>
       <Button
@@ -33,19 +26,17 @@ export function PaymentActions({ booking, record, ...look }: Props): ReactNode {
         icon={HandCoins}
         {...look}
         label={ask}
-        onPress={() => setDraft({ paymentState, paymentMethod })}
+        onPress={() => setAsked(paymentState)}
       />
-      {draft?.paymentState === paymentState && (
-        <Dialog title={ask} onClose={() => setDraft(null)}>
-          <Price amount={booking.total} size="display" inBoth />
-          {draft.paymentMethod && (
-            <PaymentChoice
-              value={draft.paymentMethod}
-              onChange={(chosen) => setDraft({ paymentState, paymentMethod: chosen })}
-            />
-          )}
-          <ActionButton label={confirm} action={() => record(draft).then(() => setDraft(null))} />
-        </Dialog>
+      {asked === paymentState && (
+        <PaymentDialog
+          booking={booking}
+          paymentState={paymentState}
+          title={ask}
+          label={confirm}
+          record={record}
+          onClose={() => setAsked(undefined)}
+        />
       )}
     </>
   );

@@ -1,2 +1,3 @@
 export { PaymentActions } from './PaymentActions';
+export { PaymentDialog } from './PaymentDialog';
 export { PaymentStatus } from './PaymentStatus';

@@ -20,8 +20,8 @@ export const consoleText = translated({
     hasAsked: (name: string) => `${name} asked for deletion`,
     none: 'Nobody is waiting to be deleted',
     noneHint: 'If someone asks at the office, record it on their account.',
-    waitsFor: 'It must wait',
-    waits: 'Deal with what it waits for first.',
+    waitsFor: 'To settle first',
+    waits: 'First settle what is listed above.',
     whatHappens:
       'Their rides are anonymised and everything else is deleted. Open bookings are cancelled, and the seats and stock go back. They are signed out and told by e-mail.',
     whose: 'Whose are these bookings under the same number?',
@@ -66,7 +66,7 @@ export const consoleText = translated({
     hasAsked: (name) => `${name} pidió eliminar sus datos`,
     none: 'Nadie espera una eliminación',
     noneHint: 'Si alguien lo pide en la oficina, regístralo en su cuenta.',
-    waitsFor: 'Debe esperar',
+    waitsFor: 'Por resolver antes',
     waits: 'Resuelve primero lo que está pendiente.',
     whatHappens:
       'Sus viajes se anonimizan y todo lo demás se elimina. Las reservas abiertas se cancelan y se liberan las plazas y existencias. Se cierra su sesión y se le avisa por correo.',

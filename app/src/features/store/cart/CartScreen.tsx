@@ -1,7 +1,7 @@
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { commonText, useText } from '../../../i18n';
+import { useText } from '../../../i18n';
 import { useRequireAccount } from '../../../navigation';
 import {
   ActionButton,
@@ -9,18 +9,17 @@ import {
   Button,
   Card,
   EmptyState,
-  Fact,
   Loaded,
   PaymentChoice,
-  Price,
   Screen,
   Skeleton,
+  Text,
 } from '../../../ui';
 import { OfficeCard } from '../../office';
 import { BrowseButton } from '../BrowseButton';
 import { FulfilmentFields, useMissingAddress } from '../orders/FulfilmentFields';
 import { LineEditor } from '../orders/LineEditor';
-import { TotalsFacts } from '../orders/OrderReceipt';
+import { TotalsFacts, TotalToPay } from '../orders/OrderReceipt';
 import { storeText } from '../text';
 import { useCart } from './cart';
 import { SavedAddresses } from './SavedAddresses';
@@ -28,7 +27,6 @@ import { type Checkout, useCheckout } from './useCheckout';
 
 function PlaceOrder({ choices, totals, fitToStock, place }: Checkout): ReactNode {
   const text = useText(storeText);
-  const common = useText(commonText);
   const signIn = useRequireAccount();
   const missingAddress = useMissingAddress(choices);
   return (
@@ -38,13 +36,9 @@ function PlaceOrder({ choices, totals, fitToStock, place }: Checkout): ReactNode
           <Button kind="secondary" size="compact" label={text.fitToStock} onPress={fitToStock} />
         </Banner>
       )}
-      {totals && !fitToStock && (
-        <Fact label={common.total} strong>
-          <Price amount={totals.total} bold />
-        </Fact>
-      )}
+      {totals && !fitToStock && <TotalToPay total={totals.total} fulfilment={choices.fulfilment} />}
       <ActionButton
-        label={text.placeOrder}
+        label={signIn ? text.signInToOrder : text.placeOrder}
         blockedBy={totals ? fitToStock !== undefined || missingAddress : text.checkingCart}
         action={signIn ?? place}
       />
@@ -74,7 +68,16 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
       {cart.wasInterrupted && <Banner tone="warning" message={text.interrupted} />}
       <LineEditor lines={lines} onChange={(productId, qty) => cart.setQuantity(productId, qty)} />
       <FulfilmentFields {...choices} onChange={(edit) => cart.change(edit)}>
-        {choices.fulfilment === 'pickup' ? <OfficeCard /> : <SavedAddresses />}
+        {choices.fulfilment === 'pickup' ? (
+          <>
+            <Text size="small" tone="muted">
+              {text.collectWhenReady}
+            </Text>
+            <OfficeCard />
+          </>
+        ) : (
+          <SavedAddresses />
+        )}
       </FulfilmentFields>
       <PaymentChoice
         value={choices.paymentMethod}

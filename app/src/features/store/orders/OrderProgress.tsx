@@ -37,8 +37,14 @@ export function OrderStatusBadge({ status }: { status: OrderStatus }): ReactNode
   return <Status {...LOOKS[status]} label={useText(ORDER_WORDS).statuses[status]} />;
 }
 
+interface Props {
+  order: Order;
+  /** What its customer should expect or do, said in place of the step's number. */
+  next?: string;
+}
+
 /** Where an order stands, how far along that is, and when it reached each step so far. */
-export function OrderProgress({ order }: { order: Order }): ReactNode {
+export function OrderProgress({ order, next }: Props): ReactNode {
   const { status, fulfilment, history, cancelReason } = order;
   const styles = useStyles();
   const text = useText(storeText);
@@ -46,7 +52,7 @@ export function OrderProgress({ order }: { order: Order }): ReactNode {
   const { dayAndTime } = useDates();
   const steps: readonly OrderStatus[] = ORDER_STEPS[fulfilment];
   const done = steps.indexOf(status) + 1;
-  const detail = done > 0 ? text.stepsOf(done, steps.length) : cancelReason;
+  const detail = next ?? (done > 0 ? text.stepsOf(done, steps.length) : cancelReason);
   useAnnouncement(statuses[status]);
 
   return (

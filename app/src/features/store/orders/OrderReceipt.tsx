@@ -27,6 +27,17 @@ export function TotalsFacts(order: Totals & { fulfilment: Fulfilment }): ReactNo
   );
 }
 
+/** Goes beside the button that places an order, where the lines above it may be out of sight. */
+export function TotalToPay({ total, fulfilment }: Pick<Order, 'total' | 'fulfilment'>): ReactNode {
+  const text = useText(storeText);
+  const common = useText(commonText);
+  return (
+    <Fact label={fulfilment === 'delivery' ? text.totalDelivered : common.total} strong>
+      <Price amount={total} bold />
+    </Fact>
+  );
+}
+
 export function OrderReceipt({
   order,
   children,

@@ -1,4 +1,4 @@
-import { type Order, orderAllows } from '@island-ride/core/store';
+import { type Order, ORDER_STEPS, orderAllows } from '@island-ride/core/store';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useAccount, useClient, useRead } from '../../../api';
@@ -28,9 +28,11 @@ function OrderDetails({ order }: { order: Order }): ReactNode {
   useNewsSeen(order);
   const isOpen = orderAllows(order, 'cancelAsOperator');
   const isUnderWay = isOpen && !orderAllows(order, 'cancelAsCustomer');
+  const isAtLastStep = order.status === ORDER_STEPS[order.fulfilment].at(-2);
+  const next = text.next[order.fulfilment][isAtLastStep ? 'last' : 'waiting'];
   return (
     <>
-      <OrderProgress order={order} />
+      <OrderProgress order={order} next={isOpen ? next : undefined} />
       {order.paymentState === 'refund_due' && (
         <Banner message={text.refundComing(priceText(order.total))} />
       )}
@@ -70,20 +72,16 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
   }
 
   return (
-    <Screen
-      title={text.order(read.data?.reference ?? '')}
-      footer={
-        mayCancel && (
-          <ActionButton
-            kind="danger"
-            label={text.cancelOrder}
-            confirm={text.cancelQuestion}
-            action={cancel}
-          />
-        )
-      }
-    >
+    <Screen title={text.order(read.data?.reference ?? '')}>
       <Loaded read={read}>{(order) => <OrderDetails order={order} />}</Loaded>
+      {mayCancel && (
+        <ActionButton
+          kind="danger"
+          label={text.cancelOrder}
+          confirm={text.cancelQuestion}
+          action={cancel}
+        />
+      )}
     </Screen>
   );
 }

@@ -93,7 +93,7 @@ function Details({ booking }: Props): ReactNode {
         {booking.status === 'confirmed' && (
           <Text size="small" tone="muted">
             {booking.paymentState === 'pending' && `${text.payAtDesk} `}
-            {canCancel ? text.cancelUntil(deadline) : text.tooLate(deadline)}
+            {canCancel ? text.cancelUntil(deadline) : text.tooLate}
           </Text>
         )}
       </Stack>

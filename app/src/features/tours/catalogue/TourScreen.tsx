@@ -1,7 +1,8 @@
 import { type PaymentMethod, times } from '@island-ride/core/money';
 import { isDefinite } from '@island-ride/core/protocol';
-import type { NewTourBooking, TourWithSlots } from '@island-ride/core/tours';
+import type { NewTourBooking, Tour, TourWithSlots } from '@island-ride/core/tours';
 import { useIsFocused } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { type Attempt, POLL_INTERVAL, useClient, useRead, useUser } from '../../../api';
@@ -27,11 +28,18 @@ import { type FirstDay, SlotChoice } from './SlotChoice';
 import { toursText } from '../text';
 import { putTourBooking } from '../bookings/keeping';
 import { TourStory } from './TourStory';
+import { useListedTours } from './useListedTours';
 import { useReveal } from './useReveal';
 
 const SIDE_PANEL = { width: '42%', marginLeft: 'auto' } as const;
 
-function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstDay }): ReactNode {
+interface Props {
+  tour: Tour;
+  withSlots: UseQueryResult<TourWithSlots>;
+  firstDay: FirstDay;
+}
+
+function TourOnOffer({ tour, withSlots, firstDay }: Props): ReactNode {
   const client = useClient();
   const navigator = useNavigator();
   const signIn = useRequireAccount();
@@ -47,7 +55,7 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
   const usualPayment = useUser()?.defaultPayment ?? 'cash';
 
   const paymentMethod = chosenPayment ?? usualPayment;
-  const slot = tour.slots.find(({ id, seatsLeft }) => id === slotId && seatsLeft > 0);
+  const slot = withSlots.data?.slots.find(({ id, seatsLeft }) => id === slotId && seatsLeft > 0);
   const total = times(tour.pricePerPerson, people);
   // An unanswered booking may itself have taken the seats, which must not stop it being sent again.
   const isRetry =
@@ -76,21 +84,25 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
   }
 
   const dates = (
-    <SlotChoice
-      chosenRef={reveal}
-      tour={tour}
-      firstDay={firstDay}
-      value={slot}
-      onChange={({ id }) => setSlotId(id)}
-    >
-      {slot && (
-        <PartyFields
-          slot={slot}
-          people={{ value: people, onChange: setPeople }}
-          payment={{ value: paymentMethod, onChange: setPayment }}
-        />
+    <Loaded read={withSlots}>
+      {(offered) => (
+        <SlotChoice
+          chosenRef={reveal}
+          tour={offered}
+          firstDay={firstDay}
+          value={slot}
+          onChange={({ id }) => setSlotId(id)}
+        >
+          {slot && (
+            <PartyFields
+              slot={slot}
+              people={{ value: people, onChange: setPeople }}
+              payment={{ value: paymentMethod, onChange: setPayment }}
+            />
+          )}
+        </SlotChoice>
       )}
-    </SlotChoice>
+    </Loaded>
   );
   const footer = (
     <Stack gap="sm">
@@ -100,7 +112,7 @@ function TourOnOffer({ tour, firstDay }: { tour: TourWithSlots; firstDay: FirstD
         </Fact>
       )}
       <ActionButton
-        label={common.confirm}
+        label={signIn ? text.signInToBook : common.confirm}
         blockedBy={!isRetry && obstacle}
         action={signIn ?? book}
       />
@@ -134,16 +146,21 @@ export function TourScreen({ route }: ScreenProps<'Tour'>): ReactNode {
   const [from, setFrom] = useState<string>();
   // Bookings are not announced to everyone, so the seats left are read again while they are in view.
   const refetchInterval = useIsFocused() ? 2 * POLL_INTERVAL : undefined;
-  const tour = useRead(
+  const read = useRead(
     'tours.get',
     { id: route.params.id, from },
     { smooth: true, refetchInterval },
   );
-  if (tour.data)
-    return <TourOnOffer tour={tour.data} firstDay={{ value: from, onChange: setFrom }} />;
+  // The list has all but the slots, so the screen opens at once, and with no signal.
+  const listed = useListedTours({ enabled: false }).data?.find(({ id }) => id === route.params.id);
+  const tour = read.data ?? listed;
+  if (tour)
+    return (
+      <TourOnOffer tour={tour} withSlots={read} firstDay={{ value: from, onChange: setFrom }} />
+    );
   return (
     <Screen title={text.tour}>
-      <Loaded read={tour} skeleton={<Skeleton rows={3} height={200} />} />
+      <Loaded read={read} skeleton={<Skeleton rows={3} height={200} />} />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
-import { formatAsUsd, formatXcd } from '@island-ride/core/money';
+import { formatInBoth } from '@island-ride/core/money';
 import { type Island, ISLANDS } from '@island-ride/core/places';
-import { MINUTE } from '@island-ride/core/time';
+import { islandDay, MINUTE } from '@island-ride/core/time';
 import type { ListedTour } from '@island-ride/core/tours';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { usePages } from '../../../api';
+import { useNow } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import {
@@ -23,15 +23,19 @@ import { Photo } from '../../photos';
 import { TOUR_PHOTO } from '../looks';
 import { formatDuration, toursText } from '../text';
 import { TourHeading } from './TourHeading';
+import { useListedTours } from './useListedTours';
 
 const NARROWEST_CARD = 380;
 
-function TourCard({ tour }: { tour: ListedTour }): ReactNode {
+function TourCard({ tour, today }: { tour: ListedTour; today: string }): ReactNode {
   const navigator = useNavigator();
   const text = useText(toursText);
   const dates = useDates();
-  const price = `${formatXcd(tour.pricePerPerson)} (${formatAsUsd(tour.pricePerPerson)}) ${text.perPerson}`;
-  const next = tour.nextStartsAt ? text.next(dates.dayAndTime(tour.nextStartsAt)) : text.noDates;
+  const price = `${formatInBoth(tour.pricePerPerson)} ${text.perPerson}`;
+  const start = tour.nextStartsAt;
+  const isToday = start !== null && islandDay(start) === today;
+  const anotherDay = start ? text.next(dates.dayAndTime(start)) : text.noDates;
+  const next = isToday ? text.nextToday(dates.time(start)) : anotherDay;
   return (
     <Touchable
       label={[tour.title, tour.island, formatDuration(tour.durationMin), next, price].join(', ')}
@@ -40,7 +44,7 @@ function TourCard({ tour }: { tour: ListedTour }): ReactNode {
     >
       <Photo {...TOUR_PHOTO} url={tour.photoUrl} rounded />
       <TourHeading tour={tour}>
-        <Text size="small" tone="muted">
+        <Text size="small" tone={isToday ? 'primary' : 'muted'} bold={isToday}>
           {next}
         </Text>
       </TourHeading>
@@ -51,12 +55,8 @@ function TourCard({ tour }: { tour: ListedTour }): ReactNode {
 export function ToursScreen(): ReactNode {
   const text = useText(toursText);
   const [island, setIsland] = useState<Island>();
-  const isFocused = useIsFocused();
-  const tours = usePages(
-    'tours.list',
-    { island },
-    { keep: true, enabled: isFocused, refetchInterval: 5 * MINUTE },
-  );
+  const tours = useListedTours({ island, enabled: useIsFocused() });
+  const today = islandDay(useNow(MINUTE));
   const room = useWindowDimensions().width / useFontScale();
   const islands = [
     { value: undefined, label: text.bothIslands },
@@ -88,7 +88,7 @@ export function ToursScreen(): ReactNode {
           />
         }
       >
-        {(tour) => <TourCard tour={tour} />}
+        {(tour) => <TourCard tour={tour} today={today} />}
       </PagedList>
     </Screen>
   );

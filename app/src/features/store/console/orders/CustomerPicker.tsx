@@ -13,6 +13,7 @@ import {
   SubmitButton,
   TextField,
   useForm,
+  useIsWide,
 } from '../../../../ui';
 import { Matches, MAX_MATCHES } from './Matches';
 import { ordersText } from './text';
@@ -37,7 +38,12 @@ function AccountSearch({ onChange }: Props): ReactNode {
   );
   return (
     <>
-      <SearchInput label={text.searchAccounts} value={search} onChange={setSearch} />
+      <SearchInput
+        autoFocus={useIsWide()}
+        label={text.searchAccounts}
+        value={search}
+        onChange={setSearch}
+      />
       <Matches read={read}>
         {({ id, fullName, phone, email }) => (
           <Row

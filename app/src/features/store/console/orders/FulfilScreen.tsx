@@ -1,17 +1,18 @@
 import { formatPhone } from '@island-ride/core/accounts';
 import { nextPaymentState } from '@island-ride/core/payments';
-import { nextOrderStatus, type Order, ORDER_WORDS, type OrderStep } from '@island-ride/core/store';
+import { nextOrderStatus, type Order, ORDER_WORDS } from '@island-ride/core/store';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useClient, useRead, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
 import type { ScreenProps } from '../../../../navigation';
-import { ActionButton, Avatar, Card, dial, IconButton, Loaded, Row, Screen } from '../../../../ui';
+import { Avatar, Card, dial, IconButton, Loaded, Row, Screen } from '../../../../ui';
 import { PaymentActions } from '../../../payments';
 import { FULFILMENT_ICONS } from '../../orders/FulfilmentFields';
 import { OrderProgress } from '../../orders/OrderProgress';
 import { OrderReceipt } from '../../orders/OrderReceipt';
 import { storeText } from '../../text';
+import { NextStep } from './NextStep';
 import { OrderActions } from './OrderActions';
 import { ordersText } from './text';
 
@@ -38,20 +39,6 @@ function CustomerCard({ order: { customer, fulfilment, address } }: { order: Ord
         detail={address ?? undefined}
       />
     </Card>
-  );
-}
-
-function NextStep({ order, step }: { order: Order; step: OrderStep }): ReactNode {
-  const text = useText(ordersText);
-  const { orders } = useClient().api.store.console;
-  const shown = useShown('store');
-  const endsUnpaid = step === 'completed' && order.paymentState === 'pending';
-  return (
-    <ActionButton
-      label={text.moves[step]}
-      confirm={endsUnpaid ? { ...text.unpaidQuestion, kind: 'primary' } : undefined}
-      action={() => shown(orders.move({ id: order.id, status: step }))}
-    />
   );
 }
 

@@ -28,7 +28,7 @@ import {
 } from '../../../../ui';
 import { FulfilmentFields, useMissingAddress } from '../../orders/FulfilmentFields';
 import { type EditableLine, LineEditor } from '../../orders/LineEditor';
-import { TotalsFacts } from '../../orders/OrderReceipt';
+import { TotalsFacts, TotalToPay } from '../../orders/OrderReceipt';
 import { CustomerPicker } from './CustomerPicker';
 import { ProductPicker } from './ProductPicker';
 import { ordersText } from './text';
@@ -106,11 +106,14 @@ export function OrderForm({ title, label, initial, order, save }: Props): ReactN
     (lines.length === 0 && text.itemsNeeded) ||
     missingAddress ||
     !today;
+  const footer = (
+    <>
+      {lines.length > 0 && fee && <TotalToPay total={totals.total} fulfilment={fulfilment.value} />}
+      <SubmitButton form={form} label={label} blockedBy={obstacle} action={submit} />
+    </>
+  );
   return (
-    <Screen
-      title={title}
-      footer={<SubmitButton form={form} label={label} blockedBy={obstacle} action={submit} />}
-    >
+    <Screen title={title} footer={footer}>
       <CustomerPicker {...customer} isFixed={order !== undefined} />
       <Section title={text.items}>
         {lines.length > 0 && <LineEditor lines={lines} onChange={setQuantity} />}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useRead } from '../../../../api';
 import { useText } from '../../../../i18n';
-import { Button, Dialog, Row, SearchInput, usePriceText } from '../../../../ui';
+import { Button, Dialog, Row, SearchInput, useIsWide, usePriceText } from '../../../../ui';
 import { Thumbnail } from '../../products/ProductPhoto';
 import { Matches, MAX_MATCHES } from './Matches';
 import { ordersText } from './text';
@@ -19,7 +19,12 @@ function ProductSearch({ onPick }: Props): ReactNode {
   const read = useRead('store.products.list', { search, limit: MAX_MATCHES }, { smooth: true });
   return (
     <>
-      <SearchInput label={text.searchProducts} value={search} onChange={setSearch} />
+      <SearchInput
+        autoFocus={useIsWide()}
+        label={text.searchProducts}
+        value={search}
+        onChange={setSearch}
+      />
       <Matches read={read}>
         {(product) => (
           <Row

@@ -77,7 +77,7 @@ export function ImportScreen(): ReactNode {
       if (isRefusal(error, 'IMPORT_OUTDATED', 'IMPORT_HAS_PROBLEMS')) await look(file);
       throw error;
     }
-    toast(text.imported);
+    toast.success(text.imported);
     navigator.goBack();
   }
 

@@ -17,6 +17,7 @@ import {
   Row,
   Screen,
   SearchInput,
+  Stack,
   Status,
   Table,
 } from '../../../../ui';
@@ -25,6 +26,8 @@ import { Thumbnail } from '../../products/ProductPhoto';
 import { StockStatus } from '../../products/StockStatus';
 import { storeText } from '../../text';
 import { productsText } from './text';
+
+const MIN_SEARCH_WIDTH = 280;
 
 function useColumns(): Column<Product>[] {
   const { fields, hidden } = useText(productsText);
@@ -81,19 +84,19 @@ export function ProductsScreen(): ReactNode {
           onPress: ({ id }) => navigator.navigate('ConsoleProduct', { id }),
         }}
         header={
-          <>
-            <SearchInput label={text.search} value={search} onChange={setSearch} />
-            <Inline wrap align="flex-end">
-              <Button
-                kind="secondary"
-                size="compact"
-                icon={Upload}
-                label={text.import}
-                onPress={() => navigator.navigate('ConsoleProductImport')}
-              />
-              <ExportButton download={() => api.store.console.products.export()} />
-            </Inline>
-          </>
+          <Inline wrap>
+            <Stack grow style={{ minWidth: MIN_SEARCH_WIDTH }}>
+              <SearchInput label={text.search} value={search} onChange={setSearch} />
+            </Stack>
+            <Button
+              kind="secondary"
+              size="compact"
+              icon={Upload}
+              label={text.import}
+              onPress={() => navigator.navigate('ConsoleProductImport')}
+            />
+            <ExportButton download={() => api.store.console.products.export()} />
+          </Inline>
         }
         empty={
           search ? (

@@ -18,7 +18,7 @@ export const productsText = translated({
     },
     priceInXcd: 'Price (EC$)',
     stockNow: (stock: number) => `Now ${stock} in stock`,
-    onSale: 'On sale',
+    onSale: 'For sale',
     onSaleHint: 'Switch off to hide it from the store.',
     hidden: 'Hidden',
     delete: 'Delete product',

@@ -71,7 +71,10 @@ export function NewSlotsScreen({ route }: ScreenProps<'ConsoleNewSlots'>): React
   const starts = seriesStarts(when, now);
   const button =
     starts instanceof Refusal
-      ? { label: text.addSlots, blockedBy: wordError(starts) }
+      ? {
+          label: text.addSlots,
+          blockedBy: when.weekdays.length === 0 ? text.weekdaysNeeded : wordError(starts),
+        }
       : { label: text.add(starts.length) };
 
   async function add({ capacity }: Series): Promise<void> {

@@ -39,6 +39,9 @@ export function SlotTable({ tourId, header }: { tourId?: string; header: ReactNo
     { id: tourId, search, from },
     { smooth: true },
   );
+  const nothing = search
+    ? { title: common.nothingFound }
+    : { title: text.noSlots, hint: text.noSlotsHint };
 
   const columns: Column<TitledSlot>[] = [
     { title: text.starts, share: 1.4, cell: (slot) => dayAndTime(slot.startsAt) },
@@ -64,10 +67,10 @@ export function SlotTable({ tourId, header }: { tourId?: string; header: ReactNo
             tourId ? undefined : { label: text.searchTours, value: search, onChange: setSearch }
           }
         >
-          <WhenPicker mode="date" label={words.fromDay} value={from} onChange={setFrom} />
+          <WhenPicker mode="date" label={text.slotsFrom} value={from} onChange={setFrom} />
         </Filters>
       }
-      empty={<EmptyState icon={CalendarDays} title={search ? common.nothingFound : text.noSlots} />}
+      empty={<EmptyState icon={CalendarDays} {...nothing} />}
     />
   );
 }
