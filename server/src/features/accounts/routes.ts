@@ -48,7 +48,7 @@ export function startAccounts(services: Services): Accounts {
       },
       places: {
         list: async ({ caller }) => wholeList(await listPlaces(db, caller.id)),
-        save: ({ caller, input }) => change(services, (tx) => savePlace(tx, caller.id, input)),
+        save: (call) => change(services, (tx) => savePlace(tx, call)),
         edit: ({ caller, input }) => change(services, (tx) => editPlace(tx, caller.id, input)),
         remove: ({ caller, input }) =>
           change(services, (tx) => removePlace(tx, caller.id, input.id)),

@@ -7,7 +7,9 @@ import {
 import { islandAt, placeRefusals } from '@island-ride/core/places';
 import type { Change } from '../../change';
 import { type Db, notFound } from '../../db';
+import type { Call } from '../../http';
 import { changed } from '../../realtime';
+import { once } from './idempotency';
 import { lockUser } from './users';
 
 const FIELDS = ['id', 'label', 'lat', 'lon', 'address', 'note'] as const;
@@ -23,20 +25,25 @@ export function listPlaces(db: Db, userId: string): Promise<SavedPlace[]> {
 
 export async function savePlace(
   tx: Change,
-  userId: string,
-  place: NewSavedPlace,
+  { caller, attempt, input: place }: Call<NewSavedPlace>,
 ): Promise<SavedPlace> {
   if (!islandAt(place)) throw placeRefusals.OFF_ISLAND();
-  await lockUser(tx, userId);
-  if ((await listPlaces(tx.db, userId)).length >= MAX_SAVED_PLACES) {
-    throw accountRefusals.TOO_MANY_PLACES({ max: MAX_SAVED_PLACES });
-  }
-  tx.publish(`user:${userId}`, changed('accounts'));
+  await lockUser(tx, caller.id);
+  const savedId = await once(tx, attempt, async (id) => {
+    if ((await listPlaces(tx.db, caller.id)).length >= MAX_SAVED_PLACES) {
+      throw accountRefusals.TOO_MANY_PLACES({ max: MAX_SAVED_PLACES });
+    }
+    await tx.db
+      .insertInto('saved_places')
+      .values({ ...place, id, user_id: caller.id })
+      .execute();
+  });
+  tx.publish(`user:${caller.id}`, changed('accounts'));
   return tx.db
-    .insertInto('saved_places')
-    .values({ ...place, user_id: userId })
-    .returning(FIELDS)
-    .executeTakeFirstOrThrow();
+    .selectFrom('saved_places')
+    .select(FIELDS)
+    .where('id', '=', savedId)
+    .executeTakeFirstOrThrow(notFound);
 }
 
 export async function editPlace(

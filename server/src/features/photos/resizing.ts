@@ -1,4 +1,5 @@
 import { photoRefusals, type PhotoSize } from '@island-ride/core/photos';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 /** Above the 108 of the largest phone cameras whose files fit in an upload. */
@@ -8,6 +9,9 @@ const LONGEST_SIDE: Record<PhotoSize, number> = { small: 720, large: 1600 };
 /** sharp calls AVIF `heif`. */
 const FORMATS = ['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif'];
 const HEIC_BRAND = /^ftyphe[iv]/;
+
+/** sharp works on the four threads that also look up hosts, compress answers and write the log. */
+const inTurn = pLimit(2);
 
 function refuseUnreadable(): never {
   throw photoRefusals.NOT_A_PHOTO();
@@ -36,5 +40,8 @@ export async function resizePhoto(file: Blob): Promise<Record<PhotoSize, Buffer>
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw photoRefusals.PHOTO_TOO_LARGE({ limit: `${MAX_MEGAPIXELS} MP` });
   }
-  return { small: await shrink(original, 'small'), large: await shrink(original, 'large') };
+  return inTurn(async () => ({
+    small: await shrink(original, 'small'),
+    large: await shrink(original, 'large'),
+  }));
 }

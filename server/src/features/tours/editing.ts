@@ -33,17 +33,21 @@ async function columnsFor(tx: Change, tour: NewTour): Promise<Insertable<Tables[
   };
 }
 
-export async function createTour(tx: Change, operator: Caller, tour: NewTour): Promise<Tour> {
+export async function createTour(
+  tx: Change,
+  operator: Caller,
+  id: string,
+  tour: NewTour,
+): Promise<void> {
   const row = await tx.db
     .insertInto('tours')
-    .values(await columnsFor(tx, tour))
-    .returningAll()
+    .values({ id, ...(await columnsFor(tx, tour)) })
+    .returning('title')
     .executeTakeFirstOrThrow();
   await logChange(tx, operator, {
-    summary: { en: `Created the tour “${row.title}”`, es: `Creó la excursión «${row.title}»` },
+    summary: { en: `Created the tour “${row.title}”`, es: `Creó el tour «${row.title}»` },
   });
   tx.publish('everyone', changed('tours'));
-  return toTour(row);
 }
 
 export async function editTour(
@@ -71,7 +75,7 @@ export async function editTour(
     if (booked.length > 0) await hooks.onPlansChanged(tx, booked);
   }
   await logChange(tx, operator, {
-    summary: { en: `Edited the tour “${row.title}”`, es: `Editó la excursión «${row.title}»` },
+    summary: { en: `Edited the tour “${row.title}”`, es: `Editó el tour «${row.title}»` },
     changes: differences(before, edit),
   });
   tx.publish('everyone', changed('tours'));
@@ -101,8 +105,8 @@ export async function deleteTour(tx: Change, operator: Caller, id: string): Prom
   }
   await logChange(tx, operator, {
     summary: wasBooked
-      ? { en: `Retired the tour “${title}”`, es: `Retiró la excursión «${title}»` }
-      : { en: `Deleted the tour “${title}”`, es: `Eliminó la excursión «${title}»` },
+      ? { en: `Retired the tour “${title}”`, es: `Retiró el tour «${title}»` }
+      : { en: `Deleted the tour “${title}”`, es: `Eliminó el tour «${title}»` },
   });
   tx.publish('everyone', changed('tours'));
 }

@@ -22,7 +22,7 @@ const COLUMNS: ExportColumn<Guest>[] = [
   column('Payment', 'Pago', (guest, language) => wordPayment(guest, language)),
   column('Status', 'Estado', (guest, language) => TOUR_STATUS_WORDS[language][guest.status]),
   column('Checked in', 'Llegó', (guest) => guest.checkedIn),
-  column('Tour', 'Excursión', (guest) => guest.tour.title),
+  column('Tour', 'Tour', (guest) => guest.tour.title),
   column('Starts', 'Salida', (guest) => new Date(guest.startsAt)),
 ];
 

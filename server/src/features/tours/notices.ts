@@ -40,24 +40,24 @@ function cancellation(booking: TourBooking, language: Language, price: PriceText
 
 export const tourNotices = {
   confirmed: (booking: TourBooking): Notice =>
-    ticket(booking, { en: 'Your tour is booked', es: 'Tu excursión está reservada' }),
+    ticket(booking, { en: 'Your tour is booked', es: 'Tu tour está reservado' }),
 
   moved: (booking: TourBooking): Notice =>
-    ticket(booking, { en: 'Your tour has a new time', es: 'Tu excursión cambió de horario' }),
+    ticket(booking, { en: 'Your tour has a new time', es: 'Tu tour cambió de horario' }),
 
   relocated: (booking: TourBooking): Notice =>
     ticket(booking, {
       en: 'Your tour has a new meeting point',
-      es: 'Tu excursión cambió de punto de encuentro',
+      es: 'Tu tour cambió de punto de encuentro',
     }),
 
   reminder: (booking: TourBooking): Notice =>
-    ticket(booking, { en: 'Your tour is coming up', es: 'Tu excursión se acerca' }),
+    ticket(booking, { en: 'Your tour is coming up', es: 'Tu tour se acerca' }),
 
   cancelled: (booking: TourBooking): Notice =>
     notice(booking, (price) => ({
       en: { title: 'Your tour is cancelled', body: cancellation(booking, 'en', price) },
-      es: { title: 'Tu excursión se canceló', body: cancellation(booking, 'es', price) },
+      es: { title: 'Tu tour se canceló', body: cancellation(booking, 'es', price) },
     })),
 
   completed: (booking: TourBooking): Notice =>
@@ -69,7 +69,7 @@ export const tourNotices = {
           body: `${booking.tour.title}. Here is your receipt.`,
         },
         es: {
-          title: 'Tu excursión terminó',
+          title: 'Tu tour terminó',
           body: `${booking.tour.title}. Aquí tienes tu recibo.`,
         },
       },

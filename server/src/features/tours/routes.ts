@@ -4,6 +4,7 @@ import type { Guest } from '@island-ride/core/tours';
 import { type Change, change } from '../../change';
 import type { Handlers } from '../../http';
 import type { Services } from '../../services';
+import { once } from '../accounts';
 import { bookTour } from './booking';
 import { cancelBooking } from './cancelling';
 import { listTours, readTour, readTourOnOffer } from './catalogue';
@@ -42,7 +43,10 @@ export function startTours(services: Services, hooks: TourHooks): Handlers<Contr
     console: {
       list: ({ input }) => listTours(db, clock.now(), input),
       get: ({ input }) => readTour(db, input.id),
-      create: ({ caller, input }) => change(services, (tx) => createTour(tx, caller, input)),
+      create: ({ caller, attempt, input }) =>
+        change(services, async (tx) =>
+          readTour(tx.db, await once(tx, attempt, (id) => createTour(tx, caller, id, input))),
+        ),
       edit: ({ caller, input }) => change(services, (tx) => editTour(tx, hooks, caller, input)),
       delete: ({ caller, input }) => change(services, (tx) => deleteTour(tx, caller, input.id)),
     },
