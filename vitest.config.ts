@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer } from 'vitest/node';
 
 // Vitest needs this to print a failure, and Node 20 lacks it.
 Map.groupBy ??= (items, keyOf) =>
@@ -7,10 +8,21 @@ Map.groupBy ??= (items, keyOf) =>
     new Map(),
   );
 
+/** Vitest guesses a file's time from its size, and would leave these to finish alone at the end. */
+const SLOW = /\/(bundles|devEntry|breakage)\.test\.ts$/;
+
+class SlowestFirst extends BaseSequencer {
+  async sort(files) {
+    const isSlow = ({ moduleId }) => SLOW.test(moduleId);
+    return (await super.sort(files)).toSorted((a, b) => isSlow(b) - isSlow(a));
+  }
+}
+
 export default defineConfig({
   test: {
     // Each test runs a server with a pool of its own, and PostgreSQL allows 100 connections.
     maxWorkers: 3,
+    sequence: { sequencer: SlowestFirst },
     globalSetup: 'tests/support/databases.ts',
     projects: [
       {

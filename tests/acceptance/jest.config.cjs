@@ -22,5 +22,7 @@ module.exports = {
     pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
   ),
   testTimeout: 90_000,
-  maxWorkers: 2,
+  // Vitest runs beside this, and a second worker would compile every module a second time.
+  maxWorkers: 1,
+  workerIdleMemoryLimit: '1.5GB',
 };

@@ -5,6 +5,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React records a stack for every element that it makes, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // A real server answers when it is ready, so most updates come outside `act`, as they do on a phone.
