@@ -9,12 +9,14 @@ const FEW_PEOPLE = 200;
 const allOf = (tests: Condition[]): Condition => sql`(${sql.join(tests, sql` and `)})`;
 
 /** "(869) 465-2521" becomes one run of digits. Any other search is left as it is. */
-export function joinPhoneDigits(search: string): string {
-  return /^[\d\s()+.-]+$/.test(search) ? search.replace(/\D/g, '') : search;
+function joinPhoneDigits(search: string): string {
+  return /^(?=.*\d)[\d\s()+.-]+$/.test(search) ? search.replace(/\D/g, '') : search;
 }
 
-function wordsOf(search: string): string[] {
-  return joinPhoneDigits(search).split(/\s+/);
+/** Each word, as SQL's `plain_words` spells it: after a space, without case or accents. */
+function plainWordsOf(search: string): RawBuilder<string>[] {
+  const words = search.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [];
+  return words.map((word) => sql`plain_words(${word})`);
 }
 
 /** The counter that a reference stands for, typed as `R1042`, `#r 1042` or only `1042`. */
@@ -23,20 +25,27 @@ export function seqIn(search: string, letter: 'R' | 'S' | 'T'): number | null {
   return digits ? Number(digits) : null;
 }
 
-/** True where each word of the search starts one of `personWords`, made by `person_words` in SQL. */
-export function isPerson(personWords: RawBuilder<unknown>, search: string): Condition {
-  if (!/[\p{L}\p{N}]/u.test(search)) return sql`false`;
-  return allOf(
-    wordsOf(search).map((word) => sql`${personWords} like '%' || plain_words(${word}) || '%'`),
+/** True where each word of the search starts one of `words`, which `plain_words` made. */
+export function hasWords(words: RawBuilder<unknown>, search = ''): Condition {
+  const tests = plainWordsOf(search).map(
+    (word): Condition => sql`${words} like '%' || ${word} || '%'`,
   );
+  return tests.length > 0 ? allOf(tests) : sql.lit(search === '');
+}
+
+/** The same for what `person_words` made, which holds a phone number. */
+export function isPerson(personWords: RawBuilder<unknown>, search: string): Condition {
+  return hasWords(personWords, joinPhoneDigits(search));
 }
 
 /** A query for the ids of the users for whom `isPerson` holds. */
 function peopleNamed(search: string): RawBuilder<unknown> {
-  const bearers = joinPhoneDigits(search)
-    .match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu)
-    ?.map((word) => sql`select user_id from user_words where word ^@ trim(plain_words(${word}))`);
-  return bearers ? sql.join(bearers, sql` intersect `) : sql`select null::uuid where false`;
+  const bearers = plainWordsOf(joinPhoneDigits(search)).map(
+    (word) => sql`select user_id from user_words where word ^@ trim(${word})`,
+  );
+  return bearers.length > 0
+    ? sql.join(bearers, sql` intersect `)
+    : sql`select null::uuid where false`;
 }
 
 async function firstPeopleNamed(db: Db, search: string, count: number): Promise<string[]> {
@@ -81,7 +90,7 @@ export async function concerns(
     const inText = await Promise.all(words.split(/\s+/).map(async (word) => hasWord(word)));
     return sql`(${allOf(inText)} or ${await pointsToPerson(db, people, words)})`;
   }
-  const words = wordsOf(search);
+  const words = joinPhoneDigits(search).split(/\s+/);
   // Somebody's full name is kept whole, since it is far rarer than any of its words.
   if (words.length === 1 || (await firstPeopleNamed(db, search, 1)).length > 0) return test(search);
   return allOf(await Promise.all(words.map(test)));

@@ -15,6 +15,7 @@ import desk from './014-desk';
 import duty from './015-duty';
 import userWords from './018-user-words';
 import rideDays from './019-ride-days';
+import productWords from './020-product-words';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -35,4 +36,5 @@ export const MIGRATIONS: Record<string, string> = {
   '015-duty': duty,
   '018-user-words': userWords,
   '019-ride-days': rideDays,
+  '020-product-words': productWords,
 };

@@ -22,7 +22,6 @@ interface ProductsTable {
   photo_id: string | null;
   active: boolean;
   retired: Generated<boolean>;
-  search_words: string;
 }
 
 interface OrdersTable {

@@ -14,7 +14,7 @@ import {
   totalsOf,
 } from '@island-ride/core/store';
 import { iso } from '@island-ride/core/time';
-import type { InsertObject } from 'kysely';
+import { type InsertObject, sql } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
 import type { Caller } from '../../../caller';
 import type { Change } from '../../../change';
@@ -24,7 +24,6 @@ import { logChange } from '../../audit';
 import { readFareConfig } from '../../fares';
 import { notify } from '../../notifications';
 import { exchangeStock } from '../products/stock';
-import { searchWords } from '../searchWords';
 import { orderDeeds } from './deeds';
 import { orderNotices } from './notices';
 import { consoleOrders, customer, lockOrder, toOrder } from './reading';
@@ -52,7 +51,7 @@ async function agreeTerms(tx: Change, request: Request, before?: Order): Promise
   const { deliveryFee, total } = totalsOf(lines, fulfilment, fee);
   if (request.total && request.total !== total) throw refusals.PRICE_CHANGED({ price: total });
 
-  const waysToDial = [phone, phone.slice(-10), phone.slice(-7)];
+  const goods = lines.map(({ name }) => name);
   return {
     lines: json(lines),
     delivery_fee_cents: toCents(deliveryFee),
@@ -60,7 +59,7 @@ async function agreeTerms(tx: Change, request: Request, before?: Order): Promise
     fulfilment,
     address,
     payment_method: request.paymentMethod,
-    search_words: searchWords(fullName, ...waysToDial, address, ...lines.map(({ name }) => name)),
+    search_words: sql`person_words(${fullName}, ${phone}) || plain_words(${[address, ...goods].join(' ')})`,
   };
 }
 

@@ -5,8 +5,7 @@ import { iso } from '@island-ride/core/time';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Caller } from '../../../caller';
 import { type Db, newestFirst, notFound, type Tables } from '../../../db';
-import { joinPhoneDigits, seqIn } from '../../../searching';
-import { matches } from '../searchWords';
+import { isPerson, seqIn } from '../../../searching';
 import type { OrderRow } from '../tables';
 
 type OrderWithCustomer = OrderRow & Pick<Order, 'customer'>;
@@ -53,7 +52,7 @@ export function ordersVisibleTo(db: Db, reader: Caller): OrderQuery {
 export function consoleOrders(db: Db, { only, search = '' }: OrderFilter = {}): OrderQuery {
   const listed = everyOrder(db).where('in_console', '=', true);
   const orders = only ? listed.where(only, '=', true) : listed;
-  const hasWords = matches(joinPhoneDigits(search));
+  const hasWords = isPerson(sql`search_words`, search);
   const seq = seqIn(search, 'S');
   if (seq === null) return orders.where(hasWords);
   if (/s/i.test(search)) return orders.where('seq', '=', seq);

@@ -12,7 +12,6 @@ import { notFound } from '../../../db';
 import { changed } from '../../../realtime';
 import { differences, logChange } from '../../audit';
 import { photoIdFor } from '../../photos';
-import { searchWords } from '../searchWords';
 import type { ProductRow } from '../tables';
 import { catalogue, readProduct } from './reading';
 
@@ -20,15 +19,7 @@ type Details = Omit<ProductRow, 'id' | 'seq' | 'sold' | 'photo_id' | 'retired'>;
 
 export function detailsOf(product: NewProduct): Details {
   const { name, category, description = '', price, stock, active = true } = product;
-  return {
-    name,
-    category,
-    description,
-    price_cents: toCents(price),
-    stock,
-    active,
-    search_words: searchWords(name, category),
-  };
+  return { name, category, description, price_cents: toCents(price), stock, active };
 }
 
 /** "pantry" joins the "Pantry" that other products are in, and does not become a second filter. */

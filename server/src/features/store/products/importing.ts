@@ -44,13 +44,12 @@ async function saveAll(tx: Change, work: PlannedRow[]): Promise<void> {
   // The store lists the newest first, so the file's first row is added last.
   const rows = work.map(({ id, product }) => ({ id, ...detailsOf(product) })).reverse();
   await sql`
-    insert into products (id, name, category, description, price_cents, stock, active, search_words)
-    select coalesce(id, gen_random_uuid()), name, category, description, price_cents, stock, active,
-      search_words
+    insert into products (id, name, category, description, price_cents, stock, active)
+    select coalesce(id, gen_random_uuid()), name, category, description, price_cents, stock, active
     from jsonb_populate_recordset(null::products, ${json(rows)})
     on conflict (id) do update set name = excluded.name, category = excluded.category,
       description = excluded.description, price_cents = excluded.price_cents,
-      stock = excluded.stock, active = excluded.active, search_words = excluded.search_words
+      stock = excluded.stock, active = excluded.active
   `.execute(tx.db);
 }
 

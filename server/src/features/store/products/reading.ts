@@ -3,8 +3,8 @@ import type { Page } from '@island-ride/core/protocol';
 import type { Product, ProductSearch } from '@island-ride/core/store';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { type Db, newestFirst, notFound, type Tables } from '../../../db';
+import { hasWords } from '../../../searching';
 import { photoUrlOf } from '../../photos';
-import { matches } from '../searchWords';
 import type { ProductRow } from '../tables';
 
 const MAX_LISTED_CATEGORIES = 50;
@@ -43,7 +43,7 @@ export function listProducts(
   { search, category, ...page }: ProductSearch,
 ): Promise<Page<Product>> {
   const shelf = category ? products.where('category', '=', category) : products;
-  return newestFirst(shelf.where(matches(search)), 'seq', page, toProduct);
+  return newestFirst(shelf.where(hasWords(sql`search_words`, search)), 'seq', page, toProduct);
 }
 
 export async function readProduct(products: ProductQuery, id: string): Promise<Product> {
