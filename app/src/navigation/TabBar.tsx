@@ -2,8 +2,19 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUser } from '../api';
-import { useText } from '../i18n';
-import { CountBadge, Icon, Logo, makeStyles, radius, space, Text, Touchable } from '../ui';
+import { useLanguage, useText } from '../i18n';
+import {
+  CountBadge,
+  Icon,
+  Logo,
+  makeStyles,
+  radius,
+  scaleToFit,
+  space,
+  Text,
+  Touchable,
+  typeScale,
+} from '../ui';
 import type { Tab, TabName } from './feature';
 import { TABS } from './features';
 import { navigationText } from './text';
@@ -15,20 +26,31 @@ interface Props {
   isRail?: boolean;
 }
 
-const NARROWEST_PHONE = 320;
+interface LabelSize {
+  size: 'caption' | 'fine';
+  maxFontSizeMultiplier?: number;
+}
 
-const always = (): boolean => true;
 const none = (): number => 0;
 
-function TabButton({ tab, current, onOpen, isRail }: Props & { tab: Tab }): ReactNode {
-  const { useIsShown = always, useBadge = none } = tab;
+/** In a bar the labels share one line, so they grow only until they fill it. */
+function sizeInBar(labels: string[], width: number): LabelSize {
+  const room = width - labels.length * space.sm;
+  const most = scaleToFit(labels.join(''), typeScale.caption.fontSize, room);
+  return { size: most < 1 ? 'fine' : 'caption', maxFontSizeMultiplier: Math.max(1, most) };
+}
+
+function TabButton({
+  tab,
+  labelSize,
+  current,
+  onOpen,
+  isRail,
+}: Props & { tab: Tab; labelSize: LabelSize }): ReactNode {
+  const { useBadge = none } = tab;
   const styles = useStyles();
   const label = useText(tab.label);
-  const isShown = useIsShown(useUser());
   const count = useBadge();
-  const room = useWindowDimensions().width / NARROWEST_PHONE;
-  if (!isShown) return null;
-
   const isCurrent = tab.name === current;
   const tone = isCurrent ? 'primary' : 'muted';
   return (
@@ -36,6 +58,9 @@ function TabButton({ tab, current, onOpen, isRail }: Props & { tab: Tab }): Reac
       role="tab"
       label={count > 0 ? `${count} ${label}` : label}
       aria-selected={isCurrent}
+      // At the largest text sizes, iOS shows a tab that is held in the middle of the screen.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={() => onOpen(tab.name)}
       style={[styles.tab, !isRail && styles.shared]}
     >
@@ -43,15 +68,7 @@ function TabButton({ tab, current, onOpen, isRail }: Props & { tab: Tab }): Reac
         <Icon glyph={tab.icon} tone={tone} />
         <CountBadge count={count} />
       </View>
-      {/* Six labels share a phone's width, so they grow less than body text, as the system's do. */}
-      <Text
-        size="caption"
-        tone={tone}
-        bold={isCurrent}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={Math.max(1, Math.min(1.3, room))}
-      >
+      <Text {...labelSize} tone={tone} bold={isCurrent} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>
@@ -62,6 +79,13 @@ export function TabBar(props: Props): ReactNode {
   const styles = useStyles();
   const text = useText(navigationText);
   const { top, bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const language = useLanguage();
+  const user = useUser();
+  // The list never changes, so its hooks run in the same order every time.
+  const tabs = TABS.filter((tab) => tab.useIsShown?.(user) ?? true);
+  const labels = tabs.map(({ label }) => label[language]);
+  const labelSize: LabelSize = props.isRail ? { size: 'caption' } : sizeInBar(labels, width);
   return (
     <View
       role="navigation"
@@ -74,8 +98,8 @@ export function TabBar(props: Props): ReactNode {
     >
       {props.isRail && <Logo size={48} />}
       <View role="tablist" style={props.isRail ? styles.column : styles.row}>
-        {TABS.map((tab) => (
-          <TabButton key={tab.name} tab={tab} {...props} />
+        {tabs.map((tab) => (
+          <TabButton key={tab.name} tab={tab} labelSize={labelSize} {...props} />
         ))}
       </View>
     </View>

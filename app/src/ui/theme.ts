@@ -48,11 +48,14 @@ export type Ink = Tone | 'text' | 'onPrimary';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
 export const radius = { sm: 12, md: 16, lg: 24, round: 999 };
 export const height = { touch: 48, button: 56, row: 64, header: 72 };
+export const PANEL_WIDTH = 375;
 
 /** For the few things that a browser draws outside react-native-web, which uses the same faces. */
 export const WEB_FONT = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
 export const typeScale = {
+  /** Only for a map's small print, and for tabs that have no room for captions. */
+  fine: { fontSize: 12, lineHeight: 19 },
   caption: { fontSize: 14, lineHeight: 19 },
   small: { fontSize: 16, lineHeight: 22 },
   body: { fontSize: 18, lineHeight: 25 },

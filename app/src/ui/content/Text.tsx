@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { useEnlargement } from '../display';
-import { type Ink, makeStyles, typeScale } from '../theme';
-
-/** What is large already grows less, as in the systems' own apps, so that a word still fits a line. */
-const MOST: Partial<Record<keyof typeof typeScale, number>> = { title: 1.6, display: 1.5 };
+import { Text as NativeText, type TextProps, useWindowDimensions } from 'react-native';
+import { useEnlargement, useFontScale } from '../display';
+import { type Ink, makeStyles, PANEL_WIDTH, space, typeScale } from '../theme';
+import { scaleToFit } from './scaleToFit';
 
 export interface Props extends TextProps {
   size?: keyof typeof typeScale;
@@ -15,7 +13,7 @@ export interface Props extends TextProps {
   heading?: 1 | 2;
 }
 
-export function Text({
+function Words({
   size = 'body',
   tone = 'text',
   bold,
@@ -25,14 +23,13 @@ export function Text({
   ...props
 }: Props): ReactNode {
   const styles = useStyles();
-  const most = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? MOST[size]);
+  const most = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
   const scale = Math.min(useEnlargement(), most ?? Infinity);
   const { fontSize, lineHeight } = typeScale[size];
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
-      maxFontSizeMultiplier={most}
       style={[
         styles.shrinking,
         styles[tone],
@@ -44,6 +41,24 @@ export function Text({
       ]}
     />
   );
+}
+
+/** A title or a fare grows until its longest word fills a line, and always keeps up with the body. */
+function Headline(props: Props & { size: 'title' | 'display' }): ReactNode {
+  const { fontSize } = typeScale[props.size];
+  const line = Math.min(useWindowDimensions().width, PANEL_WIDTH) - 2 * space.xxl;
+  const words = [props.children]
+    .flat()
+    .flatMap((part) => (typeof part === 'string' ? part.split(' ') : []));
+  const fitting = Math.min(...words.map((word) => scaleToFit(word, fontSize, line)));
+  const likeBody = (typeScale.body.fontSize * useFontScale()) / fontSize;
+  const most = Math.max(1, fitting, likeBody);
+  return <Words maxFontSizeMultiplier={Number.isFinite(most) ? most : undefined} {...props} />;
+}
+
+export function Text({ size, ...props }: Props): ReactNode {
+  if (size === 'title' || size === 'display') return <Headline size={size} {...props} />;
+  return <Words size={size} {...props} />;
 }
 
 const useStyles = makeStyles((colors) => ({

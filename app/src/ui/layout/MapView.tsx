@@ -16,6 +16,8 @@ import { makeStyles, radius, space } from '../theme';
 const DATA_CREDIT = '© OpenStreetMap contributors';
 const BUILT_IN = { styleUrl: null, hasStreets: false };
 const NO_INSET = { top: 0, right: 0, bottom: 0, left: 0 };
+/** Any larger, and the small print would cover the strip of map that large text leaves. */
+const MOST_GROWTH = 1.3;
 
 const mapText = translated({
   en: { recentre: 'Recentre the map', zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
@@ -33,7 +35,7 @@ function AreaName({ name, ring }: MapArea): ReactNode {
   return (
     <Marker point={{ lat, lon }}>
       <View aria-hidden style={styles.tag}>
-        <Text bold numberOfLines={1} style={styles.smallPrint}>
+        <Text size="fine" bold numberOfLines={1} maxFontSizeMultiplier={MOST_GROWTH}>
           {name}
         </Text>
       </View>
@@ -88,8 +90,8 @@ export const MapView = observer(function MapView({
         {content.children}
       </map.View>
       <View style={[styles.foot, { bottom: inset.bottom, left: inset.left, right: inset.right }]}>
-        <View style={styles.tag}>
-          <Text tone="muted" maxFontSizeMultiplier={1.3} style={styles.smallPrint}>
+        <View role="note" style={styles.tag}>
+          <Text size="fine" tone="muted" maxFontSizeMultiplier={MOST_GROWTH}>
             {credit || DATA_CREDIT}
           </Text>
         </View>
@@ -132,5 +134,4 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
-  smallPrint: { fontSize: 11, lineHeight: 18 },
 }));

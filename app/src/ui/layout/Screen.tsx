@@ -1,6 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import { Text } from '../content/Text';
+import { useIsLargeText } from '../content/useIsLargeText';
 import { height, makeStyles, space } from '../theme';
 import { BackButton, Banners, Page, TabActionsContext, useScreenInsets } from './chrome';
 import { HintedScroll } from './HintedScroll';
@@ -32,20 +33,39 @@ export function Screen({
   const { top, bottom } = useScreenInsets();
   const isLaptop = useIsWide();
   const column = [styles.column, wide && styles.wide];
+  const tabActions = use(TabActionsContext);
+  // Large text would leave little room under a pinned title and banners, so they scroll away.
+  const isLargeText = useIsLargeText();
+  const isTitleBelow = isLargeText && !isLaptop && !tabActions;
+  const scrollsAway = isLargeText && scroll;
+
+  const heading = (
+    <Text
+      size="title"
+      heading={1}
+      style={!isTitleBelow && (isLargeText ? styles.whole : styles.fill)}
+    >
+      {title}
+    </Text>
+  );
+  const lead = (
+    <>
+      {isTitleBelow && heading}
+      <Banners />
+    </>
+  );
   return (
     <Page title={title} style={{ paddingTop: top, paddingBottom: footer ? 0 : bottom }}>
       <View style={[column, styles.header]}>
         <Inline gap="md" style={styles.titleRow}>
           <BackButton />
-          <Text size="title" heading={1} style={styles.fill}>
-            {title}
-          </Text>
-          <Inline>
+          {!isTitleBelow && heading}
+          <Inline style={styles.end}>
             {actions}
-            {use(TabActionsContext)}
+            {tabActions}
           </Inline>
         </Inline>
-        <Banners />
+        {!scrollsAway && lead}
       </View>
       {scroll ? (
         <HintedScroll
@@ -53,6 +73,7 @@ export function Screen({
           ground="background"
           contentContainerStyle={[column, styles.content]}
         >
+          {scrollsAway && lead}
           {children}
         </HintedScroll>
       ) : (
@@ -73,7 +94,9 @@ const useStyles = makeStyles((colors) => ({
   column: { width: '100%', maxWidth: 680, alignSelf: 'center', paddingHorizontal: space.lg },
   wide: { maxWidth: 1200 },
   header: { paddingVertical: space.md, gap: space.sm },
-  titleRow: { minHeight: height.touch },
+  titleRow: { minHeight: height.touch, flexWrap: 'wrap-reverse' },
+  whole: { flexGrow: 1 },
+  end: { marginLeft: 'auto' },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.xl, paddingTop: space.xs, paddingBottom: space.xl },
   footer: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
