@@ -1,4 +1,4 @@
-import { toPosition } from '@island-ride/core/places';
+import { type Point, toPosition } from '@island-ride/core/places';
 import {
   Camera,
   type CameraRef,
@@ -17,6 +17,7 @@ import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useSta
 import { Platform } from 'react-native';
 import type { MapKit, MapMarkerProps, MapViewProps } from '../../ports';
 import { space } from '../../ui';
+import { PinsContext, usePinRoom } from './pins';
 import { ICONS } from './style/icons';
 import { middleOf, MOVE_DURATION, useFrame, ZOOMS } from './useFrame';
 import { useGlide } from './useGlide';
@@ -40,7 +41,8 @@ function isGesture({ userInteraction, animated }: ViewStateChangeEvent): boolean
 function PhoneMap({ serverUrl, ...props }: MapViewProps & { serverUrl: string }): ReactNode {
   const { label, inset, isInteractive, isFollowing, onPress, onDotPress, onPan } = props;
   const { style, onFailure } = useMapStyle(serverUrl, props);
-  const overlays = useOverlays(props);
+  const [pins, setPins] = useState<Point[]>([]);
+  const overlays = useOverlays(props, pins);
   const { bounds, padding } = useFrame(props);
   const [firstView] = useState({ bounds, padding });
   const [isReady, setReady] = useState(false);
@@ -121,12 +123,13 @@ function PhoneMap({ serverUrl, ...props }: MapViewProps & { serverUrl: string })
           ))}
         </GeoJSONSource>
       ))}
-      {props.children}
+      <PinsContext value={setPins}>{props.children}</PinsContext>
     </NativeMap>
   );
 }
 
 function Marker(props: MapMarkerProps): ReactNode {
+  usePinRoom(props);
   return (
     <NativeMarker lngLat={toPosition(useGlide(props))} anchor={props.anchor} pointerEvents="none">
       {props.children}

@@ -1,9 +1,10 @@
-import { type Line, toPosition } from '@island-ride/core/places';
+import { type Line, type Point, toPosition } from '@island-ride/core/places';
 import type { Feature, FeatureCollection } from 'geojson';
 import type {
   CircleLayerSpecification,
   FillLayerSpecification,
   LineLayerSpecification,
+  SymbolLayerSpecification,
 } from 'maplibre-gl';
 import { useMemo } from 'react';
 import type { MapArea, MapContent, MapDot } from '../../ports';
@@ -17,7 +18,12 @@ type Colors = ReturnType<typeof useColors>;
 export interface Overlay {
   id: string;
   data: FeatureCollection;
-  layers: (CircleLayerSpecification | FillLayerSpecification | LineLayerSpecification)[];
+  layers: (
+    | CircleLayerSpecification
+    | FillLayerSpecification
+    | LineLayerSpecification
+    | SymbolLayerSpecification
+  )[];
 }
 
 /** The id of both the dots' source and their layer. */
@@ -105,24 +111,56 @@ function dotsOverlay(colors: Colors, dots: MapDot[] = []): Overlay {
             'match',
             ['get', 'tone'],
             ...(['muted', colors.muted] as const),
-            ...(['warning', colors.warning] as const),
+            ...(['warning', colors.surface] as const),
             ...(['danger', colors.danger] as const),
             colors.primary,
           ],
-          'circle-stroke-color': colors.surface,
-          'circle-stroke-width': 2,
+          // A ring, since its brown is hard to tell from the red and the grey.
+          'circle-stroke-color': [
+            'match',
+            ['get', 'tone'],
+            'warning',
+            colors.warning,
+            colors.surface,
+          ],
+          'circle-stroke-width': 2.5,
         },
       },
     ],
   };
 }
 
+/** Pins are views above the map, so an unseen icon holds each one's room against the names. */
+function pinsOverlay(pins: Point[]): Overlay {
+  const source = 'overlay-pins';
+  return {
+    id: source,
+    data: collection(pins.map((pin) => spot(toPosition(pin), {}))),
+    layers: [
+      {
+        id: source,
+        source,
+        type: 'symbol',
+        layout: {
+          'icon-image': 'port',
+          'icon-size': 0.65,
+          'icon-anchor': 'bottom',
+          'icon-offset': [0, -20],
+          'icon-allow-overlap': true,
+        },
+        paint: { 'icon-opacity': 0 },
+      },
+    ],
+  };
+}
+
 /** Lowest first. Each is a new object only when what it shows has changed. */
-export function useOverlays({ areas, line, dots }: MapContent): Overlay[] {
+export function useOverlays({ areas, line, dots }: MapContent, pins: Point[]): Overlay[] {
   const colors = useColors();
   return [
     useMemo(() => areasOverlay(colors, areas), [colors, areas]),
     useMemo(() => lineOverlay(colors, line), [colors, line]),
     useMemo(() => dotsOverlay(colors, dots), [colors, dots]),
+    useMemo(() => pinsOverlay(pins), [pins]),
   ];
 }

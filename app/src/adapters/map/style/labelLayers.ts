@@ -60,7 +60,10 @@ export function labelLayers(palette: Palette): SymbolLayerSpecification[] {
     icons('hospital', 12, 12),
     icons('hotel', 11.5, 12),
     icons('beach', 10.5, 12),
-    names('village', [10.5], 'label', { 'text-size': byZoom({ 11: 12, 15: 16 }) }),
+    names('village', [10.5], 'label', {
+      'text-size': byZoom({ 11: 12, 15: 16 }),
+      'text-variable-anchor-offset': ['center', [0, 0], 'top', [0, 0.4]],
+    }),
     icons('port', 10, 12),
     icons('airport', 9, 12),
     names('island', [0, 10.5], 'quietLabel', {
@@ -73,9 +76,14 @@ export function labelLayers(palette: Palette): SymbolLayerSpecification[] {
       'text-font': FONTS.bold,
       'text-size': byZoom({ 9: 11, 14: 18 }),
       'text-padding': 1,
-      // Above the spot, which leaves room for the icon of the town's port.
-      'text-anchor': 'bottom',
-      'text-offset': ['step', ['zoom'], ['literal', [0, 0.6]], 12, ['literal', [0, -0.7]]],
+      // Close up it stands above the spot, clear of the port's icon. It steps aside for a pin.
+      'text-variable-anchor-offset': [
+        'step',
+        ['zoom'],
+        ['literal', ['center', [0, 0], 'top', [0, 0.6]]],
+        12,
+        ['literal', ['bottom', [0, -0.7], 'right', [-1.2, -1.2]]],
+      ],
     }),
   ];
 }

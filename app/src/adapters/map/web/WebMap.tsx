@@ -1,3 +1,4 @@
+import type { Point } from '@island-ride/core/places';
 import type { Map as GlMap, MapMouseEvent, PointLike } from 'maplibre-gl';
 import {
   type ReactNode,
@@ -8,6 +9,7 @@ import {
   useState,
 } from 'react';
 import type { MapViewProps } from '../../../ports';
+import { PinsContext } from '../pins';
 import { middleOf, MOVE_DURATION, useFrame } from '../useFrame';
 import { useMapStyle } from '../useMapStyle';
 import { DOTS, useOverlays } from '../useOverlays';
@@ -39,7 +41,8 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
   const [drawnStyle, setDrawnStyle] = useState<typeof style>();
   const isDrawn = drawnStyle === style;
   const [hasKeyboard, setHasKeyboard] = useState(false);
-  const overlays = useOverlays(props);
+  const [pins, setPins] = useState<Point[]>([]);
+  const overlays = useOverlays(props, pins);
   const frame = useFrame(props);
   const [x, y] = middleOf(props);
 
@@ -114,7 +117,9 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
       />
       {loadedStyle === style &&
         overlays.map((overlay) => <WebOverlay key={overlay.id} {...overlay} />)}
-      <MarkerContext value={WebMarker}>{props.children}</MarkerContext>
+      <MarkerContext value={WebMarker}>
+        <PinsContext value={setPins}>{props.children}</PinsContext>
+      </MarkerContext>
       {hasKeyboard && onPress && <KeyboardSight at={[x, y]} />}
     </MapContext>
   );

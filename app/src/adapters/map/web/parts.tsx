@@ -3,6 +3,7 @@ import { type GeoJSONSource, type Map as GlMap, Marker } from 'maplibre-gl';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import type { MapMarkerProps } from '../../../ports';
+import { usePinRoom } from '../pins';
 import { useGlide } from '../useGlide';
 import type { Overlay } from '../useOverlays';
 
@@ -11,6 +12,7 @@ export const MapContext = createContext<GlMap | null>(null);
 export function WebMarker(props: MapMarkerProps): ReactNode {
   const map = use(MapContext);
   const { lat, lon } = useGlide(props);
+  usePinRoom(props);
   const [marker] = useState(() => {
     const element = document.createElement('div');
     element.style.pointerEvents = 'none';
