@@ -3,12 +3,12 @@ import { useIsFocused } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
-import { type ReactNode, Suspense } from 'react';
+import { type ReactNode, Suspense, use } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useClient } from '../api';
 import { ProfileSetupScreen, SignInScreen } from '../features/accounts';
 import { commonText, useText } from '../i18n';
-import { Button, EmptyState, Screen, Skeleton } from '../ui';
+import { Button, EmptyState, Screen, Skeleton, TabActionsContext } from '../ui';
 import { type Audience, forgetFailedLoads } from './feature';
 import { navigationText } from './text';
 import { useNavigator } from './useNavigator';
@@ -44,12 +44,19 @@ export const Gate = observer(function Gate({
 }): ReactNode {
   const { user, isLookingAround } = useClient().session;
   const isFocused = useIsFocused();
+  const isTab = use(TabActionsContext) !== null;
   const text = useText(navigationText);
   const common = useText(commonText);
 
   if (audience !== 'public' && !(audience === 'visitor' && isLookingAround)) {
-    if (!user) return isFocused && <SignInScreen />;
-    if (!hasProfile(user)) return isFocused && <ProfileSetupScreen user={user} />;
+    if (!user || !hasProfile(user)) {
+      // In a tab it is still that tab's page, but without buttons that would only lead back to it.
+      return (
+        <TabActionsContext value={isTab ? <></> : null}>
+          {isFocused && (user ? <ProfileSetupScreen user={user} /> : <SignInScreen />)}
+        </TabActionsContext>
+      );
+    }
     if (audience === 'operator' && user.role !== 'operator') {
       return (
         <Screen title={common.couldNotLoad}>

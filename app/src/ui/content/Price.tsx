@@ -16,9 +16,14 @@ interface Props extends Pick<TextProps, 'size' | 'tone' | 'bold'> {
   inBoth?: boolean;
 }
 
+/** Someone with no account has no setting, and is most likely off a ship. */
+function useWantsUsd(): boolean {
+  return useUser()?.showUsd ?? true;
+}
+
 /** Every amount on screen goes through this or `usePriceText`, which add US$ for those who want it. */
 export function Price({ amount, inBoth = false, ...look }: Props): ReactNode {
-  const showUsd = useUser()?.showUsd === true || inBoth;
+  const showUsd = useWantsUsd() || inBoth;
   return (
     <Inline wrap align="baseline" style={{ rowGap: 0, flexShrink: 1 }}>
       <Text {...look} style={{ fontVariant: ['tabular-nums'] }}>
@@ -35,5 +40,5 @@ export function Price({ amount, inBoth = false, ...look }: Props): ReactNode {
 
 /** For an amount inside a sentence or a label. */
 export function usePriceText(): PriceText {
-  return useUser()?.showUsd ? formatInBoth : formatXcd;
+  return useWantsUsd() ? formatInBoth : formatXcd;
 }
