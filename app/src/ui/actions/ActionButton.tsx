@@ -37,7 +37,9 @@ export const ActionButton = observer(function ActionButton({
   const { isOnline } = useClient().connectivity;
   const { run, isPending, error } = useAction(action);
   const [isAsking, setAsking] = useState(false);
-  const obstacle = isOnline || worksOffline ? blockedBy : text.needsConnection;
+  // A small button shares its line with others, and leaves the explaining to the offline banner.
+  const noSignal = button.size === 'compact' || text.needsConnection;
+  const obstacle = isOnline || worksOffline ? blockedBy : noSignal;
 
   const isShown = useRef(false);
   useEffect(() => {

@@ -9,7 +9,7 @@ import { useForm } from './useForm';
 interface Props extends Omit<ButtonProps, 'onPress'> {
   schema: Record<'inferIn' | 'infer', { reason?: string }>;
   question: Question;
-  field: { label: string; hint?: string; autoFocus?: boolean };
+  field: { label: string; hint?: string; autoFocus?: boolean; multiline?: boolean };
   action: (reason: string) => Promise<unknown>;
 }
 

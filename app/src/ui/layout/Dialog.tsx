@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
@@ -6,43 +7,52 @@ import { commonText, useText } from '../../i18n';
 import { Button, type ButtonProps } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../content/Text';
+import { IsPartContext } from '../states/IsPartContext';
 import { makeStyles, radius, space } from '../theme';
+import { AboveAll } from './AboveAll';
 import { HintedScroll } from './HintedScroll';
 import { Inline, Stack } from './Stack';
 import { useIsWide } from './useIsWide';
 
-/** Open for as long as it is rendered. On a phone it is a sheet, within reach of the thumb. */
+/** Open while it is rendered and its screen is in front. On a phone it is a sheet, by the thumb. */
 export function Dialog({
   title,
   onClose,
+  urgent,
   children,
 }: {
   title: string;
   onClose: () => void;
+  /** For what arrives by itself, and must show over any dialog that is open. */
+  urgent?: boolean;
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
   const text = useText(commonText);
+  if (!useIsFocused()) return null;
+
+  const sheet = (
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + space.xl }]}>
+      <View style={[styles.dialog, isWide ? styles.centred : { paddingBottom: bottom }]}>
+        <HintedScroll contentContainerStyle={styles.content}>
+          <Inline spread>
+            <Text size="title" heading={2}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={text.close} onPress={onClose} />
+          </Inline>
+          <IsPartContext value>{children}</IsPartContext>
+        </HintedScroll>
+      </View>
+    </KeyboardAvoidingView>
+  );
+  if (urgent && AboveAll)
+    return <AboveAll unstable_accessibilityContainerViewIsModal>{sheet}</AboveAll>;
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: top + space.xl }]}
-      >
-        <View style={[styles.dialog, isWide ? styles.centred : { paddingBottom: bottom }]}>
-          <HintedScroll contentContainerStyle={styles.content}>
-            <Inline spread>
-              <Text size="title" heading={2}>
-                {title}
-              </Text>
-              <IconButton icon={X} label={text.close} onPress={onClose} />
-            </Inline>
-            {children}
-          </HintedScroll>
-        </View>
-      </KeyboardAvoidingView>
+      {sheet}
     </Modal>
   );
 }

@@ -3,15 +3,15 @@ import { View } from 'react-native';
 import type { MapContent } from '../../ports';
 import { Text } from '../content/Text';
 import { useIsLargeText } from '../content/useIsLargeText';
+import { IsPartContext } from '../states/IsPartContext';
 import { useAnnouncement } from '../states/useAnnouncement';
-import { height, makeStyles, radius, space } from '../theme';
+import { height, makeStyles, PANEL_WIDTH, radius, space } from '../theme';
 import { BackButton, Banners, Page, TabActionsContext, useScreenInsets } from './chrome';
 import { MapView } from './MapView';
 import { HintedScroll } from './HintedScroll';
 import { Inline } from './Stack';
 import { useIsWide } from './useIsWide';
 
-const PANEL_WIDTH = 375;
 const SHEET_HEIGHTS = {
   most: { usual: '68%', largeText: '80%' },
   half: { usual: '52%', largeText: '60%' },
@@ -78,7 +78,7 @@ export function MapScreen({
           <Text size="title" heading={1} aria-live="polite">
             {title}
           </Text>
-          {children}
+          <IsPartContext value>{children}</IsPartContext>
         </HintedScroll>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text } from '../content/Text';
+import { IsPartContext } from '../states/IsPartContext';
 import { Inline, Stack } from './Stack';
 
 export function Section({
@@ -19,7 +20,7 @@ export function Section({
         </Text>
         {action}
       </Inline>
-      {children}
+      <IsPartContext value>{children}</IsPartContext>
     </Stack>
   );
 }

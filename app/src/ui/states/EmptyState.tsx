@@ -1,23 +1,31 @@
 import type { ReactNode } from 'react';
 import { type Glyph, IconDisc } from '../content/Icon';
 import { Text } from '../content/Text';
+import { useFontScale } from '../display';
 import { Stack } from '../layout/Stack';
 import { space, type Tone } from '../theme';
+import { useAnnouncement } from './useAnnouncement';
+
+const LINE_LENGTH = 288;
 
 interface Props {
   icon: Glyph;
   title: string;
   hint?: string;
   tone?: Tone;
+  /** For a failure, which screen readers say at once. */
+  isAlert?: boolean;
   /** What to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, tone, children }: Props): ReactNode {
+export function EmptyState({ icon, title, hint, tone, isAlert, children }: Props): ReactNode {
+  const maxWidth = LINE_LENGTH * useFontScale();
+  useAnnouncement(isAlert ? title : undefined);
   return (
     <Stack align="center" style={{ paddingVertical: space.huge, paddingHorizontal: space.lg }}>
       <IconDisc glyph={icon} tone={tone} size={80} />
-      <Stack gap="xs" style={{ maxWidth: '100%' }}>
+      <Stack gap="xs" role={isAlert ? 'alert' : undefined} style={{ width: '100%', maxWidth }}>
         <Text bold center>
           {title}
         </Text>
