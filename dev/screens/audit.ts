@@ -34,17 +34,11 @@ function findPoorControls(): string[] {
   return problems;
 }
 
-async function violationsOf(page: Page, rules: string[]): Promise<string[]> {
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
-  return page.evaluate(findViolations, rules);
-}
-
 /** WCAG 2.2 AA violations, unlabelled controls and touch targets under 44 pt on the current screen. */
 export async function accessProblems(page: Page): Promise<string[]> {
-  return [...(await violationsOf(page, WCAG_AA)), ...(await page.evaluate(findPoorControls))];
-}
-
-/** The part of WCAG that a change of colours alone can break. */
-export function colourProblems(page: Page): Promise<string[]> {
-  return violationsOf(page, ['color-contrast', 'link-in-text-block']);
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  return [
+    ...(await page.evaluate(findViolations, WCAG_AA)),
+    ...(await page.evaluate(findPoorControls)),
+  ];
 }

@@ -4,6 +4,7 @@ import type { Browser, Page, Request } from 'playwright-core';
 import type { Person } from '../server/people';
 import { controlOn, signedInAs } from './browsing';
 import type { DemoIsland } from './island';
+import { changeNetwork, prepareNetwork, type State } from './network';
 import { USUAL, type View } from './views';
 
 const LANGUAGE_NAMES = { en: 'English', es: 'Español' };
@@ -19,13 +20,16 @@ export interface Device {
   tap: (...names: (string | RegExp)[]) => Promise<void>;
   /** Changes how the open screen is seen, and waits until it is drawn. */
   show: (view: View) => Promise<void>;
+  setState: (state: State | undefined) => Promise<void>;
 }
 
 /** Runs in the page. A skeleton is the one progress bar with no drawing in it. */
-function isDrawn(): boolean {
-  const waiting = document.querySelectorAll('[aria-busy=true], [role=progressbar]:not(:has(svg))');
+function isDrawn(keepsSkeletons: boolean): boolean {
+  const skeletons = keepsSkeletons ? '' : ', [role=progressbar]:not(:has(svg))';
+  const waiting = document.querySelectorAll(`[aria-busy=true]${skeletons}`);
   return (
     document.querySelector('[role=main]') !== null &&
+    !document.title.startsWith('Loading') &&
     ![...waiting].some((element) => element.checkVisibility()) &&
     [...document.images].every(
       (image) =>
@@ -39,7 +43,7 @@ function isDrawn(): boolean {
 export async function openDevice(
   browser: Browser,
   island: DemoIsland,
-  { person, place }: { person?: Person; place: Point },
+  { person, place, state }: { person?: Person; place: Point; state?: State },
 ): Promise<Device> {
   const page = await browser.newPage({
     viewport: USUAL.viewport,
@@ -52,6 +56,7 @@ export async function openDevice(
   page.setDefaultTimeout(PATIENCE);
   // The clock all but stands still. The app tells one answer from the next by their times.
   await page.addInitScript(`{ let now = ${island.now().getTime()}; Date.now = () => now += 0.01 }`);
+  await prepareNetwork(page, state);
 
   const errors: string[] = [];
   page.on('pageerror', ({ message }) => errors.push(message));
@@ -68,7 +73,8 @@ export async function openDevice(
       if (performance.now() > deadline) throw new Error('The screen never finished loading');
       await sleep(40);
       await page.evaluate(() => new Promise(requestAnimationFrame));
-      calm = (await page.evaluate(isDrawn)) && unanswered.size === 0 ? calm + 1 : 0;
+      calm =
+        (await page.evaluate(isDrawn, state === 'loading')) && unanswered.size === 0 ? calm + 1 : 0;
     }
   }
 
@@ -88,9 +94,11 @@ export async function openDevice(
   async function change({ viewport, colorScheme, textSize, language }: View): Promise<void> {
     if (language !== spoken) {
       spoken = language;
+      await changeNetwork(page, { sparesProfile: true });
       if (person) await person.api.accounts.editProfile({ language });
       else await go('ride').then(() => tap(LANGUAGE_NAMES[language]));
       await page.locator(`html[lang=${language}]`).waitFor();
+      await changeNetwork(page, { sparesProfile: false });
     }
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
@@ -109,6 +117,11 @@ export async function openDevice(
     go,
     async show(view) {
       await change(view);
+      await settle();
+    },
+    async setState(next) {
+      await settle();
+      await changeNetwork(page, { state: next });
       await settle();
     },
   };

@@ -2,26 +2,29 @@ import { join } from 'node:path';
 import type { Browser } from 'playwright-core';
 import { ST_KITTS } from '../demo/places';
 import { apiAt } from '../server/people';
+import { accessProblems } from './audit';
+import { clippedText } from './clippedText';
 import { pictureName } from './contactSheet';
 import { openDevice } from './device';
 import type { DemoIsland } from './island';
-import type { Scene } from './shot';
-import type { Album } from './shots';
+import type { Album, Scene } from './shot';
+import { stuntedText } from './stuntedText';
 import { USUAL, type View } from './views';
 
 /** A page with no state of its own, so that nothing of one shot stays open for the next. */
 const BLANK_PAGE = 'delete-account';
 const NO_TOASTS = '[data-sonner-toaster] { display: none }';
+const CHECKS = [accessProblems, clippedText, stuntedText];
 
 /** Takes and checks one person's pictures. Prints each problem, and returns how many there were. */
 export async function photograph(
-  { shots, signIn, place = ST_KITTS.portZante }: Album,
+  { shots, signIn, state, place = ST_KITTS.portZante }: Album,
   studio: { browser: Browser; island: DemoIsland; views: View[]; folder: string },
 ): Promise<number> {
   const { browser, island, views, folder } = studio;
   const person = await signIn?.(island);
   const api = person?.api ?? apiAt(island.url);
-  const device = await openDevice(browser, island, { person, place });
+  const device = await openDevice(browser, island, { person, place, state });
   const { page } = device;
   let count = 0;
 
@@ -29,7 +32,7 @@ export async function photograph(
     const problems: string[] = [];
     const undos: (() => Promise<unknown>)[] = [];
     const note = (error: unknown): number => problems.push(String(error));
-    const scene: Scene = { ...device, island, api, afterwards: (undo) => undos.push(undo) };
+    const scene: Scene = { ...device, island, api, state, afterwards: (undo) => undos.push(undo) };
     try {
       if (person) await bringUp(scene);
       for (const view of views) {
@@ -37,7 +40,7 @@ export async function photograph(
         if (!person) await device.show(view).then(() => bringUp(scene));
         await device.show(view);
         await page.screenshot({ path: join(folder, pictureName(name, view)), style: NO_TOASTS });
-        for (const check of view.checks)
+        for (const check of CHECKS)
           problems.push(...(await check(page)).map((problem) => `${view.name}: ${problem}`));
       }
     } catch (error) {

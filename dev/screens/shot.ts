@@ -1,11 +1,15 @@
 import type { ApiClient } from '@island-ride/core/api';
+import type { Point } from '@island-ride/core/places';
+import type { Person, Running } from '../server/people';
 import type { Device } from './device';
 import type { DemoIsland } from './island';
+import type { State } from './network';
 
 export interface Scene extends Device {
   island: DemoIsland;
   /** The API, as the person whose screen this is. */
   api: ApiClient;
+  state?: State;
   /** Undoes something once the pictures are taken, so that any shot can be taken alone. */
   afterwards: (undo: () => Promise<unknown>) => void;
 }
@@ -15,6 +19,16 @@ export type Shot = (scene: Scene) => Promise<void>;
 
 /** Each is named after its screen, with any state or dialog after a dot: `Ride.matching`. */
 export type Shots = Record<string, Shot>;
+
+/** The shots that are taken on one person's device. */
+export interface Album {
+  shots: Shots;
+  /** Where the device is, if not at Port Zante. */
+  place?: Point;
+  signIn?: (server: Running) => Promise<Person>;
+  /** The state that the device is in from its start. */
+  state?: State;
+}
 
 /** A screen at a path under `/app`, and the controls to tap on it. */
 export function at(

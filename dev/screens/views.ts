@@ -1,7 +1,4 @@
 import type { Language } from '@island-ride/core/language';
-import type { Page } from 'playwright-core';
-import { accessProblems, colourProblems } from './audit';
-import { clippedText } from './clippedText';
 
 export const PHONE = { width: 390, height: 844 };
 export const LAPTOP = { width: 1280, height: 800 };
@@ -14,7 +11,6 @@ export interface View {
   /** The font size in the browser's settings, which the app follows as it does a phone's. */
   textSize: `${number}%`;
   language: Language;
-  checks: ((page: Page) => Promise<string[]>)[];
 }
 
 export const USUAL: View = {
@@ -23,15 +19,14 @@ export const USUAL: View = {
   colorScheme: 'light',
   textSize: '100%',
   language: 'en',
-  checks: [accessProblems, clippedText],
 };
 
 export const VIEWS: View[] = [
   USUAL,
-  { ...USUAL, name: 'large-text', textSize: '200%', checks: [clippedText] },
-  { ...USUAL, name: 'small', viewport: SMALL_PHONE, checks: [clippedText] },
-  { ...USUAL, name: 'spanish', viewport: SMALL_PHONE, language: 'es', checks: [clippedText] },
-  { ...USUAL, name: 'dark', colorScheme: 'dark', checks: [colourProblems] },
+  { ...USUAL, name: 'large-text', textSize: '200%' },
+  { ...USUAL, name: 'small', viewport: SMALL_PHONE },
+  { ...USUAL, name: 'spanish', viewport: SMALL_PHONE, language: 'es' },
+  { ...USUAL, name: 'dark', colorScheme: 'dark' },
   // Last, since a screen that is laid out afresh may close its dialog.
-  { ...USUAL, name: 'laptop', viewport: LAPTOP, checks: [clippedText] },
+  { ...USUAL, name: 'laptop', viewport: LAPTOP },
 ];

@@ -1,20 +1,12 @@
-import type { Point } from '@island-ride/core/places';
 import { DEMO_ACCOUNTS } from '../../demo/cast';
 import { ST_KITTS } from '../../demo/places';
 import { type Person, type Running, signInAs } from '../../server/people';
-import type { Shots } from '../shot';
+import type { Album } from '../shot';
 import { driver } from './driver';
 import { signedOut, withoutHistory, withoutProfile } from './newcomer';
 import { operator } from './operator';
 import { rider } from './rider';
-
-/** The shots that are taken on one person's device. */
-export interface Album {
-  shots: Shots;
-  /** Where the device is, if not at Port Zante. */
-  place?: Point;
-  signIn?: (server: Running) => Promise<Person>;
-}
+import { inEachState } from './states';
 
 async function newRider(server: Running): Promise<Person> {
   const person = await signInAs(server, 'noel.archibald@example.com');
@@ -22,7 +14,7 @@ async function newRider(server: Running): Promise<Person> {
   return { ...person, ...(await person.api.accounts.editProfile(profile)) };
 }
 
-export const ALBUMS: Album[] = [
+const OTHERS: Album[] = [
   { shots: rider, signIn: (server) => signInAs(server, DEMO_ACCOUNTS.rider.email) },
   {
     shots: driver,
@@ -32,5 +24,12 @@ export const ALBUMS: Album[] = [
   { shots: signedOut },
   { shots: withoutProfile, signIn: (server) => signInAs(server, 'newcomer@example.com') },
   { shots: withoutHistory, place: ST_KITTS.brimstoneHill, signIn: newRider },
-  { shots: operator, signIn: (server) => signInAs(server, DEMO_ACCOUNTS.operator.email) },
 ];
+
+const OPERATOR: Album = {
+  shots: operator,
+  signIn: (server) => signInAs(server, DEMO_ACCOUNTS.operator.email),
+};
+
+/** The operator's own shots come last, since they leave the islands changed. */
+export const ALBUMS = [...OTHERS, ...[...OTHERS, OPERATOR].flatMap(inEachState), OPERATOR];

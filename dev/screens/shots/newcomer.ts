@@ -1,5 +1,6 @@
 import { MINUTE } from '@island-ride/core/time';
 import { at, type Shots } from '../shot';
+import { turning } from './states';
 
 export const signedOut: Shots = {
   SignIn: at('ride'),
@@ -14,6 +15,16 @@ export const signedOut: Shots = {
 
 export const withoutProfile: Shots = {
   'SignIn.profile': at('ride'),
+  'SignIn.profile.invalid': at('ride', 'Continue'),
+  'SignIn.profile.error': turning(
+    'error',
+    async ({ page, go }) => {
+      await go('ride');
+      await page.getByRole('textbox', { name: 'Full name' }).fill('Ione Liburd');
+      await page.getByRole('textbox', { name: 'Phone' }).fill('555-0199');
+    },
+    'Continue',
+  ),
 };
 
 export const withoutHistory: Shots = {

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '@island-ride/core/api';
 import type { Ride } from '@island-ride/core/rides';
 import { MINUTE } from '@island-ride/core/time';
 import { at, firstOf, ofFirst, type Shot, type Shots } from '../shot';
 import { stageRide, type Step } from '../stagedRide';
+import { turning } from './states';
 
 const tour = ofFirst('tours/:id', (api) => api.tours.list({}));
 const product = ofFirst('products/:id', (api) => api.store.products.list({}));
@@ -48,6 +50,10 @@ export const rider: Shots = {
   },
   Store: at('store'),
   Product: at(product),
+  async 'Product.offline'(scene) {
+    await turning('offline', at('store'))(scene);
+    await scene.go(`products/${randomUUID()}`);
+  },
   async Cart(scene) {
     await at(product, 'Add to cart')(scene);
     await scene.go('cart');
