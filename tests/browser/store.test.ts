@@ -31,10 +31,10 @@ test('an operator stocks the store, a visitor signs in to order, and the operato
     viewport: LAPTOP,
   });
   await desk.sees('Store is empty');
-  await desk.tap('Add product');
+  await desk.tap('Add a product');
   await desk.type('Name', 'Nevis honey');
   await desk.type('Category', 'Pantry');
-  await desk.type('Price (EC$)', '28.5');
+  await desk.type('Price in EC$', '28.5');
   await desk.type('Stock', '10');
   const buffer = await sharp(Buffer.from(honey())).jpeg().toBuffer();
   await choose(desk, 'Add a photo', { name: 'honey.jpg', mimeType: 'image/jpeg', buffer });

@@ -26,7 +26,7 @@ test('an operator in Los Angeles runs a 09:00 tour that a rider in Berlin books'
     viewport: LAPTOP,
     timezoneId: 'America/Los_Angeles',
   });
-  await office.tap('New tour');
+  await office.tap('Add a tour');
   await office.tap('Save');
   await office.sees('This is required');
   await office.type('Title', 'Reef sail');
@@ -152,6 +152,6 @@ test('the demo tours can be booked and run on a small phone, in Spanish and in t
   await tab.tap('Guardar');
   await tab.sees('Tren del azúcar');
   for (const step of ['Eliminar tour', 'Sí, eliminarlo']) await tab.tap(step);
-  await tab.sees('Nuevo tour');
+  await tab.sees('Añadir un tour');
   await expect.poll(async () => (await person.api.tours.list({})).items).toHaveLength(8);
 });

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useClient, usePages, useShown } from '../../api';
 import { useDates, useText } from '../../i18n';
@@ -19,6 +20,7 @@ import {
   Text,
 } from '../../ui';
 import { PushBanner } from './PushBanner';
+import { usePushes } from './pushes';
 import { notificationsText } from './text';
 import { useOpenTarget } from './useOpenTarget';
 
@@ -51,7 +53,7 @@ function NotificationCard({ notification }: { notification: Notification }): Rea
   );
 }
 
-export function NotificationsScreen(): ReactNode {
+export const NotificationsScreen = observer(function NotificationsScreen(): ReactNode {
   const { api } = useClient();
   const shown = useShown('notifications');
   const text = useText(notificationsText);
@@ -75,11 +77,11 @@ export function NotificationsScreen(): ReactNode {
       <PagedList
         pages={pages}
         keyOf={({ id }) => id}
-        header={<PushBanner />}
+        header={usePushes().areOff && <PushBanner />}
         empty={<EmptyState icon={Bell} title={text.none} hint={text.noneHint} />}
       >
         {(notification) => <NotificationCard notification={notification} />}
       </PagedList>
     </Screen>
   );
-}
+});

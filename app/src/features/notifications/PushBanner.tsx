@@ -13,7 +13,7 @@ export const PushBanner = observer(function PushBanner(): ReactNode {
   const pushes = usePushes();
   const text = useText(notificationsText);
   const common = useText(commonText);
-  if (pushes.permission === null || pushes.permission === 'granted') return null;
+  if (!pushes.areOff) return null;
   return (
     <Banner tone="muted" icon={BellOff} message={text.pushOff}>
       {pushes.permission === 'denied' ? (

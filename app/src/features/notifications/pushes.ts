@@ -13,6 +13,11 @@ class Pushes {
     makeAutoObservable(this);
   }
 
+  /** On a phone that could have them. */
+  get areOff(): boolean {
+    return this.permission !== null && this.permission !== 'granted';
+  }
+
   /** Call it when the use of pushes is plain: after a booking, or on going online. */
   ask(): void {
     void this.sync({ mayAsk: true });

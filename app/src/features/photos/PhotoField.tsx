@@ -30,8 +30,8 @@ export function PhotoField({ value = '', onChange, error, ...look }: Props): Rea
 
   return (
     <Field label={text.photo} error={error}>
-      <Stack gap="sm" style={{ maxWidth: 260 * look.ratio }}>
-        <Photo url={value} rounded {...look} />
+      <Stack gap="sm" style={value !== '' && { maxWidth: 260 * look.ratio }}>
+        {value !== '' && <Photo url={value} rounded {...look} />}
         <Inline align="flex-end">
           <ActionButton
             kind="secondary"

@@ -56,7 +56,7 @@ export const CartScreen = observer(function CartScreen(): ReactNode {
     return (
       <Screen title={text.cart}>
         {cart.isRestored && (
-          <EmptyState icon={ShoppingCart} title={text.emptyCart}>
+          <EmptyState icon={ShoppingCart} title={text.emptyCart} hint={text.emptyCartHint}>
             <BrowseButton />
           </EmptyState>
         )}

@@ -18,6 +18,7 @@ import {
   Text,
   Touchable,
   useFontScale,
+  useIsWide,
 } from '../../../ui';
 import { Photo } from '../../photos';
 import { TOUR_PHOTO } from '../looks';
@@ -72,6 +73,7 @@ export function ToursScreen(): ReactNode {
         gap={space.xl}
         header={
           <Choice
+            fill={!useIsWide()}
             hideLabel
             label={text.island}
             options={islands}

@@ -10,7 +10,7 @@ import { toursText } from '../../text';
 import { consoleText } from '../text';
 
 /** Check-in, which a second tap undoes, and the payment or refund that is outstanding. */
-export function GuestActions({ guest }: { guest: Guest }): ReactNode {
+export function GuestActions({ guest, size }: { guest: Guest; size?: 'compact' }): ReactNode {
   const { id, checkedIn } = guest;
   const { tours } = useClient().api;
   const shown = useShown('tours');
@@ -21,7 +21,7 @@ export function GuestActions({ guest }: { guest: Guest }): ReactNode {
       {guest.status !== 'cancelled' && (
         <ActionButton
           grow
-          size="compact"
+          size={size}
           kind={checkedIn ? 'secondary' : 'primary'}
           icon={checkedIn ? SquareCheck : Square}
           label={checkedIn ? words.checkedIn : text.checkIn}
@@ -30,7 +30,7 @@ export function GuestActions({ guest }: { guest: Guest }): ReactNode {
       )}
       <PaymentActions
         grow
-        size="compact"
+        size={size}
         booking={guest}
         record={(payment) => shown(tours.guests.recordPayment({ id, ...payment }))}
       />

@@ -88,7 +88,7 @@ function GuestCard({ guest }: { guest: Guest }): ReactNode {
           <PaymentStatus booking={guest} />
         </Inline>
         <View style={[part, { paddingVertical: space.md }]}>
-          <GuestActions guest={guest} />
+          <GuestActions size="compact" guest={guest} />
         </View>
       </Inline>
     </Card>

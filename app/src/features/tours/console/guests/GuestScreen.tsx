@@ -46,7 +46,6 @@ function Details({ guest }: { guest: Guest }): ReactNode {
       {guest.status === 'confirmed' && (
         <ReasonButton
           kind="danger"
-          size="compact"
           label={words.cancel}
           schema={Cancellation}
           question={{
