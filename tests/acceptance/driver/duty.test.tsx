@@ -1,6 +1,7 @@
 import { FIX_INTERVAL } from '@island-ride/core/drivers';
 import { MINUTE, SECOND } from '@island-ride/core/time';
 import { cleanup, waitFor } from '@testing-library/react-native';
+import { bookForCaller } from '../../support/desk';
 import { bookRide, rideAt } from '../../support/rides';
 import { fakeBackgroundLocation } from '../support/fakeDuty';
 import { launch, newPhone, startWorld } from '../support/phone';
@@ -35,8 +36,7 @@ test('a rider applies to drive, is approved, and needs approval again for anothe
 
   await (await world.operator()).api.operator.drivers.approve({ userId: person.id });
   await phone.sees('Approved');
-  await phone.tap('Back');
-  await phone.tap('Drive');
+  await phone.tap('Start driving');
   await phone.sees('You are off duty');
 
   await phone.tap('Profile');
@@ -99,6 +99,19 @@ test('a driver who loses the race for an offer is told, and is free again', asyn
   await phone.sees(/That offer is no longer open/);
   expect(await phone.sees('You are online')).toBeOnTheScreen();
   phone.line.cut();
+});
+
+test('a caller has no app, so their driver is told to call and is offered no chat', async () => {
+  const world = await startWorld();
+  const person = await world.driver();
+  const { id } = await bookForCaller(world);
+  await world.settle();
+  await person.api.rides.accept({ id });
+  const phone = newPhone(world, { person });
+  await launch(phone);
+
+  await phone.sees(/call when you arrive/);
+  expect(phone.screen.queryByText('Chat')).toBeNull();
 });
 
 test('refusing location keeps a driver offline, and links to Settings', async () => {

@@ -4,18 +4,24 @@ import type { ReactNode } from 'react';
 import { useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
 import { Button, Card, Row, Section, Text } from '../../ui';
+import { OfficeCard } from '../office';
 import { ApplicationStatus } from './ApplicationStatus';
 import { driversText } from './text';
 import { useDriver } from './useDriver';
 
 function Application({ driver, onEdit }: { driver: Driver; onEdit: () => void }): ReactNode {
+  const navigator = useNavigator();
   const text = useText(driversText);
   return (
     <Card>
       <ApplicationStatus status={driver.status} />
-      <Text size="small" tone="muted">
-        {text.statusHint[driver.status]}
-      </Text>
+      {driver.status === 'approved' ? (
+        <Button label={text.start} onPress={() => navigator.popTo('Tabs', { screen: 'Drive' })} />
+      ) : (
+        <Text size="small" tone="muted">
+          {text.statusHint[driver.status]}
+        </Text>
+      )}
       <Row
         icon={CarTaxiFront}
         title={driver.vehiclePlate}
@@ -46,6 +52,7 @@ export function DrivingSection(): ReactNode {
           <Row icon={CarTaxiFront} title={text.apply} detail={text.applyHint} onPress={edit} />
         </Card>
       )}
+      {driver && !driver.approved && <OfficeCard />}
     </Section>
   );
 }

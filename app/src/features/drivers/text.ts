@@ -6,13 +6,14 @@ export const driversText = translated({
     apply: 'Apply to drive',
     applyHint: 'Get rides for your taxi',
     applyAgain: 'Apply again',
+    start: 'Start driving',
     changeVehicle: 'Change vehicle',
     yourVehicle: 'Your vehicle',
     howItWorks:
       'The office checks every driver and vehicle. Once you are approved, the Drive tab appears.',
     needsApprovalAgain: 'A changed vehicle needs approval again. You cannot go online until then.',
     make: 'Vehicle',
-    makeHint: 'Colour, make and model, so that riders can spot you',
+    makeHint: 'Colour, make and model, for riders to spot',
     plate: 'Plate',
     plateHint: 'Taxi plates begin with T or TA',
     seats: 'Passenger seats',
@@ -25,8 +26,7 @@ export const driversText = translated({
       suspended: 'Suspended',
     },
     statusHint: {
-      pending: 'The office is checking your application.',
-      approved: 'Go online from the Drive tab to get rides.',
+      pending: 'The office is checking your application, and will let you know.',
       rejected: 'Ask the office what is missing, then apply again.',
       suspended: 'You cannot take rides for now. Please speak to the office.',
     },
@@ -36,6 +36,7 @@ export const driversText = translated({
     apply: 'Solicitar ser conductor',
     applyHint: 'Recibe viajes para tu taxi',
     applyAgain: 'Volver a solicitar',
+    start: 'Empezar a conducir',
     changeVehicle: 'Cambiar de vehículo',
     yourVehicle: 'Tu vehículo',
     howItWorks:
@@ -56,8 +57,7 @@ export const driversText = translated({
       suspended: 'Suspendido',
     },
     statusHint: {
-      pending: 'La oficina está revisando tu solicitud.',
-      approved: 'Conéctate desde la pestaña Conducir para recibir viajes.',
+      pending: 'La oficina está revisando tu solicitud y te avisará.',
       rejected: 'Pregunta en la oficina qué falta y vuelve a solicitarlo.',
       suspended: 'Por ahora no puedes aceptar viajes. Habla con la oficina.',
     },

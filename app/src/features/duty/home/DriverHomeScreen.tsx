@@ -6,13 +6,14 @@ import { useClient } from '../../../api';
 import { useText } from '../../../i18n';
 import { Loaded, MapScreen, Screen } from '../../../ui';
 import { DrivingSection, useDriver } from '../../drivers';
-import { OfficeCard } from '../../office';
 import { Car, DropoffMarker, PickupMarker } from '../../places';
 import { UnpaidTrips } from '../earnings/UnpaidTrips';
 import { OfferAnswers } from '../offer/OfferAnswers';
 import { OfferDetails } from '../offer/OfferDetails';
 import { useOffers } from '../offer/offers';
 import { offerText } from '../offer/text';
+import { hasCompleted } from '../reporting/logbook';
+import { useReporter } from '../reporting/reporter';
 import { dutyText } from '../text';
 import { useMyPosition } from '../useMyPosition';
 import { DutyButtons } from './DutyButtons';
@@ -61,11 +62,16 @@ const DriverHome = observer(function DriverHome({ driver }: { driver: DriverAtWo
   );
 });
 
-export function DriverHomeScreen(): ReactNode {
+export const DriverHomeScreen = observer(function DriverHomeScreen(): ReactNode {
   const read = useDriver();
+  const { book } = useReporter().outbox;
   const text = useText(homeText);
   const driver = read.data;
-  if (driver && (driver.approved || driver.rideId)) return <DriverHome driver={driver} />;
+  if (driver && (driver.approved || driver.rideId)) {
+    // A trip that ended in a dead spot is over for the driver, though the server has not heard.
+    const rideId = book && hasCompleted(book, driver.rideId) ? null : driver.rideId;
+    return <DriverHome driver={{ ...driver, rideId }} />;
+  }
   return (
     <Screen title={text.drive}>
       <Loaded read={read}>
@@ -73,10 +79,9 @@ export function DriverHomeScreen(): ReactNode {
           <>
             <DrivingSection />
             {driver && <UnpaidTrips />}
-            <OfficeCard />
           </>
         )}
       </Loaded>
     </Screen>
   );
-}
+});

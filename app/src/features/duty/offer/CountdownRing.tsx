@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useNow } from '../../../api';
 import { useText } from '../../../i18n';
-import { Text, useColors } from '../../../ui';
+import { Text, useColors, useFontScale } from '../../../ui';
 import { offerText } from './text';
 
 const SIZE = 88;
@@ -26,9 +26,17 @@ export function CountdownRing({ until }: { until: string }): ReactNode {
   const left = Math.min(Math.max(millis(until) - useNow(SECOND / 10), 0), OFFER_TIME);
   const seconds = Math.ceil(left / SECOND);
   const tone = left > LAST_MOMENTS ? 'primary' : 'danger';
+  // The digits are twice the size of body text, so they grow only once that would overtake them.
+  const scale = Math.max(1, useFontScale() / 2);
+  const size = { width: SIZE * scale, height: SIZE * scale };
   return (
-    <View accessible role="timer" aria-label={text.secondsLeft(seconds)} style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
+    <View
+      accessible
+      role="timer"
+      aria-label={text.secondsLeft(seconds)}
+      style={[styles.ring, size]}
+    >
+      <Svg {...size} viewBox={`0 0 ${SIZE} ${SIZE}`} style={styles.drawing}>
         <Circle {...RING} stroke={colors[`${tone}Soft`]} />
         <Circle
           {...RING}
@@ -38,7 +46,7 @@ export function CountdownRing({ until }: { until: string }): ReactNode {
           strokeDashoffset={CIRCUMFERENCE * (1 - left / OFFER_TIME)}
         />
       </Svg>
-      <Text size="display" tone={tone} allowFontScaling={false} style={styles.digits}>
+      <Text size="display" tone={tone} maxFontSizeMultiplier={scale} style={styles.digits}>
         {seconds}
       </Text>
     </View>
@@ -46,7 +54,7 @@ export function CountdownRing({ until }: { until: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   digits: { fontVariant: ['tabular-nums'] },
 });

@@ -43,10 +43,12 @@ export function followTrip(rideId: string | null): Edit {
   return (book) => (book.rideId === rideId ? book : { ...book, rideId, track: NO_TRACK });
 }
 
-function isTracking({ rideId, steps }: Logbook): boolean {
-  return (
-    rideId !== null && !steps.some((step) => step.rideId === rideId && step.kind === 'complete')
-  );
+export function hasCompleted({ steps }: Logbook, rideId: string | null): boolean {
+  return steps.some((step) => step.rideId === rideId && step.kind === 'complete');
+}
+
+function isTracking(book: Logbook): boolean {
+  return book.rideId !== null && !hasCompleted(book, book.rideId);
 }
 
 export function addFixes(fixes: Fix[]): Edit {

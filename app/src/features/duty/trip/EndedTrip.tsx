@@ -35,7 +35,7 @@ export function EndedTrip({ ride }: { ride: Ride }): ReactNode {
       actions={<Slot name="driverTripActions" with={{ ride }} />}
       footer={
         <>
-          {isRating && <SubmitRating form={form} rideId={ride.id} />}
+          {isRating && <SubmitRating form={form} rideId={ride.id} onRated={leave} />}
           <Button
             kind={isRating ? 'plain' : 'primary'}
             size={isRating ? 'regular' : 'large'}

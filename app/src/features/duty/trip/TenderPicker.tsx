@@ -8,7 +8,7 @@ import {
 } from '@island-ride/core/money';
 import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
-import { Card, Chip, Choice, Field, Inline, Input, Text } from '../../../ui';
+import { Card, Chip, Choice, Columns, Field, Input, Stack, Text } from '../../../ui';
 import { tripText } from './text';
 
 /** What the rider handed over, as it was tapped or typed. */
@@ -43,7 +43,6 @@ export function TenderPicker({ fare, tender, onChange }: Props): ReactNode {
       .map((amount) => (
         <Chip
           key={amount}
-          grow
           role="checkbox"
           label={DOLLAR_SIGNS[currency] + amount}
           checked={!tender.isTyped && tender.currency === currency && tender.amount === amount}
@@ -56,17 +55,18 @@ export function TenderPicker({ fare, tender, onChange }: Props): ReactNode {
       <Text bold heading={2}>
         {text.handedOver}
       </Text>
-      <Inline wrap>{notesIn('XCD')}</Inline>
-      <Inline wrap>
-        {notesIn('USD')}
-        <Chip
-          grow
-          role="checkbox"
-          label={text.other}
-          checked={tender.isTyped}
-          onPress={() => onChange({ ...tender, amount: '', isTyped: true })}
-        />
-      </Inline>
+      <Columns width={110}>
+        <Stack gap="sm">{notesIn('XCD')}</Stack>
+        <Stack gap="sm">
+          {notesIn('USD')}
+          <Chip
+            role="checkbox"
+            label={text.other}
+            checked={tender.isTyped}
+            onPress={() => onChange({ ...tender, amount: '', isTyped: true })}
+          />
+        </Stack>
+      </Columns>
       {tender.isTyped && (
         <Field label={text.amount} error={isUnreadable ? text.notAnAmount : undefined}>
           <Choice

@@ -41,6 +41,7 @@ export const TripUnderWay = observer(function TripUnderWay({
   const openDirections = useDirections();
   const car = useMyPosition();
   const { id, pickup, dropoff, rider } = ride;
+  const isCaller = ride.riderId === null;
   const stop = step === 'complete' ? dropoff : pickup;
 
   // The server's leg leads to the wrong stop until it has heard every step.
@@ -84,9 +85,14 @@ export const TripUnderWay = observer(function TripUnderWay({
       </Inline>
       {ride.note !== '' && <Banner icon={StickyNote} message={`${text.note}\n${ride.note}`} />}
       <TripFacts {...ride} />
+      {isCaller && step !== 'complete' && (
+        <Text size="small" tone="muted">
+          {text.bookedByPhone}
+        </Text>
+      )}
       <Inline wrap>
         <CallButton phone={rider?.phone} />
-        <ChatButton ride={ride} />
+        {!isCaller && <ChatButton ride={ride} />}
       </Inline>
       <Inline spread wrap>
         <Stack gap="none" grow style={{ minWidth: '45%' }}>
