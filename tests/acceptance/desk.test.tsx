@@ -28,9 +28,11 @@ test('Dispatch desk: a caller gets the chosen driver, and the stuck ride is sett
   await desk.sees(/^Waiting for an answer from .* T 77/);
   const [id] = await offersTo(world, chosen);
   expect((await chosen.api.rides.accept({ id })).rider.phone).toBe('+18694652521');
+  await desk.sees('T 77');
+  await desk.sees('4 min');
 
   await act(() => world.pass(5 * MINUTE));
-  await desk.sees('Driver silent');
+  await desk.sees('Driver has no signal');
   await desk.tap('Complete at the estimate');
   await desk.type('Reason', 'The phone died');
   await desk.tap('Complete at the estimate');

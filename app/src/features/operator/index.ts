@@ -23,6 +23,7 @@ declare module '../../navigation/feature' {
     consoleAttention: object;
     /** Rows in the groups of the console's menu. */
     consoleRides: object;
+    consoleSafety: object;
     consolePeople: object;
     consoleSetup: object;
   }

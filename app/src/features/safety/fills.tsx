@@ -1,6 +1,6 @@
 import type { Ride } from '@island-ride/core/rides';
 import { canReport } from '@island-ride/core/safety';
-import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useText } from '../../i18n';
 import { useNavigator } from '../../navigation';
@@ -21,7 +21,7 @@ function useReportButton(
   const navigator = useNavigator();
   const label = useText(reportText).title[subject];
   return {
-    icon: MessageSquareWarning,
+    icon: Flag,
     label,
     onPress: () => navigator.navigate('Report', { id, subject }),
   };
@@ -48,7 +48,7 @@ export function EndedRideSafety({ ride }: Props): ReactNode {
   if (!canReport(ride)) return null;
   return (
     <Inline wrap>
-      <Button kind="plain" grow {...report} />
+      <Button kind="secondary" size="compact" grow {...report} />
       <EmergencyButton ride={ride} />
     </Inline>
   );

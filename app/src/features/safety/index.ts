@@ -42,7 +42,7 @@ export const safety: Feature = {
     driverTripActions: DriverSafety,
     operatorRide: lazyScreen(loadConsole, 'RideIncidents'),
     consoleAttention: lazyScreen(loadConsole, 'SafetyAttention'),
-    consoleRides: lazyScreen(loadConsole, 'SafetyMenu'),
+    consoleSafety: lazyScreen(loadConsole, 'SafetyMenu'),
   },
   Watcher: AlertsWatcher,
 };

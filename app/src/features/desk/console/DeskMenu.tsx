@@ -10,8 +10,8 @@ import { Row } from '../../../ui';
 import { deskText } from './text';
 
 export const SCREEN_ICONS = {
-  Desk: Radar,
   DeskBooking: PhoneIncoming,
+  Desk: Radar,
   ConsoleRides: Search,
   ConsoleFigures: ChartColumn,
   ConsoleClosures: CloudLightning,

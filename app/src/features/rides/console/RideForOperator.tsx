@@ -1,10 +1,10 @@
 import { formatPhone } from '@island-ride/core/accounts';
-import type { Ride } from '@island-ride/core/rides';
+import { type Ride, UNDER_WAY } from '@island-ride/core/rides';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { commonText, useDates, useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
-import { Banner, Card, dial, Fact, Row, Screen, Section } from '../../../ui';
+import { Banner, Card, Columns, dial, Fact, Row, Screen, Section } from '../../../ui';
 import { FareBreakdown } from '../../fares';
 import { CancelledBanner } from '../cancel/CancelledBanner';
 import { ReadChatRow } from '../receipt/PastDriver';
@@ -14,7 +14,7 @@ import { hasEnds } from '../ride/hasEnds';
 import { RideFacts } from '../ride/RideFacts';
 import { RideStatusBadge } from '../ride/RideStatusBadge';
 import { rideText } from '../ride/text';
-import { OpenRideMap } from './OpenRideMap';
+import { OpenRideMap, TaxiToReadOut } from './following';
 import { rideConsoleText } from './text';
 
 const STEPS = [
@@ -52,53 +52,60 @@ export function RideForOperator({ ride }: { ride: Ride }): ReactNode {
   const dates = useDates();
   const { rider, driver } = ride;
   return (
-    <Screen title={named(ride.reference)}>
-      {ride.disputed && <Banner tone="warning" message={text.disputed} />}
-      <CancelledBanner ride={ride} />
-      <Card>
-        <RideStatusBadge status={ride.status} />
-        <RideFacts ride={ride} />
-      </Card>
-      <Slot name="operatorRide" with={{ ride }} />
-      {(rider ?? driver) && (
-        <Section title={text.people}>
-          <Card padding="rows">
-            {rider && <PersonRow person={rider} about={text.rider} />}
-            {driver && (
-              <PersonRow
-                person={driver}
-                about={[text.driver, driver.vehicleMake, driver.vehiclePlate].join(' · ')}
-              />
-            )}
-            {ride.acceptedAt !== null && <ReadChatRow rideId={ride.id} />}
-          </Card>
-        </Section>
-      )}
-      {!ride.endedAt && hasEnds(ride) && <OpenRideMap ride={ride} />}
-      {ride.status === 'completed' && (
-        <Section title={fare}>
+    <Screen title={named(ride.reference)} wide>
+      <Columns width={400}>
+        <>
+          {ride.disputed && <Banner tone="warning" message={text.disputed} />}
+          <CancelledBanner ride={ride} />
           <Card>
-            <FareBreakdown lines={ride.fareLines} basis={ride.fareBasis} />
-            <Fact label={common.paymentMethod[ride.paymentMethod]}>
-              <PaymentBadge ride={ride} />
-            </Fact>
+            <RideStatusBadge status={ride.status} />
+            {UNDER_WAY.includes(ride.status) && <TaxiToReadOut ride={ride} />}
+            <RideFacts ride={ride} />
           </Card>
-        </Section>
-      )}
-      <Section title={text.history}>
-        <Card>
-          {STEPS.map((step) => {
-            const at = ride[step];
-            return (
-              at !== null && (
-                <Fact key={step} label={text.steps[step]}>
-                  {dates.dayAndTime(at)}
+          <Slot name="operatorRide" with={{ ride }} />
+        </>
+        <>
+          {(rider ?? driver) && (
+            <Section title={text.people}>
+              <Card padding="rows">
+                {rider && <PersonRow person={rider} about={text.rider} />}
+                {driver && (
+                  <PersonRow
+                    person={driver}
+                    about={[text.driver, driver.vehicleMake, driver.vehiclePlate].join(' · ')}
+                  />
+                )}
+                {ride.acceptedAt !== null && <ReadChatRow rideId={ride.id} />}
+              </Card>
+            </Section>
+          )}
+          {!ride.endedAt && hasEnds(ride) && <OpenRideMap ride={ride} />}
+          {ride.status === 'completed' && (
+            <Section title={fare}>
+              <Card>
+                <FareBreakdown lines={ride.fareLines} basis={ride.fareBasis} />
+                <Fact label={common.paymentMethod[ride.paymentMethod]}>
+                  <PaymentBadge ride={ride} />
                 </Fact>
-              )
-            );
-          })}
-        </Card>
-      </Section>
+              </Card>
+            </Section>
+          )}
+          <Section title={text.history}>
+            <Card>
+              {STEPS.map((step) => {
+                const at = ride[step];
+                return (
+                  at !== null && (
+                    <Fact key={step} label={text.steps[step]}>
+                      {dates.dayAndTime(at)}
+                    </Fact>
+                  )
+                );
+              })}
+            </Card>
+          </Section>
+        </>
+      </Columns>
     </Screen>
   );
 }

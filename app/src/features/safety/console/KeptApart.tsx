@@ -2,7 +2,7 @@ import type { Report } from '@island-ride/core/safety';
 import type { ReactNode } from 'react';
 import { useClient, useShown } from '../../../api';
 import { useText } from '../../../i18n';
-import { ActionButton, Inline, Text } from '../../../ui';
+import { ActionButton, Stack, Text } from '../../../ui';
 import { consoleText } from './text';
 
 export function KeptApart({ report }: { report: Report }): ReactNode {
@@ -12,8 +12,8 @@ export function KeptApart({ report }: { report: Report }): ReactNode {
   const { id, keptApart, raisedBy } = report;
   if (!keptApart) return null;
   return (
-    <Inline wrap spread>
-      <Text size="small" tone="muted">
+    <Stack gap="none">
+      <Text size="small" tone="muted" center>
         {text.keptApart}
       </Text>
       <ActionButton
@@ -23,6 +23,6 @@ export function KeptApart({ report }: { report: Report }): ReactNode {
         confirm={{ ...text.askUnblock, message: text.onlyIfAsked[raisedBy] }}
         action={() => shown(api.safety.reports.unblock({ id }))}
       />
-    </Inline>
+    </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import Flag from 'lucide-react-native/icons/flag';
 import Siren from 'lucide-react-native/icons/siren';
 import { useEffect } from 'react';
 import { useRead } from '../../../api';
@@ -41,7 +41,7 @@ export function SafetyAttention(): null {
     items.slice(0, 1).map((newest) => ({
       key: 'reports',
       urgency: 'now',
-      icon: MessageSquareWarning,
+      icon: Flag,
       title: text.toRead(items.length),
       detail: `${newest.reference} · ${categories[newest.category]}`,
       count: items.length,

@@ -1,4 +1,4 @@
-import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import Flag from 'lucide-react-native/icons/flag';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
@@ -12,11 +12,7 @@ export function SafetyMenu(): ReactNode {
   return (
     <>
       <Row icon={Siren} {...emergencies} onPress={() => navigator.navigate('ConsoleEmergencies')} />
-      <Row
-        icon={MessageSquareWarning}
-        {...reports}
-        onPress={() => navigator.navigate('ConsoleReports')}
-      />
+      <Row icon={Flag} {...reports} onPress={() => navigator.navigate('ConsoleReports')} />
     </>
   );
 }

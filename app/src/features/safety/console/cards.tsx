@@ -1,7 +1,7 @@
 import { formatPhone } from '@island-ride/core/accounts';
 import type { Emergency, Incident, Report, Side } from '@island-ride/core/safety';
 import { useRoute } from '@react-navigation/native';
-import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
+import Flag from 'lucide-react-native/icons/flag';
 import Phone from 'lucide-react-native/icons/phone';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
@@ -17,7 +17,7 @@ import { consoleText } from './text';
 
 const LOOKS = {
   emergencies: { icon: Siren, tone: 'danger' },
-  reports: { icon: MessageSquareWarning, tone: 'warning' },
+  reports: { icon: Flag, tone: 'warning' },
 } as const;
 
 function PersonRow({ incident, side }: { incident: Incident; side: Side }): ReactNode {
@@ -69,9 +69,10 @@ interface Props {
   incident: Incident;
   title: string;
   children: ReactNode;
+  footer?: ReactNode;
 }
 
-function IncidentCard({ kind, incident, title, children }: Props): ReactNode {
+function IncidentCard({ kind, incident, title, children, footer }: Props): ReactNode {
   const dates = useDates();
   const isOnItsRide = useRoute().name === 'Ride';
   const { icon, tone } = LOOKS[kind];
@@ -86,6 +87,7 @@ function IncidentCard({ kind, incident, title, children }: Props): ReactNode {
       {children}
       {!isOnItsRide && <RideInBrief incident={incident} />}
       <Resolve kind={kind} incident={incident} />
+      {footer}
     </Card>
   );
 }
@@ -110,12 +112,16 @@ export function ReportCard({ incident }: { incident: Report }): ReactNode {
   const { categories } = useText(reportText);
   const { raisedBy, subject, category, details } = incident;
   return (
-    <IncidentCard kind="reports" incident={incident} title={text.reportedBy[raisedBy][subject]}>
+    <IncidentCard
+      kind="reports"
+      incident={incident}
+      title={text.reportedBy[raisedBy][subject]}
+      footer={<KeptApart report={incident} />}
+    >
       <Stack gap="xs">
         <Text size="title">{categories[category]}</Text>
         {details !== '' && <Text selectable>{details}</Text>}
       </Stack>
-      <KeptApart report={incident} />
     </IncidentCard>
   );
 }

@@ -28,7 +28,7 @@ export const consoleText = translated({
     resolve: 'Mark as dealt with',
     outcome: 'What was done? (optional)',
     officeOnly: 'Only the office sees this.',
-    keptApart: 'These two are no longer matched.',
+    keptApart: 'These two are not matched for new rides.',
     unblock: 'Allow matching again',
     askUnblock: { title: 'Let these two be matched again?', label: 'Yes, allow it' },
     onlyIfAsked: {
@@ -63,7 +63,7 @@ export const consoleText = translated({
     resolve: 'Marcar como atendido',
     outcome: '¿Qué se hizo? (opcional)',
     officeOnly: 'Solo lo ve la oficina.',
-    keptApart: 'Estas dos personas ya no coinciden en viajes.',
+    keptApart: 'Estas dos personas no coincidirán en nuevos viajes.',
     unblock: 'Permitir que coincidan',
     askUnblock: { title: '¿Permitir que vuelvan a coincidir?', label: 'Sí, permitirlo' },
     onlyIfAsked: {

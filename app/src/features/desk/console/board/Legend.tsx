@@ -23,7 +23,7 @@ export function Legend({ fleet: { cars, waiting } }: { fleet: Fleet }): ReactNod
       {KINDS.map((kind) => {
         const { length } =
           kind === 'waiting' ? waiting : cars.filter(({ state }) => state === kind);
-        const backgroundColor = colors[DOT_TONES[kind]];
+        const borderColor = colors[DOT_TONES[kind]];
         return (
           <Inline key={kind} gap="xs">
             <View
@@ -31,7 +31,9 @@ export function Legend({ fleet: { cars, waiting } }: { fleet: Fleet }): ReactNod
                 width: space.md,
                 height: space.md,
                 borderRadius: radius.round,
-                backgroundColor,
+                borderWidth: 3,
+                borderColor,
+                backgroundColor: kind === 'waiting' ? colors.surface : borderColor,
               }}
             />
             <Text size="caption">{`${text.dots[kind]}: ${length}`}</Text>

@@ -18,12 +18,12 @@ export const recordsText = translated({
     days: (count: number) => `${count} days`,
     day: 'Day',
     completed: 'Rides',
-    unmatched: 'Unmatched',
+    unmatched: 'No taxi',
     takings: 'Takings',
     meaning:
-      'Rides are those completed, and takings their fares, paid or not. An unmatched request ran out of time with no driver.',
+      'Rides are those completed, and takings their fares, paid or not. “No taxi” counts the requests that no driver took in time.',
     chart:
-      'Chart of rides, unmatched requests and takings by day. The table below has its figures.',
+      'Chart of rides, requests with no taxi and takings by day. The table below has its figures.',
   },
   es: {
     search: 'Referencia, nombre o teléfono',

@@ -76,7 +76,7 @@ export function DriverChoice({ standing, search, onSearch, ...choosing }: Props)
             ))}
             {freeDrivers.length === 0 && (
               <Text size="small" tone="muted">
-                {text.nobodyFree}
+                {offeredTo ? text.nobodyElse : text.nobodyFree}
               </Text>
             )}
           </Card>

@@ -6,6 +6,7 @@ export const actionsText = translated({
     asking: (driver: string) => `Waiting for an answer from ${driver}`,
     findDriver: 'Driver’s name or plate',
     nobodyFree: 'No free driver suits this ride at the moment.',
+    nobodyElse: 'No other driver is free for it.',
     driverFacts: (km: string, plate: string, seats: number) =>
       `${km} km away · ${plate} · ${seats} seats`,
     offer: (plate: string) => `Offer to ${plate}`,
@@ -34,6 +35,7 @@ export const actionsText = translated({
     asking: (driver) => `Esperando la respuesta de ${driver}`,
     findDriver: 'Nombre o placa',
     nobodyFree: 'Ahora no hay ningún conductor libre para este viaje.',
+    nobodyElse: 'No hay otro conductor libre para este viaje.',
     driverFacts: (km, plate, seats) => `A ${km} km · ${plate} · ${seats} asientos`,
     offer: (plate) => `Ofrecer a ${plate}`,
     reserve: (plate) => `Reservar para ${plate}`,

@@ -20,7 +20,7 @@ export const stormText = translated({
     startsAt: { day: 'Closing day', time: 'Closing time' },
     endsAt: { day: 'Reopening day', time: 'Reopening time' },
     message: 'Message for everyone',
-    messageExample: 'A hurricane warning is in force. Stay indoors.',
+    messageExample: 'For example: A hurricane warning is in force. Stay indoors.',
     messageHint: 'Shown on every screen from three days before, and sent with each cancellation.',
     preview: 'See what it cancels',
     question: 'Go ahead?',
@@ -55,7 +55,7 @@ export const stormText = translated({
     startsAt: { day: 'Día de cierre', time: 'Hora de cierre' },
     endsAt: { day: 'Día de reapertura', time: 'Hora de reapertura' },
     message: 'Mensaje para todos',
-    messageExample: 'Hay un aviso de huracán. No salgas de casa.',
+    messageExample: 'Por ejemplo: Hay un aviso de huracán. No salgas de casa.',
     messageHint:
       'Aparece en todas las pantallas desde tres días antes y se envía con cada cancelación.',
     preview: 'Ver qué se cancela',

@@ -25,31 +25,34 @@ import { type Remove, unlessGone, useRemoval } from '../../removal';
 import { ABOUT_PEOPLE } from '../people';
 import { driversText } from './text';
 
+function Refuse({ userId, how }: { userId: string; how: 'reject' | 'suspend' }): ReactNode {
+  const { drivers } = useClient().api.operator;
+  const question = useText(driversText)[how];
+  const shown = useShown('accounts');
+  return (
+    <ActionButton
+      grow
+      kind="danger"
+      label={question.label}
+      confirm={question}
+      action={() => shown(drivers[how]({ userId }))}
+    />
+  );
+}
+
 function Verdicts({ driver: { userId, status } }: { driver: ListedDriver }): ReactNode {
   const { drivers } = useClient().api.operator;
   const text = useText(driversText);
   const shown = useShown('accounts');
-  const refusal = status === 'approved' ? 'suspend' : status === 'pending' && 'reject';
   return (
     <Inline align="flex-end">
-      {refusal && (
-        <ActionButton
-          key={refusal}
-          grow
-          kind="danger"
-          label={text[refusal].label}
-          confirm={text[refusal]}
-          action={() => shown(drivers[refusal]({ userId }))}
-        />
-      )}
-      {status !== 'approved' && (
-        <ActionButton
-          grow
-          icon={BadgeCheck}
-          label={text.approve}
-          action={() => shown(drivers.approve({ userId }))}
-        />
-      )}
+      {status === 'pending' && <Refuse userId={userId} how="reject" />}
+      <ActionButton
+        grow
+        icon={BadgeCheck}
+        label={text.approve}
+        action={() => shown(drivers.approve({ userId }))}
+      />
     </Inline>
   );
 }
@@ -88,13 +91,17 @@ function DriverRecord({ driver, remove }: { driver: ListedDriver; remove: Remove
           onPress={() => navigator.navigate('ConsoleAccount', { userId }, { pop: true })}
         />
       </Card>
-      <ActionButton
-        kind="danger"
-        icon={Trash}
-        label={text.delete.label}
-        confirm={text.delete}
-        action={() => remove(() => api.operator.drivers.delete({ userId }))}
-      />
+      <Inline wrap align="flex-end">
+        {driver.status === 'approved' && <Refuse userId={userId} how="suspend" />}
+        <ActionButton
+          grow
+          kind="danger"
+          icon={Trash}
+          label={text.delete.label}
+          confirm={text.delete}
+          action={() => remove(() => api.operator.drivers.delete({ userId }))}
+        />
+      </Inline>
     </>
   );
 }
@@ -107,7 +114,7 @@ export function DriverScreen({ route }: ScreenProps<'ConsoleDriver'>): ReactNode
   return (
     <Screen
       title={useText(driversText).driver}
-      footer={read.data && <Verdicts driver={read.data} />}
+      footer={read.data && read.data.status !== 'approved' && <Verdicts driver={read.data} />}
     >
       <Loaded read={read}>{(driver) => <DriverRecord driver={driver} remove={remove} />}</Loaded>
     </Screen>

@@ -54,6 +54,9 @@ export function Menu(): ReactNode {
             onPress={() => go.navigate('ConsoleTours', { view: 'tours' })}
           />
         </Group>
+        <Group title={groups.safety}>
+          <Slot name="consoleSafety" with={{}} />
+        </Group>
       </Stack>
       <Stack gap="xl" style={COLUMN}>
         <Group title={groups.people}>

@@ -5,6 +5,7 @@ export const menuText = translated({
     groups: {
       rides: 'Rides',
       selling: 'Store and tours',
+      safety: 'Safety',
       people: 'People',
       setup: 'Fares and places',
       office: 'Office',
@@ -26,6 +27,7 @@ export const menuText = translated({
     groups: {
       rides: 'Viajes',
       selling: 'Tienda y tours',
+      safety: 'Seguridad',
       people: 'Personas',
       setup: 'Tarifas y lugares',
       office: 'Oficina',

@@ -42,7 +42,7 @@ function OfficeForm({ office }: { office: Office }): ReactNode {
       </Text>
       <Stack>
         <TextField form={form} name="phone" kind="phone" label={text.phone} />
-        <TextField form={form} name="address" label={text.address} />
+        <TextField form={form} name="address" label={text.address} multiline />
         <TextField form={form} name="hours" label={text.hours} hint={text.hoursHint} />
       </Stack>
       <UnsavedGuard form={form} />
