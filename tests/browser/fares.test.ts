@@ -57,7 +57,11 @@ test('an operator changes the rates, then draws, prices and publishes a tariff',
   }
   await tab.tap('US$');
   await tab.type('Fare', '10');
-  await tab.sees('= EC$27.00');
+  const before = tab.page.viewportSize();
+  for (const size of [{ width: 600, height: 800 }, { width: 1000, height: 800 }, before]) {
+    await tab.page.setViewportSize(size);
+    await tab.sees('= EC$27.00');
+  }
   await tab.check('console-tariff-fare');
   await tab.tap('Save');
   await tab.sees('EC$27.00 (US$10.00)');

@@ -67,7 +67,7 @@ export function FareDialog({ editor: { draft, save }, fare, onClose }: Props): R
   return (
     <Dialog title={fare ? fareNamer(draft.zones)(fare) : text.addFare} onClose={onClose}>
       {!fare && <ZoneChoice label={text.from} zones={draft.zones} {...start} />}
-      {!fare && <ZoneChoice label={text.to} zones={draft.zones} {...end} />}
+      {!fare && start.value !== '' && <ZoneChoice label={text.to} zones={draft.zones} {...end} />}
       <DollarChoice {...dollar} />
       <TextField
         form={form}

@@ -74,5 +74,5 @@ function Change({ field, from, to }: TariffChange): ReactNode {
   const text = useText(tariffText);
   if (!from) return <Row icon={Plus} tone="primary" title={field} detail={text.added(to)} />;
   if (!to) return <Row icon={Minus} tone="danger" title={field} detail={text.removed(from)} />;
-  return <Row icon={Pencil} tone="warning" title={field} detail={`${from} → ${to}`} />;
+  return <Row icon={Pencil} tone="warning" title={field} detail={`${from}\n→ ${to}`} />;
 }

@@ -35,7 +35,10 @@ import { consoleText } from './text';
 
 /** The route's input, with the other names typed in one field. */
 const TypedPlace = PlaceDetails.merge({
-  aliases: typedText(1000).pipe((typed) => typed.split(',').filter((name) => name.trim()), Aliases),
+  aliases: typedText(1000).pipe(
+    (typed) => typed.split(/[,\n]/).filter((name) => name.trim()),
+    Aliases,
+  ),
   approximate: 'boolean',
   hidden: 'boolean',
 });
@@ -82,7 +85,13 @@ function PlaceEditor({ place }: { place?: ManagedPlace }): ReactNode {
         {tapToMove}
       </Text>
       <TextField form={form} name="name" label={text.name} />
-      <TextField form={form} name="aliases" label={text.aliases} hint={text.aliasesHint} />
+      <TextField
+        form={form}
+        name="aliases"
+        label={text.aliases}
+        hint={text.aliasesHint}
+        multiline
+      />
       <Choice
         label={text.kind}
         options={PLACE_KINDS.map((value) => ({ value, label: kinds[value] }))}
