@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { placesToBrowse } from './browsing';
 import { BUNDLED_PLACES, bundledPlace } from './bundled';
 import { indexPlaces } from './search';
+import { keyOf, wordsOf } from './words';
 
 const search = indexPlaces(BUNDLED_PLACES);
 const [TOWN, PENINSULA, NEVIS] = ['Port Zante', 'Turtle Beach', 'Charlestown'].map(bundledPlace);
@@ -19,6 +20,8 @@ test.for([
   ['brimstone hill national park', 'Brimstone Hill Fortress'],
   ['SKB', 'Robert L. Bradshaw International Airport'],
   ['frigate bay', 'Frigate Bay'],
+  ['frigate', 'Frigate Bay'],
+  ['frigte', 'Frigate Bay'],
   ['basetere', 'Basseterre'],
   ['portzante', 'Port Zante'],
   ['Cayón', 'Cayon'],
@@ -45,6 +48,16 @@ test('among equal matches the nearest comes first', () => {
 
 test('every place is the first match for its own name, from where it is', () => {
   for (const place of BUNDLED_PLACES) expect(search(place.name, place, 1)).toEqual([place]);
+});
+
+test('while a name is being typed, the first match begins with it or is known by just that', () => {
+  for (const { name } of BUNDLED_PLACES) {
+    for (const typed of [3, 6, 11].map((length) => name.slice(0, length))) {
+      const [first] = search(typed, TOWN, 1);
+      if (first.aliases.map(keyOf).includes(keyOf(typed))) continue;
+      expect(wordsOf(first.name).join(' ')).toMatch(new RegExp(`^${wordsOf(typed).join(' ')}`));
+    }
+  }
 });
 
 test.for(['', '  ', '?!', 'zzzzqq', 'yellow house'])('"%s" finds nothing', (typed) => {

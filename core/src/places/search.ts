@@ -62,16 +62,26 @@ function fieldsFor([first = '', ...rest]: string[]): string[] {
 function rankOf(
   { place, names, keys }: Entry<KnownPlace>,
   { match, terms }: SearchResult,
-  query: { key: string; wordCount: number },
+  query: { text: string; key: string; wordCount: number },
 ): number {
   const isMatched = (word = ''): boolean => spellingsOf(word).some((form) => terms.includes(form));
-  if (keys.includes(query.key) || KIND_WORDS[place.kind]?.includes(query.key)) return 0;
-  const begun = names.filter(
-    (name) => name.length >= query.wordCount && name.slice(0, query.wordCount).every(isMatched),
-  );
-  if (begun.some((name) => name.length === query.wordCount)) return 1;
-  if (begun.length > 0) return 2;
-  return terms.some((term) => match[term]?.includes('names')) ? 3 : 4;
+  const isBegun = (name: string[]): boolean =>
+    name.length >= query.wordCount && name.slice(0, query.wordCount).every(isMatched);
+  const isWhole = (name: string[]): boolean => name.length === query.wordCount && isBegun(name);
+  // The list shows no alias, so a place that one put first would seem to have jumped the queue.
+  const [shown = [], ...aliases] = names;
+  const startsAsTyped = shown.join(' ').startsWith(query.text);
+  return [
+    keys.includes(query.key) || KIND_WORDS[place.kind]?.includes(query.key),
+    startsAsTyped && isWhole(shown),
+    startsAsTyped,
+    isWhole(shown),
+    isBegun(shown),
+    aliases.some(isWhole),
+    aliases.some(isBegun),
+    terms.some((term) => match[term]?.includes('names')),
+    true,
+  ].indexOf(true);
 }
 
 export type PlaceSearch<Found> = (query: string, near: Point | null, limit: number) => Found[];
@@ -105,7 +115,7 @@ export function indexPlaces<Found extends KnownPlace>(
     const words = wordsOf(typed)
       .filter((word, at, all) => !ARTICLES.has(word) || at === all.length - 1)
       .slice(0, MAX_QUERY_WORDS);
-    const query = { key: keyOf(typed), wordCount: words.length };
+    const query = { text: wordsOf(typed).join(' '), key: keyOf(typed), wordCount: words.length };
     const byDistance = near ? nearestFirst(near) : () => 0;
     return matchesOf(words)
       .flatMap((match) => {
