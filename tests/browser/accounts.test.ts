@@ -5,7 +5,9 @@ test('a newcomer follows a link, signs in, sets up a profile and lands on that l
   world,
   open,
 }) => {
+  await (await world.operator()).api.office.edit({ phone: '555-0100' });
   const tab = await open({ path: '/app/profile' });
+  await tab.sees('Book by phone: +1 869 555 0100');
   await tab.type('E-mail address', ' Ann@Example.com');
   await tab.check('sign-in');
   await tab.page.keyboard.press('Enter');
@@ -20,9 +22,12 @@ test('a newcomer follows a link, signs in, sets up a profile and lands on that l
   await tab.check('profile-setup');
   await tab.type('Full name', 'Ann Liburd');
   await tab.type('Phone', '465-2521');
+  expect(await tab.control(/^Show US/).isChecked()).toBe(false);
+  await tab.type('Phone', '(310) 555-0142');
   await tab.tap('Continue');
 
-  await tab.sees('+1 869 465 2521');
+  await tab.sees('+1 310 555 0142');
+  await tab.sees('EC$ and US$');
   await tab.check('profile');
   await tab.page.reload();
   await tab.sees('Ann Liburd');

@@ -1,5 +1,6 @@
-import type { User } from '@island-ride/core/accounts';
-import type { ReactNode } from 'react';
+import { Phone, type User } from '@island-ride/core/accounts';
+import { type ReactNode, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useClient } from '../../api';
 import { useText } from '../../i18n';
 import { Screen, SubmitButton, Text } from '../../ui';
@@ -7,10 +8,20 @@ import { ProfileForm, useProfileForm } from './ProfileForm';
 import { SignOutButton } from './SignOutButton';
 import { accountsText } from './text';
 
+function isForeign(typed: string): boolean {
+  const phone = Phone(typed);
+  return typeof phone === 'string' && !phone.startsWith('+1869');
+}
+
 export function ProfileSetupScreen({ user }: { user: User }): ReactNode {
   const { api, session } = useClient();
   const text = useText(accountsText);
   const form = useProfileForm(user);
+  const isVisitor = isForeign(useWatch({ control: form.control, name: 'phone' }));
+  const { setValue } = form;
+  useEffect(() => {
+    if (isVisitor) setValue('showUsd', true);
+  }, [isVisitor, setValue]);
   return (
     <Screen
       title={text.setUp}

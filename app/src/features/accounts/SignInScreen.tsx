@@ -6,6 +6,7 @@ import { useClient } from '../../api';
 import { useText } from '../../i18n';
 import { Slot } from '../../navigation';
 import { Button, Screen, Stack, SubmitButton, Text, TextField, useForm } from '../../ui';
+import { BookByPhone } from '../office';
 import { CodeScreen } from './CodeScreen';
 import { IslandScene } from './IslandScene';
 import { LanguageChoice } from './LanguageChoice';
@@ -68,6 +69,7 @@ export const SignInScreen = observer(function SignInScreen({
           value={session.language}
           onChange={(language) => session.chooseLanguage(language)}
         />
+        <BookByPhone />
         <Slot name="signIn" with={{}} />
       </Stack>
     </Screen>

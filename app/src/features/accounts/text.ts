@@ -43,7 +43,7 @@ export const accountsText = translated({
     call: 'Llamar',
     noProfile: 'Aún sin perfil',
     signIn: 'Iniciar sesión',
-    welcome: 'Taxis, excursiones y productos locales en St Kitts y Nevis',
+    welcome: 'Taxis, tours y productos locales en St Kitts y Nevis',
     email: 'Correo electrónico',
     emailHint: 'Te enviaremos un código. No hay contraseña.',
     sendCode: 'Enviar código',

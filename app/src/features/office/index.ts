@@ -1,3 +1,4 @@
+export { BookByPhone } from './BookByPhone';
 export { OfficeCard } from './OfficeCard';
 export { OfflineBanner } from './OfflineBanner';
 export { useOffice } from './useOffice';

@@ -18,13 +18,7 @@ import {
 } from '../../../ui';
 import { usePushes } from '../../notifications';
 import type { PickedPlace } from '../../places';
-import {
-  putRide,
-  quoteText,
-  useOpenQuote,
-  useSecondTaxiQuestion,
-  useUsualChoices,
-} from '../../rides';
+import { putRide, useOpenQuote, useSecondTaxiQuestion, useUsualChoices } from '../../rides';
 import { bookPassage } from '../narrows/bookPassage';
 import { onceShown, useArrivalQuote, usePassageQuotes } from '../reading';
 import { FareDetails } from './FareDetails';
@@ -55,7 +49,6 @@ function BookButton({ pickupAt, price, book }: BookProps): ReactNode {
   const pushes = usePushes();
   const signIn = useRequireAccount();
   const text = useText(shipText);
-  const { signInToBook } = useText(quoteText);
   const { time } = useDates();
   const question = useSecondTaxiQuestion({ pickupAt });
   const amount = usePriceText()(price);
@@ -67,7 +60,7 @@ function BookButton({ pickupAt, price, book }: BookProps): ReactNode {
     pushes.ask();
   }
 
-  if (signIn) return <Button label={`${signInToBook} · ${amount}`} onPress={signIn} />;
+  if (signIn) return <Button label={text.signInToBook(amount)} onPress={signIn} />;
   return (
     <ActionButton
       label={pickupAt ? text.bookFor(time(pickupAt), amount) : text.bookNow(amount)}

@@ -28,6 +28,7 @@ export const shipText = translated({
     },
     bookFor: (time: string, price: string) => `Book for ${time} · ${price}`,
     bookNow: (price: string) => `Book now · ${price}`,
+    signInToBook: (price: string) => `Sign in to book a taxi · ${price}`,
     booked: 'Your ride back is booked',
     byBoat: (name: string, time: string, fare: string) =>
       `${name} at ${time}. The price includes ${fare} for the boat, paid at the pier.`,
@@ -68,6 +69,7 @@ export const shipText = translated({
     },
     bookFor: (time, price) => `Reservar a las ${time} · ${price}`,
     bookNow: (price) => `Pedir ahora · ${price}`,
+    signInToBook: (price) => `Inicia sesión y pide un taxi · ${price}`,
     booked: 'Tu vuelta está reservada',
     byBoat: (name, time, fare) =>
       `${name} a las ${time}. El precio incluye ${fare} de la travesía, que se paga en el muelle.`,

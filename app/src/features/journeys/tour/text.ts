@@ -39,7 +39,7 @@ export const tourRideText = translated({
   },
   es: {
     gettingThere: 'Cómo llegar',
-    title: 'Taxi a mi excursión',
+    title: 'Taxi a mi tour',
     offer: 'Un taxi que llega al punto de encuentro 15 minutos antes',
     another: 'Reservar otro taxi',
     withoutSeat: (people) =>
@@ -49,13 +49,13 @@ export const tourRideText = translated({
     choosePickup: 'Elegir la recogida',
     whereFrom: '¿Dónde te recoge el taxi?',
     pickup: (when) => `Recogida: ${when}`,
-    early: (arrival, start) => `Llegas a las ${arrival} para la excursión de las ${start}.`,
+    early: (arrival, start) => `Llegas a las ${arrival} para el tour de las ${start}.`,
     forNow: 'Este viaje es para ahora',
     tooNear: (arrival, start) =>
-      `La excursión empieza a las ${start}. Como muy pronto llegarás a las ${arrival}.`,
+      `El tour empieza a las ${start}. Como muy pronto llegarás a las ${arrival}.`,
     walk: 'El punto de encuentro está a pocos pasos\nSi saldrás de otro lugar, cambia la recogida.',
     otherIsland: (island) =>
-      `Esta excursión es en ${island}\nElige una recogida allí o planifica la travesía.`,
+      `Este tour es en ${island}\nElige una recogida allí o planifica la travesía.`,
     noBoat: 'Ningún barco de nuestro horario te lleva a tiempo.',
     lastBoat: (when) => `Para el último barco que llega a tiempo, sal a más tardar el ${when}.`,
     planCrossing: 'Planificar la travesía',

@@ -1,11 +1,13 @@
 import { LIVE } from '@island-ride/core/rides';
+import { islandDay, MINUTE } from '@island-ride/core/time';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
-import { useUser } from '../../../api';
+import { useNow, useUser } from '../../../api';
 import { useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
-import { MapScreen, Row, Section } from '../../../ui';
+import { MapScreen, Row, Section, Stack } from '../../../ui';
+import { BookByPhone } from '../../office';
 import { LocationBanner, MeMarker, useHere } from '../../places';
 import { useMyRides, useOpenRides } from '../ride/useMyRides';
 import { OpenRides } from './OpenRides';
@@ -21,8 +23,12 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
   const { askWhereTo, goTo, isLocating } = useStartTrip();
   const hasNoRides = useMyRides().data?.length === 0;
   const { rides = [] } = useOpenRides();
-  const live = rides.filter(({ status }) => LIVE.includes(status));
-  const scheduled = rides.filter(({ status }) => status === 'scheduled');
+  const today = islandDay(useNow(MINUTE));
+  const nextToday = rides.find(
+    ({ status, pickupAt }) => status === 'scheduled' && pickupAt && islandDay(pickupAt) === today,
+  );
+  const pressing = rides.filter((ride) => LIVE.includes(ride.status) || ride === nextToday);
+  const scheduled = rides.filter((ride) => !pressing.includes(ride));
   const [firstName] = user?.fullName.split(' ') ?? [];
 
   return (
@@ -31,7 +37,7 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
       map={{ label: text.map, focus: point ? [point] : [] }}
       markers={<MeMarker />}
     >
-      {live.length > 0 && <OpenRides rides={live} />}
+      {pressing.length > 0 && <OpenRides rides={pressing} />}
       <WhereTo isLocating={isLocating} onPress={askWhereTo} />
       <Slot name="homeLead" with={{}} />
       <LocationBanner />
@@ -44,7 +50,10 @@ export const HomeScreen = observer(function HomeScreen(): ReactNode {
       {hasNoRides && (
         <Row icon={CarTaxiFront} tone="muted" title={text.noRides} detail={text.noRidesHint} />
       )}
-      <Slot name="home" with={{}} />
+      <Stack gap="none">
+        <BookByPhone />
+        <Slot name="home" with={{}} />
+      </Stack>
     </MapScreen>
   );
 });
