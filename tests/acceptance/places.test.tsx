@@ -29,6 +29,8 @@ test("the operator's place and a saved one are found offline, after a restart", 
   await restarted.tap('Where to?');
 
   expect(await restarted.screen.findByLabelText('Granny, Keys')).toBeOnTheScreen();
+  await restarted.type('Search for a place', 'grann');
+  expect(await restarted.screen.findByLabelText('Granny, Keys')).toBeOnTheScreen();
   await restarted.type('Search for a place', 'ivy');
   expect(await restarted.sees('Cayon, St Kitts')).toBeOnTheScreen();
 });
@@ -47,7 +49,7 @@ test('a saved place keeps its name when its pin is put right, and can be deleted
   await phone.tap(/^Ocean Terrace Inn, /);
   await phone.tap('Save');
   await phone.sees('This is required');
-  await phone.type('Label', 'Hotel');
+  await phone.type('Name', 'Hotel');
   await phone.tap('Move the pin');
   await fireEvent(await phone.screen.findByTestId('map'), 'press', { lat, lon });
   await phone.tap('Use this point');

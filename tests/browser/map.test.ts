@@ -67,7 +67,7 @@ test('a rider sees the islands, searches, and saves a pin placed by keyboard', a
   await tab.page.keyboard.press('Enter');
   await tab.tap('Use this point');
 
-  await tab.type('Label', 'Home');
+  await tab.type('Name', 'Home');
   await tab.type('Note for the driver', 'Yellow house above the church');
   await drawnMap(tab);
   await tab.check('saved-place');

@@ -10,3 +10,4 @@ export * from './refusals';
 export * from './schemas';
 export * from './search';
 export * from './tripEnds';
+export { hasWordsOf } from './words';

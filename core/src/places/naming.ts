@@ -5,7 +5,7 @@ import { islandAt } from './land';
 import type { KnownPlace, PlaceKind, Point } from './schemas';
 
 /** Any closer than this to a place, and a point is at it. */
-const AT_PLACE_METRES = 75;
+export const AT_PLACE_METRES = 75;
 
 const wording = translated({
   en: { near: (name: string) => `Near ${name}`, atSea: 'At sea' },

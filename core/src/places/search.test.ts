@@ -25,6 +25,8 @@ test.for([
   ['basetere', 'Basseterre'],
   ['portzante', 'Port Zante'],
   ['Cayón', 'Cayon'],
+  ['cayon methodist church', 'Cayon'],
+  ['yellow house in Tabernacle', 'Tabernacle'],
   ['mt liamuiga', 'Mount Liamuiga Trailhead'],
 ])('"%s" finds %s first, from anywhere', ([typed, name]) => {
   for (const near of [TOWN, PENINSULA, NEVIS, null]) {

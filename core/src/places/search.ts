@@ -1,5 +1,6 @@
 import MiniSearch, { type SearchOptions, type SearchResult } from 'minisearch';
 import { nearestFirst } from './geometry';
+import { isSettlement } from './naming';
 import type { KnownPlace, PlaceKind, Point } from './schemas';
 import { keyOf, spellingsOf, wordsOf } from './words';
 
@@ -111,13 +112,23 @@ export function indexPlaces<Found extends KnownPlace>(
     return [];
   }
 
+  /** Few houses and churches are on any map, but "Cayon Methodist church" is in Cayon. */
+  function settlementsIn(key: string): Found[] {
+    return entries
+      .filter(({ place }) => isSettlement(place.kind))
+      .filter(({ keys }) => keys.some((name) => `-${key}-`.includes(`-${name}-`)))
+      .map(({ place }) => place);
+  }
+
   return (typed, near, limit) => {
     const words = wordsOf(typed)
       .filter((word, at, all) => !ARTICLES.has(word) || at === all.length - 1)
       .slice(0, MAX_QUERY_WORDS);
     const query = { text: wordsOf(typed).join(' '), key: keyOf(typed), wordCount: words.length };
     const byDistance = near ? nearestFirst(near) : () => 0;
-    return matchesOf(words)
+    const matches = matchesOf(words);
+    if (matches.length === 0) return settlementsIn(query.key).sort(byDistance).slice(0, limit);
+    return matches
       .flatMap((match) => {
         const entry = entries[Number(match.id)];
         return entry ? { place: entry.place, rank: rankOf(entry, match, query) } : [];

@@ -14,6 +14,12 @@ export function wordsOf(name: string): string[] {
   return plain.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** Whether something was typed, and each word of it begins a word of the name. */
+export function hasWordsOf(name: string, typed: string): boolean {
+  const [words, starts] = [wordsOf(name), wordsOf(typed)];
+  return starts.length > 0 && starts.every((start) => words.some((word) => word.startsWith(start)));
+}
+
 /** The same for every ordinary spelling of a name. */
 export function keyOf(name: string): string {
   return wordsOf(name)

@@ -1,6 +1,6 @@
 import { FERRY_TERMINALS } from '@island-ride/core/places';
-import { MINUTE } from '@island-ride/core/time';
-import { FRIGATE_BAY, northOf, PORT_ZANTE } from '../../support/places';
+import { MINUTE, SECOND } from '@island-ride/core/time';
+import { AIRPORT, BRIMSTONE_HILL, FRIGATE_BAY, northOf, PORT_ZANTE } from '../../support/places';
 import { bookRide, rideAt } from '../../support/rides';
 import { launch, newPhone, startWorld } from '../support/phone';
 import {
@@ -35,6 +35,43 @@ test('a saved place is two taps from a ride, with its note, the usual payment an
     passengers: 3,
   });
   expect(phone.ports.push.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('a rider who has come home since the app opened is picked up there, by its note', async () => {
+  const { person, phone } = await riderPhone();
+  const home = { address: 'Top Road', note: 'Yellow house above the church' };
+  await person.api.accounts.places.save({ ...AIRPORT, ...home, label: 'Home' });
+  await launch(phone);
+  await phone.sees('Saved places (1)');
+  const { lat, lon } = northOf(AIRPORT, 30);
+  phone.ports.location.moveTo({ lat, lon });
+
+  await quoteTo(phone);
+  await phone.tap('Confirm');
+
+  await phone.sees('Asking the nearest drivers');
+  expect(await lastRideOf(person)).toMatchObject({
+    pickup: { lat, lon, address: home.address },
+    note: home.note,
+  });
+});
+
+test('a position read as search opened serves the quote, until it is old', async () => {
+  const { world, phone } = await riderPhone();
+  await launch(phone);
+  for (const [seconds, pickup] of [
+    [0, PORT_ZANTE],
+    [31, BRIMSTONE_HILL],
+  ]) {
+    phone.ports.location.moveTo(PORT_ZANTE);
+    await phone.tap('Where to?');
+    await phone.sees('Popular');
+    phone.ports.location.moveTo(BRIMSTONE_HILL);
+    await world.clock.advance(seconds * SECOND);
+    await searchFor(phone, 'Frigate Bay');
+    expect(await phone.screen.findByLabelText(`Pickup: ${pickup.address}`)).toBeOnTheScreen();
+    await phone.tap('Back');
+  }
 });
 
 test('a second live ride is asked about, and can be for someone else', async () => {

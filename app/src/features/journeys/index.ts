@@ -4,7 +4,6 @@ import { CrossingQuote } from './narrows/CrossingQuote';
 import { ShipLink } from './ship/ShipCard';
 import { SlotFit } from './ship/SlotFit';
 import { TourRides } from './tour/TourRides';
-import { TourRideScreen } from './tour/TourRideScreen';
 
 declare module '../../navigation/feature' {
   interface Screens {
@@ -21,7 +20,11 @@ const consolePage = consolePages(loadConsole);
 
 export const journeys: Feature = {
   screens: {
-    TourRide: { component: TourRideScreen, path: 'tour-bookings/:id/ride', audience: 'account' },
+    TourRide: {
+      component: lazyScreen(() => import('./everyday'), 'TourRideScreen'),
+      path: 'tour-bookings/:id/ride',
+      audience: 'account',
+    },
     ConsoleCrossings: consolePage('CrossingsScreen', 'crossings'),
     ConsoleNewCrossing: consolePage('NewCrossingScreen', 'crossings/new'),
     ConsoleCrossing: consolePage('EditCrossingScreen', 'crossings/:id'),

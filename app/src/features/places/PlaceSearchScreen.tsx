@@ -1,3 +1,4 @@
+import { hasWordsOf } from '@island-ride/core/places';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -12,6 +13,8 @@ import { useHere } from './here';
 import { KnownPlaceRow, usePickKnown } from './KnownPlaceRow';
 import { LocationBanner } from './LocationBanner';
 import { type PlaceRequest, usePlaceRequest } from './picking';
+import { SavedPlaceRow } from './saved/SavedPlaceRow';
+import { asPicked, useAsSaved, useSavedPlaces } from './saved/savedPlaces';
 import { Suggestions } from './Suggestions';
 import { placesText } from './text';
 
@@ -22,12 +25,13 @@ const CurrentLocation = observer(function CurrentLocation({
   onPicked,
 }: PlaceRequest): ReactNode {
   const here = useHere();
+  const asSaved = useAsSaved();
   const navigator = useNavigator();
   const text = useText(placesText).location;
 
   async function pick(): Promise<void> {
     const place = await here.locate({ mayAsk: true });
-    if (place && navigator.isFocused()) onPicked(place);
+    if (place && navigator.isFocused()) onPicked(asSaved(place));
   }
 
   if (['denied', 'unavailable', 'away'].includes(here.status)) {
@@ -44,7 +48,12 @@ const CurrentLocation = observer(function CurrentLocation({
   );
 });
 
-const Search = observer(function Search({ purpose, near, onPicked }: PlaceRequest): ReactNode {
+const Search = observer(function Search({
+  purpose,
+  near,
+  otherEnd,
+  onPicked,
+}: PlaceRequest): ReactNode {
   const text = useText(placesText);
   const navigator = useNavigator();
   const geocoder = useGeocoder();
@@ -55,6 +64,12 @@ const Search = observer(function Search({ purpose, near, onPicked }: PlaceReques
   const from = near ?? here.point;
   const query = typed.trim();
   const results = query ? geocoder.search(query, from, MAX_RESULTS) : [];
+  const saved = useSavedPlaces().filter(({ label }) => hasWordsOf(label, query));
+
+  function pickFirst(): void {
+    if (saved[0]) onPicked(asPicked(saved[0]));
+    else if (results[0]) pickKnown(results[0]);
+  }
 
   return (
     <Screen
@@ -75,7 +90,7 @@ const Search = observer(function Search({ purpose, near, onPicked }: PlaceReques
         placeholder={text.searchHint}
         value={typed}
         onChange={setTyped}
-        onSubmitEditing={() => results[0] && pickKnown(results[0])}
+        onSubmitEditing={pickFirst}
       />
       <ScrollView
         key={query ? 'results' : 'suggestions'}
@@ -86,12 +101,19 @@ const Search = observer(function Search({ purpose, near, onPicked }: PlaceReques
         {query === '' ? (
           <Stack gap="md">
             {purpose !== 'dropoff' && <CurrentLocation purpose={purpose} onPicked={onPicked} />}
-            <Suggestions near={from} onPicked={onPicked} />
+            <Suggestions near={from} otherEnd={otherEnd} onPicked={onPicked} />
           </Stack>
-        ) : results.length === 0 ? (
+        ) : saved.length + results.length === 0 ? (
           <EmptyState icon={SearchX} tone="muted" title={text.noMatch} hint={text.noMatchHint} />
         ) : (
-          results.map((place) => <KnownPlaceRow key={place.id} place={place} onPicked={onPicked} />)
+          <>
+            {saved.map((place) => (
+              <SavedPlaceRow key={place.id} place={place} onPicked={onPicked} />
+            ))}
+            {results.map((place) => (
+              <KnownPlaceRow key={place.id} place={place} onPicked={onPicked} />
+            ))}
+          </>
         )}
       </ScrollView>
     </Screen>

@@ -8,8 +8,9 @@ import { Choice, Row, Stack, Text } from '../../ui';
 import { useGeocoder } from './gazetteer';
 import { savedPlaceIcon } from './icons';
 import { KnownPlaceRow } from './KnownPlaceRow';
-import type { PickedPlace } from './picking';
+import type { PlaceRequest } from './picking';
 import { useRecents } from './recents';
+import { SavedPlaceRow } from './saved/SavedPlaceRow';
 import { useSavedPlaces } from './saved/savedPlaces';
 import { placesText } from './text';
 
@@ -30,36 +31,32 @@ function Group({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode
 
 /** What search offers before anything is typed. */
 export const Suggestions = observer(function Suggestions({
-  near,
+  near = null,
+  otherEnd,
   onPicked,
-}: {
-  near: Point | null;
-  onPicked: (place: PickedPlace) => void;
-}): ReactNode {
+}: Omit<PlaceRequest, 'purpose'>): ReactNode {
   const text = useText(placesText);
-  const places = useGeocoder().places();
+  const places = useGeocoder()
+    .places()
+    .filter(({ name }) => name !== otherEnd?.address);
   const [shelf, setShelf] = useState<Shelf>('popular');
   const shelved = placesToBrowse(places, shelf, near).slice(
     0,
     useDeferredValue(Infinity, FIRST_ROWS),
   );
+  const isTaken = ({ lat, lon }: Point): boolean => lat === otherEnd?.lat && lon === otherEnd.lon;
 
-  const saved = useSavedPlaces().map(({ id, label, ...place }) => (
-    <Row
-      key={id}
-      icon={savedPlaceIcon(label)}
-      title={label}
-      detail={place.address}
-      trailing={false}
-      onPress={() => onPicked(place)}
-    />
-  ));
+  const saved = useSavedPlaces().map(
+    (place) =>
+      !isTaken(place) && <SavedPlaceRow key={place.id} place={place} onPicked={onPicked} />,
+  );
 
   const recent = useRecents().all.map((pin) => {
     if (typeof pin === 'string') {
       const place = places.find(({ id }) => id === pin);
       return place && <KnownPlaceRow key={pin} place={place} icon={Clock} onPicked={onPicked} />;
     }
+    if (isTaken(pin)) return null;
     return (
       <Row
         key={pin.address}

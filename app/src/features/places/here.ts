@@ -12,15 +12,23 @@ type Status = 'locating' | 'unasked' | 'denied' | 'unavailable' | 'away' | 'foun
 /** Indoors, a phone can look for satellites without end. */
 const PATIENCE = 15 * SECOND;
 
+/** For this long, a position is good enough to send a taxi to. */
+const FRESH_FOR = 30 * SECOND;
+
 /** Where the device is. */
 class Here {
   status: Status = 'locating';
   /** Only ever a point on one of the islands. */
   point: Point | null = null;
   private reading: Promise<Point> | null = null;
+  private readAt = 0;
 
   constructor(private readonly client: Client) {
-    makeAutoObservable<this, 'reading'>(this, { point: observableRef, reading: false });
+    makeAutoObservable<this, 'reading' | 'readAt'>(this, {
+      point: observableRef,
+      reading: false,
+      readAt: false,
+    });
     // The phone may have moved meanwhile, or the permission been changed in Settings.
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') void this.locate({ mayAsk: false });
@@ -30,6 +38,12 @@ class Here {
 
   get place(): Place | null {
     return this.point && placeAt(this.client, this.point);
+  }
+
+  /** The place, if it was read a moment ago and no newer reading is on its way. */
+  placeJustRead(): Place | null {
+    const age = this.client.ports.clock.now() - this.readAt;
+    return age < FRESH_FOR && !this.reading ? this.place : null;
   }
 
   /** Reads the position afresh. Pass `mayAsk` when its use is plain, as it is for a pickup. */
@@ -63,6 +77,7 @@ class Here {
 
   private settle(status: Status, point: Point | null = null): void {
     this.status = status;
+    this.readAt = this.client.ports.clock.now();
     if (point?.lat !== this.point?.lat || point?.lon !== this.point?.lon) this.point = point;
   }
 }
@@ -74,4 +89,9 @@ export function useHere(): Here {
   const here = useStore();
   useEffect(() => void here.locate({ mayAsk: false }), [here]);
   return here;
+}
+
+/** Whether the last reading put the device abroad or at sea. */
+export function useIsAway(): boolean {
+  return useStore().status === 'away';
 }

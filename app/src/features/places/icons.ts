@@ -41,6 +41,8 @@ const LABEL_ICONS: [RegExp, Glyph][] = [
   [/\b(church|iglesia)\b/i, Church],
   [/\b(school|campus|escuela)\b/i, GraduationCap],
   [/\bhotel\b/i, BedDouble],
+  [/\b(hospital|cl[ií]nica?|doctor)\b/i, Hospital],
+  [/(market|mercado|shops?|tienda)\b/i, ShoppingBasket],
 ];
 
 export function savedPlaceIcon(label: string): Glyph {

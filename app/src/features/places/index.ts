@@ -5,13 +5,13 @@ import { SavedPlacesSection } from './saved/SavedPlacesSection';
 
 export { Car } from './Car';
 export { useGeocoder } from './gazetteer';
-export { useHere } from './here';
+export { useHere, useIsAway } from './here';
 export { savedPlaceIcon } from './icons';
 export { InlineMap } from './InlineMap';
 export { LocationBanner } from './LocationBanner';
 export { DropoffMarker, MeMarker, PickupMarker, PlaceMarker } from './markers';
 export { type PickedPlace, usePickPlace } from './picking';
-export { useSavedPlaces, useSavePlace } from './saved/savedPlaces';
+export { useAsSaved, useSavedPlaces, useSavePlace } from './saved/savedPlaces';
 
 declare module '../../navigation/feature' {
   interface Screens {

@@ -15,6 +15,8 @@ export interface PlaceRequest {
   purpose: 'pickup' | 'dropoff' | 'place';
   /** Among equal matches, those nearest this come first. By default, the device's location. */
   near?: Point | null;
+  /** The end of the trip that is already chosen, and so is not suggested. */
+  otherEnd?: Place;
   /** Opens straight on the map, to move this pin. */
   pin?: PickedPlace;
   /** Runs once the asking screen is in front again. It does not run if the user goes back. */

@@ -8,7 +8,7 @@ import { useRead } from '../../../api';
 import { useText } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation';
 import { Banner, Button, EmptyState, Loaded, Screen } from '../../../ui';
-import { LocationBanner, type PickedPlace, useHere, usePickPlace } from '../../places';
+import { LocationBanner, type PickedPlace, useAsSaved, useHere, usePickPlace } from '../../places';
 import { FixedDestination } from '../FixedDestination';
 import { tourRideText } from './text';
 import { TourByBoat } from './TourByBoat';
@@ -19,6 +19,7 @@ export const TourRideScreen = observer(function TourRideScreen({
 }: ScreenProps<'TourRide'>): ReactNode {
   const text = useText(tourRideText);
   const here = useHere();
+  const asSaved = useAsSaved();
   const pick = usePickPlace();
   const read = useRead('tours.bookings.get', { id: route.params.id }, { keep: true });
   const [picked, setPicked] = useState<PickedPlace>();
@@ -31,7 +32,7 @@ export const TourRideScreen = observer(function TourRideScreen({
     );
   }
 
-  const pickup = picked ?? here.place;
+  const pickup = picked ?? (here.place && asSaved(here.place));
   const dropoff = meetingPoint(booking.tour);
   const choosePickup = (): void => pick({ purpose: 'pickup', near: dropoff, onPicked: setPicked });
   const ends = pickup && (

@@ -95,15 +95,9 @@ export function SavedPlaceForm({
         </Inline>
       </Stack>
       <Stack>
-        <TextField form={form} name="label" label={text.label} placeholder={text.labelExample} />
+        <TextField form={form} name="label" label={text.label} hint={text.labelExample} />
         <TextField form={form} name="address" label={text.address} />
-        <TextField
-          multiline
-          form={form}
-          name="note"
-          label={text.note}
-          placeholder={text.noteExample}
-        />
+        <TextField multiline form={form} name="note" label={text.note} hint={text.noteExample} />
       </Stack>
       {id !== undefined && (
         <ActionButton

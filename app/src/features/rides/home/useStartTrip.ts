@@ -1,5 +1,6 @@
+import type { Place } from '@island-ride/core/places';
 import { useState } from 'react';
-import { type PickedPlace, useHere, usePickPlace } from '../../places';
+import { type PickedPlace, useAsSaved, useHere, usePickPlace } from '../../places';
 import { useOpenQuote } from '../quote/useOpenQuote';
 
 interface StartTrip {
@@ -13,18 +14,33 @@ export function useStartTrip(): StartTrip {
   const here = useHere();
   const pick = usePickPlace();
   const openQuote = useOpenQuote();
+  const asSaved = useAsSaved();
   const [isLocating, setLocating] = useState(false);
 
-  async function findPickup(dropoff: PickedPlace): Promise<void> {
-    const quoteFrom = (pickup: PickedPlace): void => openQuote({ pickup, dropoff });
-    setLocating(true);
-    // Read afresh, since the rider may have moved since the map was drawn.
-    const place = await here.locate({ mayAsk: true });
-    setLocating(false);
-    if (place) quoteFrom(place);
-    else pick({ purpose: 'pickup', near: dropoff, onPicked: quoteFrom });
+  function quote(dropoff: PickedPlace, located: Place | null): void {
+    const from = (pickup: PickedPlace): void => openQuote({ pickup, dropoff });
+    if (located) from(asSaved(located));
+    else pick({ purpose: 'pickup', near: dropoff, otherEnd: dropoff, onPicked: from });
   }
 
-  const goTo = (dropoff: PickedPlace): void => void findPickup(dropoff);
-  return { goTo, isLocating, askWhereTo: () => pick({ purpose: 'dropoff', onPicked: goTo }) };
+  /** Reads the position afresh, since the rider may have moved since the map was drawn. */
+  async function goTo(dropoff: PickedPlace): Promise<void> {
+    setLocating(true);
+    const located = await here.locate({ mayAsk: true });
+    setLocating(false);
+    quote(dropoff, located);
+  }
+
+  /** Search read the position as it opened, so the quote can usually take its place at once. */
+  function onPicked(dropoff: PickedPlace): void {
+    const located = here.placeJustRead();
+    if (located) quote(dropoff, located);
+    else void goTo(dropoff);
+  }
+
+  return {
+    isLocating,
+    goTo: (dropoff) => void goTo(dropoff),
+    askWhereTo: () => pick({ purpose: 'dropoff', onPicked }),
+  };
 }

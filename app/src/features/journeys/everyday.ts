@@ -1,0 +1,1 @@
+export { TourRideScreen } from './tour/TourRideScreen';
