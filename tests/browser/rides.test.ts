@@ -11,6 +11,14 @@ async function pixelsToPickup({ page }) {
   return Math.hypot(car.x - pin.x, car.y - pin.y);
 }
 
+/** Without scrolling, and with nothing over it. */
+function isInView({ page }, label) {
+  return page.getByLabel(label, { exact: true }).evaluate((control) => {
+    const { x, y, width, height } = control.getBoundingClientRect();
+    return control.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  });
+}
+
 test('a rider and a driver complete a cash ride, and then one whose card fails', async ({
   world,
   open,
@@ -30,6 +38,8 @@ test('a rider and a driver complete a cash ride, and then one whose card fails',
   await rider.tap(/^Frigate Bay,/);
   await rider.sees('How the fare adds up');
   await rider.check('ride-quote');
+  for (const label of ['Passengers: more', 'Card', 'Note for the driver'])
+    expect(await isInView(rider, label), label).toBe(true);
   await rider.tap('Confirm');
   await rider.sees('Asking the nearest drivers');
   await rider.check('ride-matching');
@@ -153,14 +163,20 @@ test('a ride is booked ahead from Berlin in island time, in Spanish on a small d
   });
 
   await rider.tap('Hotel');
+  await rider.sees('¿Desde dónde?');
+  expect(await rider.control(/^Hotel, /).count()).toBe(0);
   await rider.type('Buscar un lugar', 'SKB');
   await rider.tap(/^Robert L\. Bradshaw/);
+  await rider.tap('Confirmar');
+  await rider.sees('¿Enviar un taxi ahora?');
+  await rider.tap('Cerrar');
   await rider.tap('Cuándo: Ahora');
-  await rider.type('Hora', '10:50');
+  await rider.type('Hora de recogida', '10:50');
   await rider.check('ride-when-small');
   await rider.tap('Listo');
   await rider.sees('lun 11 ene, 10:50');
   await rider.check('ride-quote-small');
+  expect(await isInView(rider, 'Pasajeros')).toBe(true);
   await rider.tap('Confirmar');
 
   await rider.sees('Aún sin conductor reservado');

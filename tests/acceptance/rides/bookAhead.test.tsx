@@ -6,7 +6,7 @@ import { bothSides, quoteTo } from './steps';
 const tuesdayAt = (time) => atIslandTime('2027-01-12', time);
 
 async function pick(phone, moment) {
-  for (const field of ['Day', 'Time'])
+  for (const field of ['Day', 'Pickup time'])
     await fireEvent(await phone.screen.findByLabelText(field), 'valueChange', {}, moment);
 }
 
@@ -28,7 +28,7 @@ test('Book ahead', async () => {
   await phone.sees('No driver reserved yet');
   await phone.tap('Change the time');
   await pick(phone, tuesdayAt('09:00'));
-  await phone.tap('Move the ride');
+  await phone.tap('Save the new time');
   await phone.sees(/we start looking at 08:30/);
   expect((await rider.api.rides.open()).items).toMatchObject([
     { status: 'scheduled', pickupAt: iso(tuesdayAt('09:00')), flightNumber: 'BA 2157' },

@@ -90,6 +90,7 @@ function OtherBoat({ quote, onPress }: Quoted & { onPress: () => void }): ReactN
 export function CrossingQuote({
   trip,
   ends,
+  count,
   choices,
   fallback,
   onBooked,
@@ -128,11 +129,14 @@ export function CrossingQuote({
       }}
       markers={<EndMarkers trip={trip} />}
       footer={
-        signIn && !obstacle ? (
-          <Button label={signInToBook} onPress={signIn} />
-        ) : (
-          <ActionButton label={confirm} blockedBy={obstacle} action={book} />
-        )
+        <>
+          {count}
+          {signIn && !obstacle ? (
+            <Button label={signInToBook} onPress={signIn} />
+          ) : (
+            <ActionButton label={confirm} blockedBy={obstacle} action={book} />
+          )}
+        </>
       }
     >
       {ends}

@@ -3,7 +3,7 @@ import { inSentence } from '@island-ride/core/places';
 
 export const narrowsText = translated({
   en: {
-    title: 'Across the Narrows',
+    title: 'To the other island',
     totalWithBoat: 'Total with the boat',
     arrive: (time: string) => `Arrive ${time}`,
     boat: 'Boat',

@@ -12,7 +12,8 @@ import type { PickedPlace } from '../../places';
 import {
   EndMarkers,
   FareHeadline,
-  PartyChoices,
+  PassengerCount,
+  PaymentAndNote,
   QuotedLines,
   rideText,
   useSecondTaxiQuestion,
@@ -55,6 +56,7 @@ export function TourTaxiQuote({ booking, pickup, ends }: Props): ReactNode {
     note: pickup.note ?? '',
   };
   const [changes, setChanges] = useState<Partial<typeof usual>>({});
+  const change = (more: typeof changes): void => setChanges({ ...changes, ...more });
   const party = { ...usual, ...changes };
   const trip = { ...party, pickup, dropoff: meetingPoint(tour) };
   const { read, terms } = useArrivalQuote({ ...trip, arriveBy: dueAtTour(startsAt) });
@@ -75,12 +77,15 @@ export function TourTaxiQuote({ booking, pickup, ends }: Props): ReactNode {
       map={{ label: useText(rideText).map, focus: [pickup, trip.dropoff], line: read.data?.line }}
       markers={<EndMarkers trip={trip} />}
       footer={
-        <ActionButton
-          label={useText(commonText).confirm}
-          blockedBy={!terms}
-          confirm={question}
-          action={book}
-        />
+        <>
+          <PassengerCount value={party.passengers} onChange={change} />
+          <ActionButton
+            label={useText(commonText).confirm}
+            blockedBy={!terms}
+            confirm={question}
+            action={book}
+          />
+        </>
       }
     >
       {ends}
@@ -92,7 +97,7 @@ export function TourTaxiQuote({ booking, pickup, ends }: Props): ReactNode {
           </>
         )}
       </Loaded>
-      <PartyChoices value={party} onChange={(more) => setChanges({ ...changes, ...more })} />
+      <PaymentAndNote value={party} onChange={change} />
       <QuotedLines quote={terms && read.data} />
     </MapScreen>
   );

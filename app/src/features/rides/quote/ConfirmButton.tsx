@@ -1,10 +1,12 @@
 import type { Quote } from '@island-ride/core/fares';
 import type { NewRide, Ride } from '@island-ride/core/rides';
+import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { type Attempt, useClient } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { useRequireAccount } from '../../../navigation';
 import { ActionButton, Button, toast } from '../../../ui';
+import { useIsAway } from '../../places';
 import { noteOf, type RideDraft } from './draft';
 import { quoteText } from './text';
 import { atQuotedPrice, pricedParts } from './useQuote';
@@ -31,7 +33,7 @@ function bookingOf({ draft, out, back }: Quoted): NewRide | null {
   };
 }
 
-export function ConfirmButton({
+export const ConfirmButton = observer(function ConfirmButton({
   onBooked,
   ...quoted
 }: Quoted & { onBooked: (ride: Ride) => void }): ReactNode {
@@ -39,7 +41,11 @@ export function ConfirmButton({
   const text = useText(quoteText);
   const common = useText(commonText);
   const signIn = useRequireAccount();
-  const question = useSecondTaxiQuestion(quoted.draft);
+  const { pickupAt, passenger } = quoted.draft;
+  const isFarFromPickup = useIsAway() && !pickupAt && !passenger;
+  const question =
+    useSecondTaxiQuestion(quoted.draft) ??
+    (isFarFromPickup ? { ...text.taxiNow, kind: 'primary' as const } : undefined);
   const booking = bookingOf(quoted);
 
   async function book(attempt: Attempt): Promise<void> {
@@ -52,4 +58,4 @@ export function ConfirmButton({
   return (
     <ActionButton label={common.confirm} blockedBy={!booking} confirm={question} action={book} />
   );
-}
+});

@@ -27,39 +27,39 @@ export function FareHeadline({ quote, back, pickupAt }: Props): ReactNode {
     pickupAt && text.arriving(dates.time(later(pickupAt, quote.durationMin * MINUTE))),
   ];
   return (
-    <Inline spread wrap aria-live="polite" style={styles.panel}>
-      <Stack gap="none" style={styles.side}>
+    <Stack gap="none" aria-live="polite" style={styles.panel}>
+      <Inline spread wrap style={styles.line}>
         <Text size="caption" tone="muted">
           {back ? text.bothWays : kind}
         </Text>
+        <Text size="small" bold>
+          {text.drive(quote.durationMin, quote.distanceKm.toFixed(2))}
+        </Text>
+      </Inline>
+      <Inline spread wrap align="baseline" style={styles.line}>
         <Price
           size="display"
           amount={back ? sum([quote.fareEstimate, back.fareEstimate]) : quote.fareEstimate}
         />
-      </Stack>
-      <Stack gap="none" style={styles.side}>
-        <Text size="small" bold>
-          {text.drive(quote.durationMin, quote.distanceKm.toFixed(2))}
-        </Text>
         <Text size="caption" tone="muted">
           {remarks.filter(Boolean).join(', ')}
         </Text>
-      </Stack>
+      </Inline>
       {back && (
         <Text size="caption" tone="muted">
           {text.outAndBack(priceText(quote.fareEstimate), priceText(back.fareEstimate))}
         </Text>
       )}
-    </Inline>
+    </Stack>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   panel: {
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     borderRadius: radius.md,
     backgroundColor: colors.primarySoft,
   },
-  side: { maxWidth: '100%' },
+  line: { rowGap: 0 },
 }));

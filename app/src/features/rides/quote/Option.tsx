@@ -71,7 +71,7 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: '100%',
     paddingLeft: space.md,
     paddingRight: space.sm,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.sm,
     backgroundColor: colors.mutedSoft,
   },

@@ -15,6 +15,7 @@ import { putRide } from '../ride/useRide';
 import { type RideDraft, noteOf, useDrafts } from './draft';
 import { DraftEnds } from './DraftEnds';
 import { FerryOffer } from './FerryOffer';
+import { PassengerCount } from './PassengerCount';
 import { RideChoices } from './RideChoices';
 import { TaxiQuote } from './TaxiQuote';
 import { quoteText } from './text';
@@ -23,8 +24,9 @@ import { refusalBy } from './useQuote';
 /** What a feature needs to quote a trip between the islands on a screen of its own. */
 export interface CrossingQuoteProps {
   trip: RideDraft & { note: string };
-  /** The controls that change `trip`: its two ends, and its time, party, payment and note. */
+  /** The controls that change `trip`: its ends, its passengers, and its time, payment and note. */
   ends: ReactNode;
+  count: ReactNode;
   choices: ReactNode;
   /** The whole screen that offers the ride to the ferry. */
   fallback: ReactNode;
@@ -61,9 +63,13 @@ export const QuoteScreen = observer(function QuoteScreen(): ReactNode {
     pushes.ask();
   }
 
+  const count = (
+    <PassengerCount value={draft.passengers} onChange={(party) => drafts.change(party)} />
+  );
   const problem = refusalBy(() => islandOfTrip(draft.pickup, draft.dropoff));
   const leaving = isRefusal(problem, 'DIFFERENT_ISLANDS') && islandAt(draft.pickup);
-  if (!leaving) return <TaxiQuote draft={draft} problem={problem} onBooked={openBooked} />;
+  if (!leaving)
+    return <TaxiQuote draft={draft} count={count} problem={problem} onBooked={openBooked} />;
 
   const fallback = <FerryOffer draft={draft} island={leaving} refusal={problem} />;
   return (
@@ -72,6 +78,7 @@ export const QuoteScreen = observer(function QuoteScreen(): ReactNode {
       with={{
         trip: { ...draft, note: noteOf(draft), returnTrip: undefined },
         ends: <DraftEnds draft={draft} />,
+        count,
         choices: <RideChoices draft={draft} />,
         fallback,
         onBooked: openBooked,

@@ -1,12 +1,12 @@
 import { earliestReturn } from '@island-ride/core/rides';
 import type { ReactNode } from 'react';
 import { useDates, useText } from '../../../i18n';
-import { Inline } from '../../../ui';
+import { Inline, Stack } from '../../../ui';
 import { DepartureForm } from './DepartureForm';
 import { noteOf, type RideDraft, useDrafts } from './draft';
 import { Option } from './Option';
-import { PartyChoices } from './PartyChoices';
 import { PassengerForm } from './PassengerForm';
+import { PaymentAndNote } from './PaymentAndNote';
 import { quoteText } from './text';
 
 interface Props {
@@ -15,14 +15,14 @@ interface Props {
   durationMin?: number;
 }
 
-/** Everything about a ride but its ends. Each starts at the usual answer, so none needs a tap. */
+/** All but a ride's ends and its count. Each starts at the usual answer, so none needs a tap. */
 export function RideChoices({ draft, durationMin }: Props): ReactNode {
   const drafts = useDrafts();
   const text = useText(quoteText);
   const { dayAndTime } = useDates();
   const { pickupAt, flightNumber, returnTrip, passenger } = draft;
   return (
-    <>
+    <Stack gap="sm">
       <Inline wrap align="stretch">
         <Option
           words={text.when}
@@ -52,10 +52,10 @@ export function RideChoices({ draft, durationMin }: Props): ReactNode {
           )}
         </Option>
       </Inline>
-      <PartyChoices
+      <PaymentAndNote
         value={{ ...draft, note: noteOf(draft) }}
         onChange={(changes) => drafts.change(changes)}
       />
-    </>
+    </Stack>
   );
 }

@@ -19,6 +19,11 @@ export const quoteText = translated({
       message: 'You already have a ride under way. This books one more.',
       label: 'Yes, book another',
     },
+    taxiNow: {
+      title: 'Send a taxi now?',
+      message: 'You are not on the islands. For a later time, go back and tap “When”.',
+      label: 'Yes, send it now',
+    },
     returnBooked: 'Both rides are booked',
     roughPin: 'Approximate pin',
     movePin: 'Move pin',
@@ -53,6 +58,11 @@ export const quoteText = translated({
       title: '¿Pedir otro taxi?',
       message: 'Ya tienes un viaje en curso. Con esto pides uno más.',
       label: 'Sí, pedir otro',
+    },
+    taxiNow: {
+      title: '¿Enviar un taxi ahora?',
+      message: 'No estás en las islas. Para más tarde, vuelve y toca «Cuándo».',
+      label: 'Sí, enviarlo ahora',
     },
     returnBooked: 'Los dos viajes están reservados',
     roughPin: 'Punto aproximado',

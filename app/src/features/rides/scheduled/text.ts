@@ -3,28 +3,28 @@ import { translated } from '@island-ride/core/language';
 export const scheduledText = translated({
   en: {
     day: 'Day',
-    time: 'Time',
+    time: 'Pickup time',
     islandTime: 'St Kitts and Nevis time',
     reserved: 'Your driver is reserved',
     notReservedHint: (time: string) =>
       `Drivers can see your ride. If none reserves it, we start looking at ${time}.`,
     asOf: (when: string) => `As of ${when}. It may have changed since.`,
     move: 'Change the time',
-    confirmMove: 'Move the ride',
+    confirmMove: 'Save the new time',
     sameTime: 'Choose a new day or time.',
-    moved: 'The ride was moved',
+    moved: 'The time was changed',
   },
   es: {
     day: 'Día',
-    time: 'Hora',
+    time: 'Hora de recogida',
     islandTime: 'Hora de St Kitts y Nevis',
     reserved: 'Tu conductor está reservado',
     notReservedHint: (time) =>
       `Los conductores ya ven tu viaje. Si ninguno lo reserva, empezamos a buscar a las ${time}.`,
     asOf: (when) => `Datos del ${when}. Pueden haber cambiado.`,
     move: 'Cambiar la hora',
-    confirmMove: 'Reprogramar el viaje',
+    confirmMove: 'Guardar la nueva hora',
     sameTime: 'Elige otro día u otra hora.',
-    moved: 'El viaje se reprogramó',
+    moved: 'Se cambió la hora',
   },
 });

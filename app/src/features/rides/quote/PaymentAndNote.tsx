@@ -1,19 +1,18 @@
-import { MAX_PASSENGERS } from '@island-ride/core/fares';
 import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
-import { Input, PaymentChoice, Stepper } from '../../../ui';
+import { Input, PaymentChoice, space } from '../../../ui';
 import { rideText } from '../ride/text';
 import { MAX_NOTE_CHARACTERS, type RideDraft } from './draft';
 import { quoteText } from './text';
 
-type Choices = Required<Pick<RideDraft, 'paymentMethod' | 'passengers' | 'note'>>;
+type Choices = Required<Pick<RideDraft, 'paymentMethod' | 'note'>>;
 
 interface Props {
   value: Choices;
   onChange: (changes: Partial<Choices>) => void;
 }
 
-export function PartyChoices({ value, onChange }: Props): ReactNode {
+export function PaymentAndNote({ value, onChange }: Props): ReactNode {
   const text = useText(rideText);
   const { notePlaceholder } = useText(quoteText);
   return (
@@ -23,16 +22,11 @@ export function PartyChoices({ value, onChange }: Props): ReactNode {
         value={value.paymentMethod}
         onChange={(paymentMethod) => onChange({ paymentMethod })}
       />
-      <Stepper
-        label={text.passengers}
-        max={MAX_PASSENGERS}
-        value={value.passengers}
-        onChange={(passengers) => onChange({ passengers })}
-      />
       <Input
         label={text.note}
         placeholder={notePlaceholder}
         maxLength={MAX_NOTE_CHARACTERS}
+        style={{ minHeight: space.huge, paddingVertical: space.sm }}
         value={value.note}
         onChangeText={(note) => onChange({ note })}
       />
