@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { Fixes, MAX_FIXES_BYTES } from '../drivers';
 import { Price } from '../money';
 import { ById, Instant, pageOf, PageRequest, route, text } from '../protocol';
-import { ChatMessage, Leg, MessageText, NewRating, NewRide, Ride } from './schemas';
+import { ChatMessage, FlightNumber, Leg, MessageText, NewRating, NewRide, Ride } from './schemas';
 
 /** `at` is when the driver tapped, for a step that waited for signal. */
 const Step = ById.merge({ 'at?': Instant });
@@ -32,7 +32,7 @@ export const ridesContract = {
   }),
   reschedule: route('account', 'POST /rides/{id}/reschedule', {
     summary: 'Move a ride that was booked ahead, at a new quote',
-    input: ById.merge({ pickupAt: Instant, fareEstimate: Price }),
+    input: ById.merge({ pickupAt: Instant, fareEstimate: Price, 'flightNumber?': FlightNumber }),
     output: Ride,
   }),
   reserve: route('driver', 'POST /rides/{id}/reservation', {

@@ -28,10 +28,11 @@ test('Book ahead', async () => {
   await phone.sees('No driver reserved yet');
   await phone.tap('Change the time');
   await pick(phone, tuesdayAt('09:00'));
-  await phone.tap('Save the new time');
+  await phone.type('Flight number (optional)', 'ba 2159');
+  await phone.tap('Save the change');
   await phone.sees(/we start looking at 08:30/);
   expect((await rider.api.rides.open()).items).toMatchObject([
-    { status: 'scheduled', pickupAt: iso(tuesdayAt('09:00')), flightNumber: 'BA 2157' },
+    { status: 'scheduled', pickupAt: iso(tuesdayAt('09:00')), flightNumber: 'BA 2159' },
     { status: 'scheduled', pickupAt: iso(tuesdayAt('17:00')), pickup: { address: 'Frigate Bay' } },
   ]);
 

@@ -145,7 +145,10 @@ test('a ride is moved at a new quote, or cancelled, and its driver is told', asy
   await reserve(driver, ride);
   expect(await outcome(move(HOUR, { fareEstimate: '1.00' }))).toBe('PRICE_CHANGED');
   expect(await outcome(move(MINUTE))).toBe('PICKUP_TOO_SOON');
-  expect(await move(DAY)).toMatchObject({ driverId: driver.id });
+  expect(await move(DAY, { flightNumber: 'aa 318' })).toMatchObject({
+    driverId: driver.id,
+    flightNumber: 'AA 318',
+  });
 
   expect(await move(30 * MINUTE)).toMatchObject({ driver: null });
   expect(await toldTo(driver)).toContain('A reservation has ended');

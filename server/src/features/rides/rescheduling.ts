@@ -11,12 +11,13 @@ import { scheduleNotices } from './notices/schedule';
 import { logDeed } from './operatorLog';
 import type { OpenRideRow } from './tables';
 import { agreeTerms } from './terms';
-import { checkMove, moveRide } from './writing';
+import { checkMove, moveRide, updateRide } from './writing';
 
 interface NewTime {
   id: string;
   pickupAt: string;
   fareEstimate: Money;
+  flightNumber?: string;
   shortNotice?: boolean;
 }
 
@@ -25,16 +26,20 @@ export async function rescheduleRide(
   tx: Change,
   router: Router,
   caller: Caller,
-  { id, ...wanted }: NewTime,
+  { id, flightNumber, ...wanted }: NewTime,
 ): Promise<void> {
   const { ride, party } = await lockRideAs(tx, caller, id, ['rider', 'operator']);
   const moving = { move: 'reschedule', by: party } as const;
   checkMove(ride, moving);
   if (!ride.pickup_at) throw rideRefusals.WRONG_RIDE_STATUS({ status: ride.status });
-  if (iso(ride.pickup_at) === wanted.pickupAt) return;
+  const flight = { flight_number: flightNumber ?? ride.flight_number };
+  if (iso(ride.pickup_at) === wanted.pickupAt) {
+    if (flight.flight_number !== ride.flight_number) await updateRide(tx, ride, flight);
+    return;
+  }
 
   const terms = await agreeTerms(tx, router, { ...(ride as OpenRideRow), ...wanted });
-  const moved = await moveRide(tx, ride, moving, terms);
+  const moved = await moveRide(tx, ride, moving, { ...terms, ...flight });
   await closeAssignments(tx, [id], 'withdrawn');
   await notify(tx, scheduleNotices.moved(moved), scheduleNotices.reservationLost(ride));
   if (party === 'operator') await logDeed(tx, caller, ride, 'moved');

@@ -1,14 +1,10 @@
-import { FlightNumber } from '@island-ride/core/rides';
-import { type } from 'arktype';
 import type { ReactNode } from 'react';
 import { commonText, useText } from '../../../i18n';
-import { SubmitButton, TextField, useForm } from '../../../ui';
+import { SubmitButton } from '../../../ui';
+import { FlightField, useFlightForm } from '../scheduled/FlightField';
 import { PickupTimeFields } from '../scheduled/PickupTimeFields';
 import { usePickupTime } from '../scheduled/usePickupTime';
 import type { Departure } from './draft';
-import { quoteText } from './text';
-
-const Flight = type({ flightNumber: FlightNumber });
 
 interface Props {
   initial: Partial<Departure> | undefined;
@@ -18,20 +14,13 @@ interface Props {
 }
 
 export function DepartureForm({ initial = {}, returnFrom, onDone }: Props): ReactNode {
-  const text = useText(quoteText);
   const common = useText(commonText);
   const time = usePickupTime(initial.pickupAt, returnFrom);
-  const form = useForm(Flight, { flightNumber: initial.flightNumber ?? '' });
+  const form = useFlightForm(initial.flightNumber);
   return (
     <>
       <PickupTimeFields time={time} />
-      <TextField
-        form={form}
-        name="flightNumber"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        label={text.flightNumber}
-      />
+      <FlightField form={form} />
       <SubmitButton
         worksOffline
         form={form}

@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useDates, useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
-import { Card, IconDisc, Inline, Screen, Stack, Text } from '../../../ui';
+import { Card, IconDisc, Inline, Screen, Stack, Text, useIsLargeText } from '../../../ui';
 import { PushBanner } from '../../notifications';
 import { CancelRideButton } from '../cancel/CancelRideButton';
 import { QuotedLines } from '../quote/QuotedLines';
@@ -17,11 +17,12 @@ export function ScheduledRide({ ride }: { ride: RideWithEnds }): ReactNode {
   const text = useText(scheduledText);
   const { status } = useText(rideText);
   const dates = useDates();
+  const isLargeText = useIsLargeText();
   const pickupAt = ride.pickupAt ?? ride.requestedAt;
   return (
     <Screen title={status.scheduled} footer={<MoveRideButton ride={ride} />}>
       <Inline gap="lg">
-        <IconDisc glyph={CalendarClock} size={72} />
+        {!isLargeText && <IconDisc glyph={CalendarClock} size={72} />}
         <Stack gap="none" grow>
           <Text bold>{dates.date(pickupAt)}</Text>
           <Text size="display">{dates.time(pickupAt)}</Text>

@@ -10,9 +10,9 @@ export const scheduledText = translated({
       `Drivers can see your ride. If none reserves it, we start looking at ${time}.`,
     asOf: (when: string) => `As of ${when}. It may have changed since.`,
     move: 'Change the time',
-    confirmMove: 'Save the new time',
+    confirmMove: 'Save the change',
     sameTime: 'Choose a new day or time.',
-    moved: 'The time was changed',
+    moved: 'The ride was changed',
   },
   es: {
     day: 'Día',
@@ -23,8 +23,8 @@ export const scheduledText = translated({
       `Los conductores ya ven tu viaje. Si ninguno lo reserva, empezamos a buscar a las ${time}.`,
     asOf: (when) => `Datos del ${when}. Pueden haber cambiado.`,
     move: 'Cambiar la hora',
-    confirmMove: 'Guardar la nueva hora',
+    confirmMove: 'Guardar el cambio',
     sameTime: 'Elige otro día u otra hora.',
-    moved: 'Se cambió la hora',
+    moved: 'El viaje se cambió',
   },
 });
