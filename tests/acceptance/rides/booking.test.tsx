@@ -1,5 +1,6 @@
 import { FERRY_TERMINALS } from '@island-ride/core/places';
 import { MINUTE, SECOND } from '@island-ride/core/time';
+import { waitFor } from '@testing-library/react-native';
 import { AIRPORT, BRIMSTONE_HILL, FRIGATE_BAY, northOf, PORT_ZANTE } from '../../support/places';
 import { bookRide, rideAt } from '../../support/rides';
 import { launch, newPhone, startWorld } from '../support/phone';
@@ -21,6 +22,7 @@ test('a saved place is two taps from a ride, with its note, the usual payment an
   await person.api.rides.cancel({ id: (await bookRide(person, { passengers: 3 })).id });
   await launch(phone);
   await phone.sees('Saved places (1)');
+  await waitFor(() => expect(phone.ports.storage.items.get('cache')).toContain('"pages"'));
   expect(phone.ports.push.requestPermission).not.toHaveBeenCalled();
 
   await phone.tap('Home');
@@ -182,7 +184,7 @@ test('when the driver cancels, one tap finds another; the rider cancels with a r
   await phone.sees('TA 482');
 
   await driver.api.rides.cancel({ id, reason: 'Vehicle trouble' });
-  await phone.sees('Vehicle trouble');
+  await phone.sees('Reason: Vehicle trouble');
   await phone.tap('Find another driver');
   await phone.sees('Asking the nearest drivers');
   await world.settle();

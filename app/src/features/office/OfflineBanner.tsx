@@ -1,4 +1,3 @@
-import Phone from 'lucide-react-native/icons/phone';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
@@ -10,23 +9,17 @@ import { officeText } from './text';
 import { useOffice } from './useOffice';
 
 export const OfflineBanner = observer(function OfflineBanner(): ReactNode {
-  const { isOnline } = useClient().connectivity;
+  const { connectivity, session } = useClient();
   const office = useOffice();
   const text = useText(officeText);
   const common = useText(commonText);
   const [isOfficeShown, setOfficeShown] = useState(false);
-  if (isOnline) return null;
+  if (connectivity.isOnline) return null;
+  const call = Boolean(office?.phone) && session.user?.role !== 'operator' && (
+    <Button kind="plain" size="compact" label={text.call} onPress={() => setOfficeShown(true)} />
+  );
   return (
-    <Banner tone="warning" icon={WifiOff} message={common.offlineBanner}>
-      {Boolean(office?.phone) && (
-        <Button
-          kind="plain"
-          size="compact"
-          icon={Phone}
-          label={text.call}
-          onPress={() => setOfficeShown(true)}
-        />
-      )}
+    <Banner tone="warning" icon={WifiOff} message={common.offlineBanner} aside={call}>
       {isOfficeShown && (
         <Dialog title={common.offline} onClose={() => setOfficeShown(false)}>
           <OfficeCard />

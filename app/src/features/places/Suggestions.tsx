@@ -21,7 +21,7 @@ function Group({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode
   if (!rows.some(Boolean)) return null;
   return (
     <View>
-      <Text heading={2} size="small" tone="muted" bold>
+      <Text heading={2} bold>
         {title}
       </Text>
       {rows}

@@ -11,7 +11,7 @@ export { InlineMap } from './InlineMap';
 export { LocationBanner } from './LocationBanner';
 export { DropoffMarker, MeMarker, PickupMarker, PlaceMarker } from './markers';
 export { type PickedPlace, usePickPlace } from './picking';
-export { useAsSaved, useSavedPlaces, useSavePlace } from './saved/savedPlaces';
+export { useAsSaved, useSavedPlaces, useSavedPlacesRead, useSavePlace } from './saved/savedPlaces';
 
 declare module '../../navigation/feature' {
   interface Screens {

@@ -10,18 +10,17 @@ import { cancelText } from './text';
 interface Props {
   ride: Ride;
   label?: string;
-  kind?: 'danger' | 'plain';
 }
 
 /** Shown for as long as the status table lets the reader cancel. */
-export function CancelRideButton({ ride, label, kind = 'danger' }: Props): ReactNode {
+export function CancelRideButton({ ride, label }: Props): ReactNode {
   const text = useText(cancelText);
   const party = partyTo(ride, useUser());
   const [isAsking, setAsking] = useState(false);
   if (!canMoveRide(ride.status, 'cancel', party)) return null;
   return (
     <>
-      <Button kind={kind} label={label ?? text.cancelRide} onPress={() => setAsking(true)} />
+      <Button kind="danger" label={label ?? text.cancelRide} onPress={() => setAsking(true)} />
       {isAsking && <CancelDialog ride={ride} onClose={() => setAsking(false)} />}
     </>
   );

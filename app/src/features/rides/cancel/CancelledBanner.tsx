@@ -7,14 +7,19 @@ import { Banner } from '../../../ui';
 import { partyTo } from '../ride/useRide';
 import { cancelText } from './text';
 
-/** Who cancelled a ride, and why. A listed reason is translated; a typed one shows as typed. */
+/** A listed reason is translated; a typed one shows as typed. */
+export function useCancelReason({ cancelReason }: Ride): string | null {
+  const reasons = Object.entries(useText(cancelText).reasons);
+  return reasons.find(([listed]) => listed === cancelReason)?.[1] ?? cancelReason;
+}
+
+/** Who cancelled a ride, and why. */
 export function CancelledBanner({ ride }: { ride: Ride }): ReactNode {
   const text = useText(cancelText);
+  const why = useCancelReason(ride);
   const isOwnDoing = ride.endedBy === partyTo(ride, useUser());
   if (ride.status !== 'cancelled') return null;
   const who = isOwnDoing ? text.byYou : text.by[ride.endedBy ?? 'operator'];
-  const [, why = ride.cancelReason] =
-    Object.entries(text.reasons).find(([listed]) => listed === ride.cancelReason) ?? [];
   return (
     <Banner
       tone={isOwnDoing ? 'muted' : 'warning'}

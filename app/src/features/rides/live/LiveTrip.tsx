@@ -56,7 +56,7 @@ export function LiveTrip({ ride }: { ride: RideWithEnds }): ReactNode {
         <TripDetails ride={ride} />
       </Card>
       <Slot name="liveTrip" with={{ ride }} />
-      <CancelRideButton ride={ride} kind="plain" />
+      <CancelRideButton ride={ride} />
     </MapScreen>
   );
 }

@@ -6,7 +6,7 @@ import { commonText, useText } from '../../../i18n';
 import { Slot, useNavigator } from '../../../navigation';
 import { ActionButton, Button, Loaded, MapScreen, Skeleton, Text } from '../../../ui';
 import { OfficeCard } from '../../office';
-import { CancelledBanner } from '../cancel/CancelledBanner';
+import { useCancelReason } from '../cancel/CancelledBanner';
 import { FareHeadline } from '../quote/FareHeadline';
 import { QuotedLines } from '../quote/QuotedLines';
 import { sameTripAs, useOpenQuote } from '../quote/useOpenQuote';
@@ -36,6 +36,7 @@ export function WithoutDriver({ ride }: { ride: RideWithEnds }): ReactNode {
   const trip = { ...sameTripAs(ride), pickupAt, flightNumber: ride.flightNumber };
   const { read, current } = useQuote(trip, { enabled: true });
   const question = useSecondTaxiQuestion({ pickupAt, replaces: ride.id });
+  const reason = useCancelReason(ride);
   const hasExpired = ride.status === 'expired';
 
   async function askAgain(attempt: Attempt): Promise<void> {
@@ -60,7 +61,8 @@ export function WithoutDriver({ ride }: { ride: RideWithEnds }): ReactNode {
         />
       }
     >
-      {hasExpired ? <Text tone="muted">{text.nobodyFree}</Text> : <CancelledBanner ride={ride} />}
+      {hasExpired && <Text tone="muted">{text.nobodyFree}</Text>}
+      {reason !== null && <Text tone="muted">{text.reason(reason)}</Text>}
       <TripEnds pickup={ride.pickup} dropoff={ride.dropoff} />
       <Loaded read={read} skeleton={<Skeleton rows={1} />}>
         {(quote) => <FareHeadline quote={quote} pickupAt={pickupAt} />}
