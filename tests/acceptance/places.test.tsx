@@ -82,7 +82,7 @@ test('location is asked for only when the rider chooses to use it', async () => 
 });
 
 test("the built-in map is valid by the style specification of the phone's library", async () => {
-  const { result } = await renderHook(() => [usePalette(), useOverlays({})]);
+  const { result } = await renderHook(() => [usePalette(), useOverlays({}, [])]);
   const [palette, overlays] = result.current;
   for (const style of [
     islandStyle(palette, BUNDLED_PLACES, 'https://rides.example.com'),

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { useText } from '../../i18n';
 import { Choice, Row, Stack, Text } from '../../ui';
 import { useGeocoder } from './gazetteer';
-import { savedPlaceIcon } from './icons';
 import { KnownPlaceRow } from './KnownPlaceRow';
 import type { PlaceRequest } from './picking';
 import { useRecents } from './recents';

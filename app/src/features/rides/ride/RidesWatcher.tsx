@@ -4,7 +4,7 @@ import {
   NavigationContainerRefContext,
   type NavigationState,
 } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useClient } from '../../../api';
 import { useNavigator } from '../../../navigation';
 import { useMyRides, useOpenRides } from './useMyRides';
@@ -31,10 +31,22 @@ export function RidesWatcher(): null {
     if (areFresh) rides?.forEach((ride) => putRide(client, ride));
   }, [client, rides, areFresh]);
 
+  // On a slow line the answer can come after someone has gone elsewhere and come back on purpose.
+  const hasLeftStart = useRef(false);
+  useEffect(() => {
+    function notice(): void {
+      const screens = container?.getRootState();
+      if (screens && !isAtStart(screens)) hasLeftStart.current = true;
+    }
+    notice();
+    return container?.addListener('state', notice);
+  }, [container]);
+
   const resume = useEffectEvent(() => {
     const live = rides?.find(({ status }) => LIVE.includes(status));
     const screens = container?.getRootState();
-    if (live && screens && isAtStart(screens)) navigator.navigate('Ride', { id: live.id });
+    if (live && screens && isAtStart(screens) && !hasLeftStart.current)
+      navigator.navigate('Ride', { id: live.id });
   });
   useEffect(() => {
     if (wasAsked) resume();
