@@ -1,5 +1,5 @@
 import { SECOND } from '@island-ride/core/time';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { scheduleTour } from '../support/tours';
 import { launch, newPhone, startWorld } from './support/phone';
 
@@ -83,6 +83,16 @@ test('an unanswered booking that has since been cancelled can be made anew', asy
   expect(await seatsTaken()).toBe(1);
 });
 
+test('signing out leaves nothing of an unanswered booking', async () => {
+  const { phone } = await bookWithoutAnswer();
+  expect(phone.ports.storage.items.has('unanswered')).toBe(true);
+
+  for (const control of ['Back', 'Profile', 'Sign out', 'Yes, sign out']) await phone.tap(control);
+
+  await phone.sees('Send code');
+  expect(phone.ports.storage.items.has('unanswered')).toBe(false);
+});
+
 test('a tour booking that was never opened is there when the app starts offline', async () => {
   const world = await startWorld();
   const person = await world.rider();
@@ -94,7 +104,7 @@ test('a tour booking that was never opened is there when the app starts offline'
   phone.line.cut();
   await launch(phone);
   await phone.tap('Bookings');
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Tours' }));
+  await screen.findByRole('radio', { name: 'Tours', checked: true });
   await phone.tap(/^Catamaran sail/);
 
   await phone.sees('The marina gate');

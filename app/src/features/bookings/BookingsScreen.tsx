@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { every, POLL_INTERVAL, useClient } from '../../api';
 import { useText } from '../../i18n';
 import { Choice, Screen, space, Stack } from '../../ui';
@@ -8,10 +8,7 @@ import { RideList } from '../rides';
 import { OrderList } from '../store';
 import { TourBookingList } from '../tours';
 import { bookingsText } from './text';
-
-/** Each segment is named after the topic that its list reads. */
-const SEGMENTS = ['rides', 'tours', 'store'] as const;
-type Segment = (typeof SEGMENTS)[number];
+import { type Segment, SEGMENTS, useSegment } from './useSegment';
 
 const LISTS = { rides: RideList, tours: TourBookingList, store: OrderList };
 
@@ -31,7 +28,7 @@ function usePollingWithoutPush(segment: Segment): void {
 
 export function BookingsScreen(): ReactNode {
   const text = useText(bookingsText);
-  const [segment, setSegment] = useState<Segment>('rides');
+  const [segment, setSegment] = useSegment();
   const List = LISTS[segment];
   usePollingWithoutPush(segment);
   return (

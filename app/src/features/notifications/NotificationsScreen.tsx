@@ -18,6 +18,7 @@ import {
   Stack,
   Status,
   Text,
+  useIsLargeText,
 } from '../../ui';
 import { PushBanner } from './PushBanner';
 import { usePushes } from './pushes';
@@ -30,6 +31,7 @@ function NotificationCard({ notification }: { notification: Notification }): Rea
   const { title, body, targetType, readAt, createdAt } = notification;
   const text = useText(notificationsText);
   const when = useDates().dayAndTime(createdAt);
+  const isLargeText = useIsLargeText();
   const open = useOpenTarget();
   return (
     <Card
@@ -37,7 +39,7 @@ function NotificationCard({ notification }: { notification: Notification }): Rea
       onPress={() => open(notification)}
     >
       <Inline gap="md" align="flex-start">
-        <IconDisc glyph={ICONS[targetType]} tone={readAt ? 'muted' : 'primary'} />
+        {!isLargeText && <IconDisc glyph={ICONS[targetType]} tone={readAt ? 'muted' : 'primary'} />}
         <Stack gap="xs" grow>
           <Text bold>{title}</Text>
           <Text size="small">{body}</Text>

@@ -2,6 +2,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { consolePages, type Feature, lazyScreen } from '../../navigation';
 import { OrdersWatcher } from './orders/keeping';
 
+export { useOrders } from './orders/keeping';
 export { OrderList } from './orders/OrderList';
 
 declare module '../../navigation/feature' {

@@ -3,6 +3,7 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { consolePages, type Feature, lazyScreen } from '../../navigation';
 import { TourBookingsWatcher } from './bookings/keeping';
 
+export { useTourBookings } from './bookings/keeping';
 export { TourBookingList } from './bookings/TourBookingList';
 
 declare module '../../navigation/feature' {

@@ -60,7 +60,7 @@ export const toursText = translated({
     tours: 'Tours',
     tour: 'Tour',
     island: 'Isla',
-    bothIslands: 'Todas',
+    bothIslands: 'Todos',
     noTours: 'No hay tours programados',
     noToursHint: 'Vuelve a mirar en unos días.',
     tryOtherIsland: 'Prueba en la otra isla.',

@@ -13,6 +13,7 @@ import {
   Status,
   Stepper,
   Text,
+  useIsLargeText,
   usePriceText,
 } from '../../../ui';
 import { Thumbnail } from '../products/ProductPhoto';
@@ -33,6 +34,7 @@ interface Props {
 
 export function LineEditor({ lines, onChange }: Props): ReactNode {
   const text = useText(storeText);
+  const isLargeText = useIsLargeText();
   const priceText = usePriceText();
   return (
     <Stack gap="sm">
@@ -40,7 +42,7 @@ export function LineEditor({ lines, onChange }: Props): ReactNode {
         ({ productId, name, qty, unitPrice, available, photoUrl, formerPrice = unitPrice }) => (
           <Card key={productId}>
             <Inline gap="md" align="flex-start">
-              <Thumbnail url={photoUrl} width={64} />
+              {!isLargeText && <Thumbnail url={photoUrl} width={64} />}
               <Stack gap="xs" grow>
                 <Text bold>{name}</Text>
                 <Text size="small" tone="muted">

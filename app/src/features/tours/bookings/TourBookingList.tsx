@@ -13,6 +13,7 @@ import {
   Price,
   Stack,
   Text,
+  useIsLargeText,
   usePriceText,
 } from '../../../ui';
 import { PaymentStatus } from '../../payments';
@@ -25,6 +26,7 @@ function BookingCard({ booking }: { booking: TourBooking }): ReactNode {
   const { id, tour, status, reference } = booking;
   const navigator = useNavigator();
   const text = useText(toursText);
+  const isLargeText = useIsLargeText();
   const when = useDates().dayAndTime(booking.startsAt);
   const isOwed = booking.paymentState === 'refund_due';
   const refund = useText(PAYMENT_WORDS).refund_due;
@@ -37,9 +39,11 @@ function BookingCard({ booking }: { booking: TourBooking }): ReactNode {
       onPress={() => navigator.navigate('TourBooking', { id })}
     >
       <Inline gap="md" align="flex-start">
-        <View style={{ width: 72 }}>
-          <Photo {...TOUR_PHOTO} url={tour.photoUrl} ratio={1} rounded />
-        </View>
+        {!isLargeText && (
+          <View style={{ width: 72 }}>
+            <Photo {...TOUR_PHOTO} url={tour.photoUrl} ratio={1} rounded />
+          </View>
+        )}
         <Stack gap="none" grow>
           <Text bold>{tour.title}</Text>
           <Text size="small">{when}</Text>
@@ -67,7 +71,6 @@ export function TourBookingList(): ReactNode {
       empty={
         <EmptyState icon={TOUR_PHOTO.icon} title={text.noBookings} hint={text.noBookingsHint}>
           <Button
-            kind="secondary"
             label={text.browse}
             onPress={() => navigator.navigate('Tabs', { screen: 'Tours' })}
           />
