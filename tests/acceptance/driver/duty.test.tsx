@@ -1,6 +1,6 @@
 import { FIX_INTERVAL } from '@island-ride/core/drivers';
 import { MINUTE, SECOND } from '@island-ride/core/time';
-import { cleanup, waitFor } from '@testing-library/react-native';
+import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { bookForCaller } from '../../support/desk';
 import { bookRide, rideAt } from '../../support/rides';
 import { fakeBackgroundLocation } from '../support/fakeDuty';
@@ -73,11 +73,14 @@ test('with a clock 10 minutes fast a driver is matched, and the offer counts dow
   expect(phone.ports.alarm.isRinging).toBe(false);
   expect(phone.ports.push.dismissAll.mock.calls).toEqual([[{ targetId: id }]]);
 
+  await phone.tap('Sign out');
   await bookRide(rider);
+  await phone.sees('New ride');
+  // iOS would not present a second modal over the open question.
+  expect(screen.container.queryAll(({ type }) => type === 'Modal')).toHaveLength(1);
   await phone.tap('Decline');
   await phone.stopsSeeing('New ride');
 
-  await phone.tap('Sign out');
   await phone.tap('Yes, sign out');
   await phone.sees('Send code');
   expect(service.isRunning).toBe(false);

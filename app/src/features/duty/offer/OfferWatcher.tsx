@@ -28,7 +28,7 @@ const OpenOffer = observer(function OpenOffer({ offer }: { offer: Offer }): Reac
 
   if (offers.isHomeInFront || isPutAside) return null;
   return (
-    <Dialog title={text.newRide} onClose={() => setPutAside(true)}>
+    <Dialog urgent title={text.newRide} onClose={() => setPutAside(true)}>
       <OfferDetails offer={offer} />
       <OfferAnswers offer={offer} />
     </Dialog>
