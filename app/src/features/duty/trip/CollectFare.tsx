@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
 import { Banner, Card, Screen, Stack, Text } from '../../../ui';
+import { CancelledBanner } from '../../rides';
 import { OutboxBanners } from '../reporting/OutboxBanners';
 import { ChangeDue } from './ChangeDue';
 import { StepButton } from './StepButton';
@@ -47,6 +48,7 @@ export function CollectFare({ ride, fare }: { ride: Ride; fare: Money }): ReactN
       }
     >
       <Stack gap="md">
+        <CancelledBanner ride={ride} />
         <OutboxBanners />
         <Card>
           <Stack gap="none" align="center">

@@ -75,7 +75,9 @@ export function RideForOperator({ ride }: { ride: Ride }): ReactNode {
                     about={[text.driver, driver.vehicleMake, driver.vehiclePlate].join(' · ')}
                   />
                 )}
-                {ride.acceptedAt !== null && <ReadChatRow rideId={ride.id} />}
+                {ride.acceptedAt !== null && ride.riderId !== null && (
+                  <ReadChatRow rideId={ride.id} />
+                )}
               </Card>
             </Section>
           )}

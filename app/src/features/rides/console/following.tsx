@@ -5,7 +5,7 @@ import { useRead } from '../../../api';
 import { useText } from '../../../i18n';
 import { Inline } from '../../../ui';
 import { InlineMap } from '../../places';
-import { CarMarker, Eta } from '../live/tracking';
+import { CarMarker, DelayBanner, Eta } from '../live/tracking';
 import { useCar } from '../live/useCar';
 import { Plate } from '../ride/Driver';
 import { EndMarkers } from '../ride/EndMarkers';
@@ -25,11 +25,15 @@ export function OpenRideMap({ ride }: { ride: RideWithEnds }): ReactNode {
 /** What a caller asks: which taxi is it, and how long will it be? */
 export function TaxiToReadOut({ ride }: { ride: Ride }): ReactNode {
   const { id, status, driver } = ride;
+  const car = useCar(ride);
   const leg = useRead('rides.leg', { id }, { refetchInterval: MINUTE }).data;
   return (
-    <Inline wrap align="stretch">
-      {driver && <Plate plate={driver.vehiclePlate} />}
-      <Eta car={useCar(ride)} leg={leg} status={status} />
-    </Inline>
+    <>
+      <Inline wrap align="stretch">
+        {driver && <Plate plate={driver.vehiclePlate} />}
+        <Eta car={car} leg={leg} status={status} />
+      </Inline>
+      <DelayBanner car={car} />
+    </>
   );
 }

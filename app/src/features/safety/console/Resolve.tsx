@@ -28,7 +28,7 @@ export function Resolve({ kind, incident }: { kind: IncidentKind; incident: Inci
       label={text.resolve}
       schema={TypedOutcome}
       question={{ title: text.resolve, label: text.resolve, kind: 'primary' }}
-      field={{ label: text.outcome, hint: text.officeOnly }}
+      field={{ label: text.outcome, hint: text.officeOnly, multiline: true }}
       action={(typed) => shown(api.safety[kind].resolve({ id, outcome: typed }))}
     />
   );
