@@ -43,6 +43,7 @@ test('a visitor opens their bookings with no signal, at any address', async ({ w
     addEventListener('securitypolicyviolation', (event) => console.error(event.violatedDirective)),
   );
   await tab.page.reload();
+  await tab.tap('Rides');
   await tab.sees(ride.dropoff.address);
   const devTools = await tab.context.newCDPSession(tab.page);
   expect(await devTools.send('Page.getAppManifest')).toMatchObject({
@@ -63,7 +64,7 @@ test('a visitor opens their bookings with no signal, at any address', async ({ w
   await tab.context.setOffline(true);
   await world.close();
   for (const [path, detail] of [
-    ['bookings', ride.dropoff.address],
+    ['bookings', order.reference],
     [`rides/${ride.id}`, ride.dropoff.address],
     [`tour-bookings/${booking.id}`, 'The marina gate'],
     [`orders/${order.id}`, 'Nevis honey'],
