@@ -44,6 +44,8 @@ export function labelLayers(palette: Palette): SymbolLayerSpecification[] {
       'text-anchor': 'top',
       'text-offset': [0, 1.25],
       'text-optional': true,
+      // A pin on the place takes the icon's room, and leaves the name.
+      'icon-optional': true,
     });
   }
 

@@ -73,8 +73,16 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
   const onPan = useEffectEvent(props.onPan);
   const moveDuration = useEffectEvent(() => (isDrawn ? MOVE_DURATION : 0));
 
+  // The map's code can arrive while another screen covers this one, where it would have no size.
+  const [wasShown, setShown] = useState(false);
   useEffect(() => {
-    if (!container.current) return;
+    const watcher = new ResizeObserver(([box]) => box?.contentRect.width && setShown(true));
+    if (container.current) watcher.observe(container.current);
+    return () => watcher.disconnect();
+  }, []);
+
+  useEffect(() => {
+    if (!container.current || !wasShown) return;
     const opened = openMap(container.current, serverUrl, isInteractive);
     opened.on('click', (event) => onClick(event));
     opened.on('idle', () => onIdle(opened));
@@ -84,7 +92,7 @@ export default function WebMap(props: MapViewProps & { serverUrl: string }): Rea
     setMap(opened);
     // Giving up a WebGL context is slow, so the screen that comes next is painted first.
     return () => void requestAnimationFrame(() => setTimeout(() => opened.remove()));
-  }, [serverUrl, isInteractive]);
+  }, [serverUrl, isInteractive, wasShown]);
 
   useEffect(() => {
     map?.setStyle(style, { diff: false });
