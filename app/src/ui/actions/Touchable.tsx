@@ -50,6 +50,7 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: height.touch, minHeight: height.touch },
+  // Without a gap, a browser's focus ring is lost against a dark button.
+  target: { minWidth: height.touch, minHeight: height.touch, outlineOffset: 3 },
   pressed: { opacity: 0.7 },
 });

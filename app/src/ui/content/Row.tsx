@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     minHeight: height.row,
     paddingVertical: space.sm,
+    outlineOffset: 0,
   },
   words: { flex: 1 },
 });

@@ -1,12 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { Icon } from '../content/Icon';
 import { space, useColors } from '../theme';
 
 interface Props extends ScrollViewProps {
   ground?: 'surface' | 'background';
 }
+
+/** Whatever the keyboard moves to is scrolled out from under the arrow. */
+const CLEAR_OF_FADE = Platform.select<object>({ web: { scrollPaddingBottom: space.huge } });
 
 /** A page can end between two rows and look complete, so an arrow shows while there is more below. */
 export function HintedScroll({ ground = 'surface', ...props }: Props): ReactNode {
@@ -28,6 +31,7 @@ export function HintedScroll({ ground = 'surface', ...props }: Props): ReactNode
         onContentSizeChange={(_width, whole) => measure({ whole })}
         onScroll={({ nativeEvent }) => measure({ passed: nativeEvent.contentOffset.y })}
         {...props}
+        style={[CLEAR_OF_FADE, props.style]}
       />
       <View style={styles.edge}>
         {hasMore && (

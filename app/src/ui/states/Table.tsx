@@ -47,7 +47,7 @@ function Opener<Item>({ item, open }: Omit<RecordProps<Item>, 'columns'>): React
       <Touchable
         label={open.label(item)}
         onPress={() => open.onPress(item)}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, { outlineOffset: -2 }]}
         pressedStyle={styles.pressed}
       />
     )
