@@ -35,7 +35,7 @@ const none = (): number => 0;
 
 /** In a bar the labels share one line, so they grow only until they fill it. */
 function sizeInBar(labels: string[], width: number): LabelSize {
-  const room = width - labels.length * space.sm;
+  const room = width - (labels.length + 1) * space.sm;
   const most = scaleToFit(labels.join(''), typeScale.caption.fontSize, room);
   return { size: most < 1 ? 'fine' : 'caption', maxFontSizeMultiplier: Math.max(1, most) };
 }
@@ -116,7 +116,7 @@ const useStyles = makeStyles((colors) => ({
     borderRightWidth: 1,
     borderColor: colors.divider,
   },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', paddingHorizontal: space.xs },
   column: { alignSelf: 'stretch', gap: space.sm, paddingHorizontal: space.sm },
   tab: { alignItems: 'center', gap: 2, paddingVertical: space.sm },
   shared: { flexGrow: 1, flexShrink: 1 },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { type Glyph, Icon } from '../content/Icon';
+import { type Glyph, WordIcon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { height, radius, space, useColors } from '../theme';
 import { Touchable } from './Touchable';
@@ -57,7 +57,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon glyph={icon} tone={ink} size={22} />
+        icon && <WordIcon glyph={icon} tone={ink} size={22} />
       )}
       <Text
         size={({ compact: 'small', regular: 'body', large: 'title' } as const)[size]}

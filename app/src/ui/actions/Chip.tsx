@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { type Glyph, Icon } from '../content/Icon';
+import { type Glyph, WordIcon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { makeStyles, radius, space } from '../theme';
 import { Touchable } from './Touchable';
@@ -25,7 +25,7 @@ export function Chip({ label, onPress, icon, role = 'button', checked, grow }: P
       onPress={onPress}
       style={[styles.chip, checked && styles.checked, grow && styles.grow]}
     >
-      {glyph && <Icon glyph={glyph} tone="primary" size={20} />}
+      {glyph && <WordIcon glyph={glyph} tone="primary" size={20} />}
       <Text size="small" tone={checked ? 'primary' : 'text'} bold center>
         {label}
       </Text>
@@ -43,6 +43,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.lg,
+    outlineOffset: 0,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Ink, radius, type Tone, useColors } from '../theme';
+import { useIsLargeText } from './useIsLargeText';
 
 export type Glyph = LucideIcon;
 
@@ -26,6 +27,11 @@ export const Icon = memo(function Icon({
     </View>
   );
 });
+
+/** An icon in a line of words, which would be a speck beside large text. */
+export function WordIcon(props: { glyph: Glyph; tone: Ink; size: number }): ReactNode {
+  return <Icon {...props} size={useIsLargeText() ? props.size + 8 : props.size} />;
+}
 
 export function IconDisc({
   glyph,

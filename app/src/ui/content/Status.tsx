@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space, type Tone, useColors } from '../theme';
-import { type Glyph, Icon } from './Icon';
+import { type Glyph, WordIcon } from './Icon';
 import { Text } from './Text';
 
 export interface StatusLook {
@@ -26,7 +26,7 @@ export function Status({ label, icon, tone }: StatusLook & { label: string }): R
         backgroundColor,
       }}
     >
-      <Icon glyph={icon} tone={tone} size={16} />
+      <WordIcon glyph={icon} tone={tone} size={16} />
       <Text size="caption" tone={tone} bold>
         {label}
       </Text>

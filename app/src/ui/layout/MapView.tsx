@@ -16,8 +16,6 @@ import { makeStyles, radius, space } from '../theme';
 const DATA_CREDIT = '© OpenStreetMap contributors';
 const BUILT_IN = { styleUrl: null, hasStreets: false };
 const NO_INSET = { top: 0, right: 0, bottom: 0, left: 0 };
-/** Any larger, and the small print would cover the strip of map that large text leaves. */
-const MOST_GROWTH = 1.3;
 
 const mapText = translated({
   en: { recentre: 'Recentre the map', zoomIn: 'Zoom in', zoomOut: 'Zoom out' },
@@ -35,7 +33,7 @@ function AreaName({ name, ring }: MapArea): ReactNode {
   return (
     <Marker point={{ lat, lon }}>
       <View aria-hidden style={styles.tag}>
-        <Text size="fine" bold numberOfLines={1} maxFontSizeMultiplier={MOST_GROWTH}>
+        <Text size="fine" bold numberOfLines={1} allowFontScaling={false}>
           {name}
         </Text>
       </View>
@@ -90,8 +88,9 @@ export const MapView = observer(function MapView({
         {content.children}
       </map.View>
       <View style={[styles.foot, { bottom: inset.bottom, left: inset.left, right: inset.right }]}>
+        {/* Any larger, and it would cover the pins in the strip of map that large text leaves. */}
         <View role="note" style={styles.tag}>
-          <Text size="fine" tone="muted" maxFontSizeMultiplier={MOST_GROWTH}>
+          <Text size="fine" tone="muted" allowFontScaling={false}>
             {credit || DATA_CREDIT}
           </Text>
         </View>

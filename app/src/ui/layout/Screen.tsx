@@ -1,8 +1,10 @@
 import { type ReactNode, use } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { scaleToFit } from '../content/scaleToFit';
 import { Text } from '../content/Text';
 import { useIsLargeText } from '../content/useIsLargeText';
-import { height, makeStyles, space } from '../theme';
+import { useFontScale } from '../display';
+import { height, makeStyles, space, typeScale } from '../theme';
 import { BackButton, Banners, Page, TabActionsContext, useScreenInsets } from './chrome';
 import { HintedScroll } from './HintedScroll';
 import { Inline } from './Stack';
@@ -21,6 +23,12 @@ interface Props {
   children: ReactNode;
 }
 
+/** Whether a title needs more than one line beside that many buttons. */
+function useIsTooLong(title: string, buttons: number): boolean {
+  const room = useWindowDimensions().width - 2 * space.lg - buttons * (height.touch + space.md);
+  return useFontScale() > scaleToFit(title, typeScale.title.fontSize, room);
+}
+
 export function Screen({
   title,
   actions,
@@ -36,7 +44,7 @@ export function Screen({
   const tabActions = use(TabActionsContext);
   // Large text would leave little room under a pinned title and banners, so they scroll away.
   const isLargeText = useIsLargeText();
-  const isTitleBelow = isLargeText && !isLaptop && !tabActions;
+  const isTitleBelow = useIsTooLong(title, actions ? 3 : 1) && isLargeText && !tabActions;
   const scrollsAway = isLargeText && scroll;
 
   const heading = (

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { type Glyph, IconDisc } from '../content/Icon';
 import { Text } from '../content/Text';
+import { useIsLargeText } from '../content/useIsLargeText';
 import { useFontScale } from '../display';
 import { Stack } from '../layout/Stack';
 import { space, type Tone } from '../theme';
 import { useAnnouncement } from './useAnnouncement';
 
-const LINE_LENGTH = 288;
+const LINE_LENGTH = 296;
 
 interface Props {
   icon: Glyph;
@@ -21,9 +22,10 @@ interface Props {
 
 export function EmptyState({ icon, title, hint, tone, isAlert, children }: Props): ReactNode {
   const maxWidth = LINE_LENGTH * useFontScale();
+  const paddingVertical = useIsLargeText() ? space.sm : space.xxl;
   useAnnouncement(isAlert ? title : undefined);
   return (
-    <Stack align="center" style={{ paddingVertical: space.huge, paddingHorizontal: space.lg }}>
+    <Stack align="center" style={{ paddingVertical, paddingHorizontal: space.lg }}>
       <IconDisc glyph={icon} tone={tone} size={80} />
       <Stack gap="xs" role={isAlert ? 'alert' : undefined} style={{ width: '100%', maxWidth }}>
         <Text bold center>

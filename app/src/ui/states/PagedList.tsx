@@ -72,10 +72,12 @@ export function PagedList<Item>({
       style={{ marginHorizontal: -gap / 2 }}
       contentContainerStyle={{ paddingBottom: space.xl }}
       ListHeaderComponent={
-        header ? <View style={[cell, { gap: space.md }]}>{header}</View> : undefined
+        header ? (
+          <View style={[cell, { gap: space.md, paddingTop: space.xs }]}>{header}</View>
+        ) : undefined
       }
       ListEmptyComponent={
-        <View style={cell}>
+        <View style={[cell, gap === 0 && { paddingTop: space.md }]}>
           <Loaded read={pages} skeleton={skeleton}>
             {() => empty}
           </Loaded>
