@@ -26,11 +26,11 @@ function standBetween(start: Conditions & { timeHeader: string; longWait: number
     const path = typeof address === 'string' && new URL(address, location.href).pathname;
     if (!state || !path || path.startsWith('/map/')) return ask(address, init);
     if (path === '/me' && sparesProfile) return ask(address, init);
-    if (state === 'loading' || (state === 'offline' && sparesProfile))
-      return new Promise<never>(() => undefined);
+    // The app reads its profile again only once its earlier reads have ended.
+    if (state === 'loading') await new Promise((end) => addEventListener('spare', end));
     if (state === 'offline') throw new TypeError('Failed to fetch');
     const headers = { [start.timeHeader]: String(Date.now()) };
-    if (state === 'error')
+    if (state !== 'empty')
       return Response.json({ code: 'INTERNAL', message: '' }, { status: 500, headers });
 
     const response = await ask(address, init);
@@ -53,7 +53,10 @@ export async function prepareNetwork(page: Page, state?: State): Promise<void> {
 
 export function changeNetwork(page: Page, change: Conditions): Promise<void> {
   return page.evaluate((conditions) => {
-    Object.assign(Reflect.get(window, 'conditions') as Conditions, conditions);
-    if (!conditions.sparesProfile) dispatchEvent(new Event('online'));
+    const now = Object.assign(Reflect.get(window, 'conditions') as Conditions, conditions);
+    dispatchEvent(new Event(now.sparesProfile ? 'spare' : 'online'));
+    // Back in the foreground, the app asks for everything again.
+    if (now.state === 'loading' && !now.sparesProfile)
+      document.dispatchEvent(new Event('visibilitychange'));
   }, change);
 }
