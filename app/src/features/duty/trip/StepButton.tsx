@@ -16,11 +16,9 @@ interface Props extends Pick<ActionButtonProps, 'label' | 'kind' | 'size'> {
 export function StepButton({ rideId, steps, size = 'large', ...button }: Props): ReactNode {
   const { clock } = useClient().ports;
   const reporter = useReporter();
-  const [settledLabel, setSettledLabel] = useState<string>();
-  useEffect(
-    () => clock.after(SETTLING_TIME, () => setSettledLabel(button.label)),
-    [clock, button.label],
-  );
+  const offered = steps.join();
+  const [settled, setSettled] = useState<string>();
+  useEffect(() => clock.after(SETTLING_TIME, () => setSettled(offered)), [clock, offered]);
 
   async function take(): Promise<void> {
     for (const step of steps) await reporter.take(step, rideId);
@@ -31,7 +29,7 @@ export function StepButton({ rideId, steps, size = 'large', ...button }: Props):
       {...button}
       size={size}
       worksOffline
-      blockedBy={settledLabel !== button.label}
+      blockedBy={settled !== offered}
       action={take}
     />
   );

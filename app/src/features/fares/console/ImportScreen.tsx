@@ -55,7 +55,7 @@ function Example({ title, rows }: { title: string; rows: string[][] }): ReactNod
     <Section title={title}>
       <Card>
         {rows.map((cells, row) => (
-          <Inline key={row}>
+          <Inline key={row} gap="md">
             {cells.map((cell, column) => (
               <Text key={column} size="caption" bold={row === 0} style={{ flex: 1 }}>
                 {cell}

@@ -25,12 +25,12 @@ function PersonRow({ incident, side }: { incident: Incident; side: Side }): Reac
   const person = incident[side];
   if (!person) return null;
   const car = side === 'driver' ? incident.driver : null;
-  const who = `${text.side[side]} · ${formatPhone(person.phone)}`;
+  const who = [text.side[side], ...(car ? [car.vehiclePlate, car.vehicleMake] : [])].join(' · ');
   return (
     <Row
       icon={Phone}
       title={person.fullName}
-      detail={car ? `${who}\n${car.vehiclePlate} · ${car.vehicleMake}` : who}
+      detail={`${who}\n${formatPhone(person.phone)}`}
       onPress={() => dial(person.phone)}
     />
   );
