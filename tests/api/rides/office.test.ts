@@ -44,6 +44,7 @@ test('the office ends a stuck ride, with a reason', async ({ world }) => {
   expect(await asOffice(world, settleRide, { id, reason: '' })).toBe('REASON_REQUIRED');
   await asOffice(world, settleRide, { id, reason });
   expect(await asOffice(world, settleRide, { id, reason })).toBe('OK');
+  expect(await toldTo(driver)).toContain('The office completed your ride');
   const { api } = await world.operator();
   expect(await api.rides.recordPayment({ id, paymentState: 'paid' })).toMatchObject({
     status: 'completed',

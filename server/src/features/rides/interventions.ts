@@ -9,6 +9,7 @@ import { closeAssignments, makeOffers, readWork } from './dispatch/offers';
 import { takeDispatchTurn } from './dispatch/step';
 import { lockRide } from './members';
 import { scheduleNotices } from './notices/schedule';
+import { tripNotices } from './notices/trip';
 import { logDeed } from './operatorLog';
 import { reserveRide } from './reservations';
 import { dispatchDue } from './signals';
@@ -76,6 +77,7 @@ export async function settleRide(
     km: null,
     reason,
   });
+  await notify(tx, tripNotices.settled(ride, reason));
   await logDeed(tx, operator, ride, 'settled');
 }
 

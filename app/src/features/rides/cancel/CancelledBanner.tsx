@@ -13,11 +13,13 @@ export function useCancelReason({ cancelReason }: Ride): string | null {
   return reasons.find(([listed]) => listed === cancelReason)?.[1] ?? cancelReason;
 }
 
-/** Who cancelled a ride, and why. */
+/** Who cancelled a ride, or that the office completed it, and why. */
 export function CancelledBanner({ ride }: { ride: Ride }): ReactNode {
   const text = useText(cancelText);
   const why = useCancelReason(ride);
   const isOwnDoing = ride.endedBy === partyTo(ride, useUser());
+  if (ride.status === 'completed' && ride.endedBy === 'operator')
+    return <Banner tone="muted" message={[text.settled, why].filter(Boolean).join('\n')} />;
   if (ride.status !== 'cancelled') return null;
   const who = isOwnDoing ? text.byYou : text.by[ride.endedBy ?? 'operator'];
   return (

@@ -17,6 +17,7 @@ export const cancelText = translated({
       driver: 'Cancelled by the driver',
       operator: 'Cancelled by the office',
     },
+    settled: 'The office completed this ride',
     byYou: 'You cancelled this ride',
     reasons: {
       'My plans changed': 'My plans changed',
@@ -43,6 +44,7 @@ export const cancelText = translated({
       driver: 'Cancelado por el conductor',
       operator: 'Cancelado por la oficina',
     },
+    settled: 'La oficina completó este viaje',
     byYou: 'Cancelaste este viaje',
     reasons: {
       'My plans changed': 'Cambié de planes',

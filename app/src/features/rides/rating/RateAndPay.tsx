@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
 import { Button, Card, Screen, Section, UnsavedGuard } from '../../../ui';
+import { CancelledBanner } from '../cancel/CancelledBanner';
 import { Payment } from '../receipt/Payment';
 import { DriverRow } from '../ride/Driver';
 import { RatingFields, SubmitRating, useRatingForm } from './RatingForm';
@@ -17,6 +18,7 @@ export function RateAndPay({ ride, onSkip }: { ride: Ride; onSkip: () => void })
       actions={<Button kind="plain" size="compact" label={text.skip} onPress={onSkip} />}
       footer={<SubmitRating form={form} rideId={ride.id} />}
     >
+      <CancelledBanner ride={ride} />
       <Payment ride={ride} />
       <Section title={text.howWasIt}>
         <Card>

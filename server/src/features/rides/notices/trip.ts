@@ -67,6 +67,14 @@ export const tripNotices = {
       es: { title: 'Tu viaje ha terminado', body: `La tarifa es de ${price(fare)}.` },
     })),
 
+  settled: (ride: RideRow, reason: string): Notice => {
+    const body = `${rideReference(ride)}: ${reason}`;
+    return rideNotice(ride, ride.driver_id, {
+      en: { title: 'The office completed your ride', body },
+      es: { title: 'La oficina completó tu viaje', body },
+    });
+  },
+
   expired: (ride: RideRow): Notice => ({
     ...rideNotice(ride, ride.rider_id, {
       en: {
