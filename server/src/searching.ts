@@ -6,6 +6,13 @@ type Condition = RawBuilder<SqlBool>;
 /** With more people of a name than this, the newest rows soon hold a page of theirs. */
 const FEW_PEOPLE = 200;
 
+// These two are as in SQL's `plain_words`: a search must split where the stored words did.
+const APOSTROPHES = /['`´‘’ʼ]/g;
+const BETWEEN_WORDS =
+  /[\ufe0f\s!-/:-@[-`{-\u00bf\u2000-\u2bff\u3000-\u3003\u30fb\u{1f000}-\u{1faff}]+/u;
+
+const isWord = (typed: string): boolean => /[\p{L}\p{N}]/u.test(typed);
+
 const allOf = (tests: Condition[]): Condition => sql`(${sql.join(tests, sql` and `)})`;
 
 /** "(869) 465-2521" becomes one run of digits. Any other search is left as it is. */
@@ -15,8 +22,8 @@ function joinPhoneDigits(search: string): string {
 
 /** Each word, as SQL's `plain_words` spells it: after a space, without case or accents. */
 function plainWordsOf(search: string): RawBuilder<string>[] {
-  const words = search.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*/gu) ?? [];
-  return words.map((word) => sql`plain_words(${word})`);
+  const words = search.replace(APOSTROPHES, '').normalize('NFKD').split(BETWEEN_WORDS);
+  return words.filter(isWord).map((word) => sql`plain_words(${word})`);
 }
 
 /** The counter that a reference stands for, typed as `R1042`, `#r 1042` or only `1042`. */
@@ -31,6 +38,12 @@ export function hasWords(words: RawBuilder<unknown>, search = ''): Condition {
     (word): Condition => sql`${words} like '%' || ${word} || '%'`,
   );
   return tests.length > 0 ? allOf(tests) : sql.lit(search === '');
+}
+
+/** The same for ordinary columns. No index serves it, so it is for tables that stay small. */
+export function hasWordsIn(columns: string[], search?: string): Condition {
+  const references = sql.join(columns.map((column) => sql.ref(column)));
+  return hasWords(sql`plain_words(concat_ws(' ', ${references}))`, search);
 }
 
 /** The same for what `person_words` made, which holds a phone number. */
@@ -85,12 +98,13 @@ export async function concerns(
   { people, hasWord }: Searched,
   search = '',
 ): Promise<Condition> {
-  if (!search) return sql`true`;
+  if (!isWord(search)) return sql.lit(search === '');
+  const eachOf = (words: string): string[] => words.split(/\s+/).filter(isWord);
   async function test(words: string): Promise<Condition> {
-    const inText = await Promise.all(words.split(/\s+/).map(async (word) => hasWord(word)));
+    const inText = await Promise.all(eachOf(words).map(async (word) => hasWord(word)));
     return sql`(${allOf(inText)} or ${await pointsToPerson(db, people, words)})`;
   }
-  const words = joinPhoneDigits(search).split(/\s+/);
+  const words = eachOf(joinPhoneDigits(search));
   // Somebody's full name is kept whole, since it is far rarer than any of its words.
   if (words.length === 1 || (await firstPeopleNamed(db, search, 1)).length > 0) return test(search);
   return allOf(await Promise.all(words.map(test)));

@@ -24,7 +24,7 @@ test('rides that were stored before the word list and the daily totals are found
   const world = await upgradedFrom(
     '015-duty',
     `insert into users (email, full_name, phone, created_at)
-     values ('ivy@example.com', 'Ivy Liburd', '+18694652521', now());
+     values ('ivy@example.com', 'Ivy Ørsted', '+18694652521', now());
      insert into rides (status, rider_id, island, passengers, distance_km, duration_min, approximate,
        fare_lines, fare_estimate_cents, fare_final_cents, payment_method, requested_at, match_until, ended_at)
      select status, id, 'Nevis', 1, 5, 8, true, '[]', 3850, cents, 'cash', at, at, at
@@ -36,7 +36,7 @@ test('rides that were stored before the word list and the daily totals are found
   );
   const { desk } = (await world.operator()).api;
 
-  expect((await desk.rides.list({ search: 'libu' })).items).toHaveLength(4);
+  expect((await desk.rides.list({ search: 'orst' })).items).toHaveLength(4);
   expect((await desk.figures({ days: 3 })).items).toEqual([
     { day: '2027-01-09', completed: 2, unmatched: 0, takings: '78.50' },
     { day: '2027-01-10', completed: 0, unmatched: 1, takings: '0.00' },

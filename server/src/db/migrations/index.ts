@@ -16,6 +16,7 @@ import duty from './015-duty';
 import userWords from './018-user-words';
 import rideDays from './019-ride-days';
 import productWords from './020-product-words';
+import plainerWords from './021-plainer-words';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -37,4 +38,5 @@ export const MIGRATIONS: Record<string, string> = {
   '018-user-words': userWords,
   '019-ride-days': rideDays,
   '020-product-words': productWords,
+  '021-plainer-words': plainerWords,
 };

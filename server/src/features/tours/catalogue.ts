@@ -4,7 +4,8 @@ import type { Page, SearchRequest } from '@island-ride/core/protocol';
 import { atIslandTime, iso } from '@island-ride/core/time';
 import type { ListedTour, Tour, TourBooking, TourWithSlots } from '@island-ride/core/tours';
 import type { Selectable } from 'kysely';
-import { type Db, mentions, newestFirst, notFound, type Tables } from '../../db';
+import { type Db, newestFirst, notFound, type Tables } from '../../db';
+import { hasWordsIn } from '../../searching';
 import { photoUrlOf } from '../photos';
 import { toSlot } from './slots';
 
@@ -74,7 +75,7 @@ export function listTours(
         .as('next_starts_at'),
     )
     .where((eb) => eb.and({ island, active, retired }))
-    .where(mentions(['title', 'island', 'meet_address'], request.search));
+    .where(hasWordsIn(['title', 'island', 'meet_address'], request.search));
   return newestFirst(query, 'seq', request, (row) => ({
     ...toTour(row),
     nextStartsAt: iso(row.next_starts_at),

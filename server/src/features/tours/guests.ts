@@ -4,8 +4,8 @@ import { type Guest, tourRefusals } from '@island-ride/core/tours';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
-import { type Db, mentions, newestFirst, notFound, type Tables } from '../../db';
-import { concerns, seqIn } from '../../searching';
+import { type Db, newestFirst, notFound, type Tables } from '../../db';
+import { concerns, hasWordsIn, seqIn } from '../../searching';
 import { logChange } from '../audit';
 import { acknowledgePayment } from '../payments';
 import { type BookingRow, bookings, toBooking } from './reading';
@@ -48,7 +48,7 @@ async function isInTitle(db: Db, word: string): Promise<RawBuilder<boolean>> {
   const tours = await db
     .selectFrom('tours')
     .select('id')
-    .where(mentions(['title'], word))
+    .where(hasWordsIn(['title'], word))
     .execute();
   return tours.length > 0 ? sql`tour_id = any(${tours.map(({ id }) => id)})` : sql`false`;
 }

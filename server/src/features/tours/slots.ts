@@ -7,7 +7,8 @@ import {
   type TourSlot,
 } from '@island-ride/core/tours';
 import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
-import { type Db, mentions, notFound, soonestFirst, type Tables } from '../../db';
+import { type Db, notFound, soonestFirst, type Tables } from '../../db';
+import { hasWordsIn } from '../../searching';
 
 export type SlotRow = Selectable<Tables['tour_slots']>;
 export type TitledSlotRow = SlotRow & Pick<Tables['tours'], 'title' | 'island' | 'duration_min'>;
@@ -58,7 +59,7 @@ export function listSlots(
 ): Promise<Page<TitledSlot>> {
   const matching = titledSlots(db)
     .where((eb) => eb.and({ tour_id: id }))
-    .where(mentions(['title', 'island'], search));
+    .where(hasWordsIn(['title', 'island'], search));
   const slots = db.selectFrom(matching.as('slots')).selectAll();
   const coming = page.cursor ? slots : slots.where('starts_at', '>=', atIslandTime(from));
   return soonestFirst(coming, 'starts_at', page, toTitledSlot);
