@@ -1,5 +1,6 @@
 import { listRoutes } from '@island-ride/core/api';
 import { SECOND } from '@island-ride/core/time';
+import { administer } from '@island-ride/dev/server/databases';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import { PORT_ZANTE } from '../support/places';
@@ -66,4 +67,15 @@ test('logs hold no token, code, chat or position, even of what fails', async ({ 
   for (const secret of [...secrets, ...Object.values(PORT_ZANTE)]) {
     expect(logged).not.toContain(String(secret));
   }
+});
+
+test('times are read rightly whatever zone and date style PostgreSQL is set to', async ({
+  world,
+}) => {
+  const { accounts } = (await world.rider()).api;
+  const name = new URL(world.databaseUrl).pathname.slice(1);
+  await administer(`alter database ${name} set datestyle = 'SQL, DMY'`);
+  await administer(`alter database ${name} set timezone = 'Asia/Kathmandu'`);
+  await world.restart();
+  expect((await accounts.me()).createdAt).toBe(world.clock.now().toISOString());
 });
