@@ -13,6 +13,8 @@ export interface Bus extends Announcer {
   /** Events arrive as JSON, encoded once however many sockets get them. */
   subscribe: (room: Room, listener: (json: Buffer) => void) => () => void;
   on: <Payload>(signal: Signal<Payload>, listener: (payload: Payload) => void) => void;
+  /** False while signals from other processes cannot arrive. */
+  hearsOthers: () => boolean;
   close: () => Promise<void>;
 }
 
@@ -59,6 +61,7 @@ export async function openBus(databaseUrl: string, log: Logger): Promise<Bus> {
     },
     on: ({ name }, listener) =>
       subscribe(name, (json) => listener(JSON.parse(String(json)) as never)),
+    hearsOthers: peers.isUp,
     close: peers.close,
   };
 }

@@ -24,6 +24,7 @@ interface PeerEvents {
 interface PeerLink {
   send: (channel: string, json: string) => void;
   isAlone: () => boolean;
+  isUp: () => boolean;
   close: () => Promise<void>;
 }
 
@@ -133,6 +134,7 @@ export async function openPeerLink(
   return {
     send,
     isAlone: () => silentChecks.size === 0,
+    isUp: () => client !== undefined,
     async close() {
       clearInterval(checkTimer);
       send(ROLL_CALL, 'left');

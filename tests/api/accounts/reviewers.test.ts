@@ -61,3 +61,14 @@ test("a reviewer's code has the usual guess limits, and can be ended early", asy
   expect(await outcome(reviewer.api.accounts.me())).toBe('NOT_SIGNED_IN');
   expect(await outcome(signIn(world, review))).toBe('WRONG_CODE');
 });
+
+test("a reviewer's requests are refused the moment the sign-in ends", async ({ world }) => {
+  const { reviewers } = (await world.operator()).api.accounts;
+  // So that it ends between two runs of the jobs that would also shut the reviewer out.
+  await world.pass(10 * SECOND);
+  const reviewer = await signIn(world, await reviewers.add({ days: 1 }));
+  await world.pass(DAY - SECOND);
+  expect(await outcome(reviewer.api.accounts.me())).toBe('OK');
+  await world.pass(SECOND);
+  expect(await outcome(reviewer.api.accounts.me())).toBe('NOT_SIGNED_IN');
+});

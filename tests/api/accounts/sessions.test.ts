@@ -1,5 +1,6 @@
 import { SESSION_REFUSED } from '@island-ride/core/api';
 import { DAY } from '@island-ride/core/time';
+import { administer } from '@island-ride/dev/server/databases';
 import { apiAt } from '@island-ride/dev/server/people';
 import { expect } from 'vitest';
 import { onAnotherDevice, through } from '../../support/people';
@@ -26,6 +27,26 @@ test('signing out ends that session on every server, with its sockets and pushes
   await rideAt(world, 'accepted', { rider: tablet });
   await world.settle();
   expect(world.push.sent.map(({ token }) => token)).toEqual(['tablet']);
+});
+
+test('a server that cannot hear the others trusts no session from memory', async ({ world }) => {
+  const rider = await world.rider();
+  const elsewhere = through(await world.addServer(), rider);
+  expect(await me(elsewhere)).toBe('OK');
+
+  // As when PostgreSQL has run out of connections: the pools keep theirs, and the links get none.
+  const name = new URL(world.databaseUrl).pathname.slice(1);
+  await administer(`alter database ${name} allow_connections false`);
+  await administer(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = $1 and query ~ '^(listen|select pg_notify)'`,
+    [name],
+  );
+  const linksDown = () => world.logs.filter(({ msg }) => msg?.endsWith('processes is down'));
+  await expect.poll(linksDown, { timeout: 5000 }).toHaveLength(2);
+
+  await rider.api.accounts.signOut();
+  expect(await me(elsewhere)).toBe('NOT_SIGNED_IN');
 });
 
 test("a session ends after 90 idle days, and an operator's after 7", async ({ world }) => {

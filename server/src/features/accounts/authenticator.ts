@@ -1,3 +1,4 @@
+import { isReviewerEmail } from '@island-ride/core/accounts';
 import { SECOND } from '@island-ride/core/time';
 import type { Authenticate, Caller } from '../../caller';
 import { accountChanged, announcementsMissed } from '../../realtime';
@@ -21,10 +22,11 @@ export function createAuthenticator(services: Services): Authenticate {
   return async (token) => {
     const memory = known;
     const remembered = memory.get(token);
-    if (remembered) return remembered;
+    if (remembered && services.bus.hearsOthers()) return remembered;
     const sessionId = sessionIn(token);
     const caller = sessionId ? await readSession(services, sessionId) : null;
-    if (caller) memory.set(token, caller);
+    // A reviewer's sign-in ends by the clock, which sends no signal.
+    if (caller && !isReviewerEmail(caller.email)) memory.set(token, caller);
     return caller;
   };
 }
