@@ -1,10 +1,8 @@
 import { SECOND } from '@island-ride/core/time';
 import pino, { type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
-/** Standard output in batches, so that no request waits for its line. The rest is written at exit. */
-export function bufferedOutput(): DestinationStream {
-  return pino.destination({ sync: false, minLength: 8192, periodicFlush: SECOND / 4 });
-}
+/** How much may wait for a reader that has stalled. */
+const MAX_UNWRITTEN_BYTES = 8_000_000;
 
 export function createLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino(
@@ -19,4 +17,27 @@ export function createLog(level: LevelWithSilent, destination?: DestinationStrea
     },
     destination,
   );
+}
+
+/** Writes to standard output in batches, so that no request waits for its line. */
+export function createBufferedLog(level: LevelWithSilent): Logger {
+  const output = pino.destination({
+    sync: false,
+    minLength: 8192,
+    maxLength: MAX_UNWRITTEN_BYTES,
+    periodicFlush: SECOND / 4,
+  });
+  const log = createLog(level, output);
+  let dropped = 0;
+  output.on('drop', () => (dropped += 1));
+  output.on('drain', () => {
+    if (dropped > 0) log.warn({ dropped }, 'Lines were dropped while nothing read the log');
+    dropped = 0;
+  });
+  return log;
+}
+
+/** An exit writes the batches that wait, but would cut short the one that a slow reader holds up. */
+export function finishLog(log: Logger): Promise<void> {
+  return new Promise((resolve) => log.flush(() => resolve()));
 }
