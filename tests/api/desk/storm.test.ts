@@ -1,6 +1,8 @@
 import { DAY, HOUR, iso, later } from '@island-ride/core/time';
 import { straightLineRouter } from '@island-ride/server/adapters/straightLineRouter';
+import { addClosure } from '@island-ride/server/features/closures/index';
 import { bookRide as bookInChange } from '@island-ride/server/features/rides/index';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { bookForCaller, logged } from '../../support/desk';
 import { toldTo } from '../../support/people';
@@ -118,6 +120,38 @@ test('a booking that found the island open, and has yet to commit, is cancelled 
   });
   await closing;
   expect((await rides.get({ id })).status).toBe('cancelled');
+});
+
+test('a seat that waited for a closure, or for its slot to move into one, is refused', async ({
+  world,
+}) => {
+  const { slot, book } = await scheduleTour(world);
+  const rider = await world.rider();
+  const waiting = sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  async function bookDuring(work) {
+    let booking;
+    await world.change(async (tx) => {
+      await work(tx);
+      booking = outcome(book(rider));
+      await expect
+        .poll(async () => (await waiting.execute(world.db)).rows, { timeout: 5000 })
+        .not.toEqual([]);
+    });
+    return booking;
+  }
+  const moveTo =
+    (startsAt) =>
+    async ({ db }) => {
+      await db.selectFrom('tour_slots').select('id').forUpdate().execute();
+      await db.updateTable('tour_slots').set({ starts_at: startsAt }).execute();
+    };
+
+  const closure = storm(world, { id: crypto.randomUUID(), startsAt: inTime(world, 0) });
+  expect(await bookDuring((tx) => addClosure(tx, closure))).toBe('ISLAND_CLOSED');
+  await world.change(moveTo(inTime(world, 5 * DAY)));
+  expect(await bookDuring(moveTo(slot.startsAt))).toBe('ISLAND_CLOSED');
+  expect(await bookDuring(moveTo(inTime(world, 5 * DAY)))).toBe('OK');
 });
 
 test('a rush of rides and seats around a closure leaves none standing', async ({ world }) => {
