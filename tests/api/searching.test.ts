@@ -1,3 +1,4 @@
+import { DAY } from '@island-ride/core/time';
 import {
   administer,
   databaseUrl,
@@ -5,7 +6,7 @@ import {
   scratchName,
 } from '@island-ride/dev/server/databases';
 import { expect } from 'vitest';
-import { bookRide } from '../support/rides';
+import { bookAhead, bookRide } from '../support/rides';
 import { many, test, worldForTest } from '../support/test';
 import { scheduleTour } from '../support/tours';
 import { buy, openShop } from './store/shop';
@@ -99,4 +100,13 @@ test('guests whose name hundreds share are found a page at a time', async ({ wor
   expect((await audit.list({ search: 'checked williams' })).items).toMatchObject([
     { personName: fullName },
   ]);
+});
+
+test('the desk finds a free driver without the accents of their name', async ({ world }) => {
+  const { standing } = (await world.operator()).api.desk.rides;
+  const driver = await world.driver({ fullName: 'José O’Neal' });
+  await world.driver();
+  const { id } = await bookAhead(world, await world.rider(), DAY);
+  const { freeDrivers } = await standing({ id, search: "jose o'neal" });
+  expect(freeDrivers).toMatchObject([{ id: driver.id }]);
 });

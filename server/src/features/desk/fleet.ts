@@ -6,6 +6,7 @@ import { type NotNull, type RawBuilder, sql } from 'kysely';
 import type { Caller } from '../../caller';
 import type { Change } from '../../change';
 import { mentions, notFound } from '../../db';
+import { isPerson } from '../../searching';
 import { driversFor, readRide } from '../rides';
 
 type Reader = Pick<Change, 'db' | 'now'>;
@@ -86,7 +87,12 @@ export async function readStanding(
   const metres = await driversFor(reader, id);
   const named = await drivers
     .where(sql<boolean>`user_id = any(${[...metres.keys()]})`)
-    .where(mentions(['full_name', 'vehicle_plate'], search))
+    .where((eb) =>
+      eb.or([
+        mentions(['full_name', 'vehicle_plate'], search),
+        isPerson(sql`found_by`, search ?? ''),
+      ]),
+    )
     .execute();
   const freeDrivers = named
     .map((driver) => ({ ...driver, distanceKm: Math.round(metres.get(driver.id) ?? 0) / 1000 }))
