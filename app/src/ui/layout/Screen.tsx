@@ -5,7 +5,14 @@ import { Text } from '../content/Text';
 import { useIsLargeText } from '../content/useIsLargeText';
 import { useFontScale } from '../display';
 import { height, makeStyles, space, typeScale } from '../theme';
-import { BackButton, Banners, Page, TabActionsContext, useScreenInsets } from './chrome';
+import {
+  BackButton,
+  Banners,
+  Page,
+  TabActionsContext,
+  useHasBack,
+  useScreenInsets,
+} from './chrome';
 import { HintedScroll } from './HintedScroll';
 import { Inline } from './Stack';
 import { useIsWide } from './useIsWide';
@@ -41,10 +48,10 @@ export function Screen({
   const { top, bottom } = useScreenInsets();
   const isLaptop = useIsWide();
   const column = [styles.column, wide && styles.wide];
-  const tabActions = use(TabActionsContext);
+  const hasBack = useHasBack();
   // Large text would leave little room under a pinned title and banners, so they scroll away.
   const isLargeText = useIsLargeText();
-  const isTitleBelow = useIsTooLong(title, actions ? 3 : 1) && isLargeText && !tabActions;
+  const isTitleBelow = useIsTooLong(title, actions ? 3 : 1) && isLargeText && hasBack;
   const scrollsAway = isLargeText && scroll;
 
   const heading = (
@@ -70,7 +77,7 @@ export function Screen({
           {!isTitleBelow && heading}
           <Inline style={styles.end}>
             {actions}
-            {tabActions}
+            {use(TabActionsContext)}
           </Inline>
         </Inline>
         {!scrollsAway && lead}

@@ -18,14 +18,18 @@ export function Banners(): ReactNode {
   return useIsFocused() && banners;
 }
 
+export function useHasBack(): boolean {
+  const isTab = use(TabActionsContext) !== null;
+  return useRoute().name !== 'Tabs' && !isTab;
+}
+
 export function BackButton(): ReactNode {
   const navigation = useNavigation();
   const text = useText(commonText);
-  const isTab = use(TabActionsContext) !== null;
-  const isRoot = useRoute().name === 'Tabs';
   return (
-    !isTab &&
-    !isRoot && <IconButton icon={ArrowLeft} label={text.back} onPress={() => navigation.goBack()} />
+    useHasBack() && (
+      <IconButton icon={ArrowLeft} label={text.back} onPress={() => navigation.goBack()} />
+    )
   );
 }
 

@@ -30,7 +30,7 @@ export function Skeleton({
           {hasPicture && <View style={styles.picture} />}
           <View style={[styles.line, { width: '65%' }]} />
           {!hasPicture && height > 1.5 * TWO_LINES && <View style={styles.line} />}
-          <View style={[styles.line, { width: '40%' }]} />
+          {height >= TWO_LINES && <View style={[styles.line, { width: '40%' }]} />}
         </Stack>
       ))}
     </Stack>
