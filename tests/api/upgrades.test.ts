@@ -20,11 +20,13 @@ async function upgradedFrom(last, rows) {
   return worldForTest({ database });
 }
 
-test('rides that were stored before the word list and the daily totals are found and counted', async () => {
+test('what was stored before the word list and the daily totals is found and counted', async () => {
   const world = await upgradedFrom(
     '015-duty',
     `insert into users (email, full_name, phone, created_at)
      values ('ivy@example.com', 'Ivy Ørsted', '+18694652521', now());
+     insert into products (name, category, description, price_cents, stock, active, search_words)
+     values ('Nevis honey', 'Pantry', '', 2500, 3, true, ' nevis honey pantry');
      insert into rides (status, rider_id, island, passengers, distance_km, duration_min, approximate,
        fare_lines, fare_estimate_cents, fare_final_cents, payment_method, requested_at, match_until, ended_at)
      select status, id, 'Nevis', 1, 5, 8, true, '[]', 3850, cents, 'cash', at, at, at
@@ -37,6 +39,9 @@ test('rides that were stored before the word list and the daily totals are found
   const { desk } = (await world.operator()).api;
 
   expect((await desk.rides.list({ search: 'orst' })).items).toHaveLength(4);
+  expect((await world.visitor.store.products.list({ search: 'pantry hon' })).items).toMatchObject([
+    { name: 'Nevis honey', price: '25.00', stock: 3 },
+  ]);
   expect((await desk.figures({ days: 3 })).items).toEqual([
     { day: '2027-01-09', completed: 2, unmatched: 0, takings: '78.50' },
     { day: '2027-01-10', completed: 0, unmatched: 1, takings: '0.00' },

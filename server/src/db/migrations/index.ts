@@ -13,10 +13,8 @@ import safety from './012-safety';
 import journeys from './013-journeys';
 import desk from './014-desk';
 import duty from './015-duty';
-import userWords from './018-user-words';
-import rideDays from './019-ride-days';
-import productWords from './020-product-words';
-import plainerWords from './021-plainer-words';
+import searchWords from './016-search-words';
+import rideDays from './017-ride-days';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -35,8 +33,6 @@ export const MIGRATIONS: Record<string, string> = {
   '013-journeys': journeys,
   '014-desk': desk,
   '015-duty': duty,
-  '018-user-words': userWords,
-  '019-ride-days': rideDays,
-  '020-product-words': productWords,
-  '021-plainer-words': plainerWords,
+  '016-search-words': searchWords,
+  '017-ride-days': rideDays,
 };
