@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { createExpoPush } from './adapters/expoPush';
 import { loadExtract } from './adapters/extract';
-import { createBufferedLog, finishLog } from './adapters/log';
+import { createLog } from './adapters/log';
 import { createSmtpMail } from './adapters/smtpMail';
 import { systemClock } from './adapters/systemClock';
 import { createServer } from './createServer';
@@ -11,11 +11,10 @@ import { readSettings, SetupError } from './settings';
 
 await runProgram(async () => {
   const settings = readSettings(process.env);
-  const log = createBufferedLog('info');
   const { http } = await createServer(
     {
       clock: systemClock,
-      log,
+      log: createLog('info'),
       mail: createSmtpMail(settings),
       push: createExpoPush(),
       ...(await loadExtract(settings.mapExtract)),
@@ -25,10 +24,7 @@ await runProgram(async () => {
   await serveWebClient(http, fileURLToPath(new URL('../../app/dist', import.meta.url)));
   serveAppLinks(http, settings);
   await http.ready();
-  onShutdown(async () => {
-    await http.close();
-    await finishLog(log);
-  });
+  onShutdown(() => http.close());
   await http.listen({ host: settings.host, port: settings.port }).catch((cause: unknown) => {
     throw new SetupError(`${(cause as Error).message}\nFree that address, or set HOST and PORT.`);
   });

@@ -1,8 +1,4 @@
-import { SECOND } from '@island-ride/core/time';
-import pino, { type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
-
-/** How much may wait for a reader that has stalled. */
-const MAX_UNWRITTEN_BYTES = 8_000_000;
+import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
 
 export function createLog(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino(
@@ -17,27 +13,4 @@ export function createLog(level: LevelWithSilent, destination?: DestinationStrea
     },
     destination,
   );
-}
-
-/** Writes to standard output in batches, so that no request waits for its line. */
-export function createBufferedLog(level: LevelWithSilent): Logger {
-  const output = pino.destination({
-    sync: false,
-    minLength: 8192,
-    maxLength: MAX_UNWRITTEN_BYTES,
-    periodicFlush: SECOND / 4,
-  });
-  const log = createLog(level, output);
-  let dropped = 0;
-  output.on('drop', () => (dropped += 1));
-  output.on('drain', () => {
-    if (dropped > 0) log.warn({ dropped }, 'Lines were dropped while nothing read the log');
-    dropped = 0;
-  });
-  return log;
-}
-
-/** An exit writes the batches that wait, but would cut short the one that a slow reader holds up. */
-export function finishLog(log: Logger): Promise<void> {
-  return new Promise((resolve) => log.flush(() => resolve()));
 }
