@@ -4,7 +4,7 @@ import { useAttentionCount } from './attention';
 import { AttentionWatcher } from './AttentionWatcher';
 
 export { useAttention } from './attention';
-export { type Remove, unlessGone, useRemoval } from './removal';
+export { unlessGone } from './unlessGone';
 
 declare module '../../navigation/feature' {
   interface Screens {

@@ -3,10 +3,10 @@ import type { DeletionCase } from '@island-ride/core/privacy';
 import { type ReactNode, useState } from 'react';
 import { useClient, useRead } from '../../../api';
 import { useDates, useText } from '../../../i18n';
-import type { ScreenProps } from '../../../navigation';
+import { type Remove, type ScreenProps, useRemoval } from '../../../navigation';
 import { ActionButton, Card, Choice, Fact, Loaded, Screen, Status, Text, toast } from '../../../ui';
 import { PersonRows } from '../../accounts';
-import { type Remove, unlessGone, useRemoval } from '../../operator';
+import { unlessGone } from '../../operator';
 import { useDeadline } from './deadlines';
 import { Obstacles } from './Obstacles';
 import { consoleText } from './text';
@@ -77,7 +77,7 @@ function Deletion({ request, remove }: { request: DeletionCase; remove: Remove }
 
 export function DeletionScreen({ route }: ScreenProps<'ConsoleDeletion'>): ReactNode {
   const text = useText(consoleText);
-  const { isRemoving, remove } = useRemoval();
+  const { isRemoving, remove } = useRemoval('accounts');
   const read = unlessGone(
     useRead('privacy.requests.get', route.params, {
       alsoOn: ['accounts', 'rides', 'safety', 'store', 'tours'],

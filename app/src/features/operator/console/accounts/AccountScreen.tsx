@@ -8,7 +8,7 @@ import { useDates, useText } from '../../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../../navigation';
 import { ActionButton, Card, Fact, Loaded, Row, Screen, Stack } from '../../../../ui';
 import { PersonRows } from '../../../accounts';
-import { unlessGone } from '../../removal';
+import { unlessGone } from '../../unlessGone';
 import { ABOUT_PEOPLE } from '../people';
 import { Standing } from './Standing';
 import { accountsText } from './text';

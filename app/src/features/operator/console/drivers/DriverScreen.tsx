@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useClient, useRead, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../../navigation';
+import { type Remove, type ScreenProps, useNavigator, useRemoval } from '../../../../navigation';
 import {
   ActionButton,
   Banner,
@@ -21,7 +21,7 @@ import {
 } from '../../../../ui';
 import { PersonRows } from '../../../accounts';
 import { ApplicationStatus } from '../../../drivers';
-import { type Remove, unlessGone, useRemoval } from '../../removal';
+import { unlessGone } from '../../unlessGone';
 import { ABOUT_PEOPLE } from '../people';
 import { driversText } from './text';
 
@@ -107,7 +107,7 @@ function DriverRecord({ driver, remove }: { driver: ListedDriver; remove: Remove
 }
 
 export function DriverScreen({ route }: ScreenProps<'ConsoleDriver'>): ReactNode {
-  const { isRemoving, remove } = useRemoval();
+  const { isRemoving, remove } = useRemoval('accounts');
   const read = unlessGone(
     useRead('operator.drivers.get', route.params, { ...ABOUT_PEOPLE, enabled: !isRemoving }),
   );

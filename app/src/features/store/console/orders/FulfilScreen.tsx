@@ -5,7 +5,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useClient, useRead, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
-import type { ScreenProps } from '../../../../navigation';
+import { type Remove, type ScreenProps, useRemoval } from '../../../../navigation';
 import { Avatar, Card, dial, IconButton, Loaded, Row, Screen } from '../../../../ui';
 import { PaymentActions } from '../../../payments';
 import { FULFILMENT_ICONS } from '../../orders/FulfilmentFields';
@@ -42,7 +42,7 @@ function CustomerCard({ order: { customer, fulfilment, address } }: { order: Ord
   );
 }
 
-function Fulfil({ order }: { order: Order }): ReactNode {
+function Fulfil({ order, remove }: { order: Order; remove: Remove }): ReactNode {
   const { orders } = useClient().api.store.console;
   const shown = useShown('store');
   const step = nextOrderStatus(order);
@@ -62,15 +62,20 @@ function Fulfil({ order }: { order: Order }): ReactNode {
       <OrderProgress order={order} />
       <OrderReceipt order={order}>{step && payment}</OrderReceipt>
       <CustomerCard order={order} />
-      <OrderActions order={order} />
+      <OrderActions order={order} remove={remove} />
     </Screen>
   );
 }
 
 export function FulfilScreen({ route }: ScreenProps<'ConsoleOrder'>): ReactNode {
   const text = useText(ordersText);
-  const read = useRead('store.console.orders.get', { id: route.params.id });
-  if (read.data) return <Fulfil order={read.data} />;
+  const { isRemoving, remove } = useRemoval('store');
+  const read = useRead(
+    'store.console.orders.get',
+    { id: route.params.id },
+    { enabled: !isRemoving },
+  );
+  if (read.data) return <Fulfil order={read.data} remove={remove} />;
   return (
     <Screen title={text.order}>
       <Loaded read={read} />

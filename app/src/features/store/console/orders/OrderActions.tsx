@@ -5,13 +5,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useClient, useShown } from '../../../../api';
 import { useText } from '../../../../i18n';
-import { useNavigator } from '../../../../navigation';
+import { type Remove, useNavigator } from '../../../../navigation';
 import { ActionButton, Button, Inline, ReasonButton } from '../../../../ui';
 import { storeText } from '../../text';
 import { ordersText } from './text';
 
 /** What can be done to an order besides its next step. */
-export function OrderActions({ order }: { order: Order }): ReactNode {
+export function OrderActions({ order, remove }: { order: Order; remove: Remove }): ReactNode {
   const { id } = order;
   const { orders } = useClient().api.store.console;
   const navigator = useNavigator();
@@ -48,7 +48,7 @@ export function OrderActions({ order }: { order: Order }): ReactNode {
         icon={Trash}
         label={text.delete}
         confirm={text.deleteQuestion}
-        action={() => shown(orders.delete({ id }).then(navigator.goBack))}
+        action={() => remove(() => orders.delete({ id }))}
       />
     </Inline>
   );

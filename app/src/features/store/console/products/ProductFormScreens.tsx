@@ -1,10 +1,10 @@
 import { isRefusal } from '@island-ride/core/api';
 import { NewProduct, type Product } from '@island-ride/core/store';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { type Attempt, useClient, useRead, useShown } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../../navigation';
+import { type Remove, type ScreenProps, useNavigator, useRemoval } from '../../../../navigation';
 import {
   ActionButton,
   editsIn,
@@ -44,13 +44,18 @@ export function NewProductScreen(): ReactNode {
   );
 }
 
-function EditProduct({ product: { id, ...current } }: { product: Product }): ReactNode {
+interface EditProps {
+  product: Product;
+  isRemoving: boolean;
+  remove: Remove;
+}
+
+function EditProduct({ product: { id, ...current }, isRemoving, remove }: EditProps): ReactNode {
   const { products } = useClient().api.store.console;
   const text = useText(productsText);
   const common = useText(commonText);
   const navigator = useNavigator();
   const shown = useShown('store');
-  const [isDeleting, setDeleting] = useState(false);
   const form = useForm(NewProduct, current);
   const stock = useField(form, 'stock');
   const stockWas = form.formState.defaultValues?.stock;
@@ -76,15 +81,6 @@ function EditProduct({ product: { id, ...current } }: { product: Product }): Rea
     navigator.goBack();
   }
 
-  async function remove(): Promise<void> {
-    setDeleting(true);
-    try {
-      await shown(products.delete({ id }).then(navigator.goBack));
-    } finally {
-      setDeleting(false);
-    }
-  }
-
   const hasSold = isRecounted && current.stock !== stockWas;
   return (
     <Screen
@@ -97,18 +93,23 @@ function EditProduct({ product: { id, ...current } }: { product: Product }): Rea
         icon={Trash}
         label={text.delete}
         confirm={text.deleteQuestion}
-        action={remove}
+        action={() => remove(() => products.delete({ id }))}
       />
-      {!isDeleting && <UnsavedGuard form={form} />}
+      {!isRemoving && <UnsavedGuard form={form} />}
     </Screen>
   );
 }
 
 export function EditProductScreen({ route }: ScreenProps<'ConsoleProduct'>): ReactNode {
-  const read = useRead('store.console.products.get', { id: route.params.id });
+  const removal = useRemoval('store');
+  const read = useRead(
+    'store.console.products.get',
+    { id: route.params.id },
+    { enabled: !removal.isRemoving },
+  );
   return (
     <OnceFresh read={read} title={useText(productsText).edit}>
-      {(product) => <EditProduct key={product.id} product={product} />}
+      {(product) => <EditProduct key={product.id} product={product} {...removal} />}
     </OnceFresh>
   );
 }

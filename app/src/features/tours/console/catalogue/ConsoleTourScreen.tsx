@@ -3,24 +3,22 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useClient, useRead, useShown } from '../../../../api';
+import { useClient, useRead } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../../navigation';
-import { Button, Card, Inline, Loaded, Screen, Stack } from '../../../../ui';
+import { type Remove, type ScreenProps, useNavigator, useRemoval } from '../../../../navigation';
+import { ActionButton, Button, Card, Inline, Loaded, Screen, Stack } from '../../../../ui';
 import { Photo } from '../../../photos';
 import { TOUR_PHOTO } from '../../looks';
 import { toursText } from '../../text';
 import { TourHeading } from '../../catalogue/TourHeading';
-import { DeleteButton } from '../DeleteButton';
 import { SlotTable } from '../slots/SlotTable';
 import { consoleText } from '../text';
 import { TourStatus } from './TourTable';
 
-function TourSummary({ tour }: { tour: Tour }): ReactNode {
+function TourSummary({ tour, remove }: { tour: Tour; remove: Remove }): ReactNode {
   const { id } = tour;
   const navigator = useNavigator();
   const { tours } = useClient().api;
-  const shown = useShown('tours');
   const text = useText(consoleText);
   const common = useText(commonText);
   return (
@@ -42,10 +40,12 @@ function TourSummary({ tour }: { tour: Tour }): ReactNode {
           label={common.edit}
           onPress={() => navigator.navigate('ConsoleEditTour', { id })}
         />
-        <DeleteButton
+        <ActionButton
+          kind="danger"
+          size="compact"
           label={text.deleteTour}
           confirm={text.deleteTourQuestion}
-          remove={() => shown(tours.console.delete({ id }))}
+          action={() => remove(() => tours.console.delete({ id }))}
         />
       </Inline>
     </Card>
@@ -56,7 +56,8 @@ export function ConsoleTourScreen({ route }: ScreenProps<'ConsoleTour'>): ReactN
   const { id } = route.params;
   const navigator = useNavigator();
   const text = useText(consoleText);
-  const read = useRead('tours.console.get', { id });
+  const { isRemoving, remove } = useRemoval('tours');
+  const read = useRead('tours.console.get', { id }, { enabled: !isRemoving });
   const addSlots = (
     <Button
       icon={CalendarPlus}
@@ -67,7 +68,7 @@ export function ConsoleTourScreen({ route }: ScreenProps<'ConsoleTour'>): ReactN
   return (
     <Screen title={useText(toursText).tour} scroll={false} wide footer={read.data && addSlots}>
       <Loaded read={read}>
-        {(tour) => <SlotTable tourId={id} header={<TourSummary tour={tour} />} />}
+        {(tour) => <SlotTable tourId={id} header={<TourSummary tour={tour} remove={remove} />} />}
       </Loaded>
     </Screen>
   );

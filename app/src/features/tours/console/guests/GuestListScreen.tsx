@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useClient, useNow, useRead } from '../../../../api';
 import { commonText, useDates, useText } from '../../../../i18n';
-import { type ScreenProps, useNavigator } from '../../../../navigation';
+import { type Remove, type ScreenProps, useNavigator, useRemoval } from '../../../../navigation';
 import {
   Card,
   EmptyState,
@@ -39,7 +39,7 @@ interface GuestList {
   guests: Guest[];
 }
 
-function SlotSummary({ slot, guests }: GuestList): ReactNode {
+function SlotSummary({ slot, guests, remove }: GuestList & { remove: Remove }): ReactNode {
   const text = useText(consoleText);
   const now = useNow(MINUTE);
   const arrived = guests.reduce((count, guest) => count + (guest.checkedIn ? guest.people : 0), 0);
@@ -60,7 +60,7 @@ function SlotSummary({ slot, guests }: GuestList): ReactNode {
       </Stack>
       {!slot.cancelled && now < millis(slot.endsAt) && (
         <Inline wrap align="flex-end">
-          <SlotActions slot={slot} />
+          <SlotActions slot={slot} remove={remove} />
         </Inline>
       )}
     </Card>
@@ -121,13 +121,14 @@ function Guests({ slot: { id }, guests }: GuestList): ReactNode {
 }
 
 export function GuestListScreen({ route }: ScreenProps<'ConsoleSlot'>): ReactNode {
-  const read = useRead('tours.guests.list', { id: route.params.id });
+  const { isRemoving, remove } = useRemoval('tours');
+  const read = useRead('tours.guests.list', { id: route.params.id }, { enabled: !isRemoving });
   return (
     <Screen title={useText(consoleText).guestList} wide>
       <Loaded read={read}>
         {(list) => (
           <>
-            <SlotSummary {...list} />
+            <SlotSummary {...list} remove={remove} />
             <Guests {...list} />
           </>
         )}

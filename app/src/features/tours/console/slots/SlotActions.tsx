@@ -4,7 +4,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useClient, useShown } from '../../../../api';
 import { commonText, useText } from '../../../../i18n';
+import type { Remove } from '../../../../navigation';
 import {
+  ActionButton,
   Banner,
   Button,
   Dialog,
@@ -17,7 +19,6 @@ import {
   WhenPicker,
 } from '../../../../ui';
 import { toursText } from '../../text';
-import { DeleteButton } from '../DeleteButton';
 import { consoleText } from '../text';
 
 function SlotEditor({ slot, onClose }: { slot: TourSlot; onClose: () => void }): ReactNode {
@@ -59,14 +60,13 @@ function SlotEditor({ slot, onClose }: { slot: TourSlot; onClose: () => void }):
   );
 }
 
-export function SlotActions({ slot }: { slot: TourSlot }): ReactNode {
+export function SlotActions({ slot, remove }: { slot: TourSlot; remove: Remove }): ReactNode {
   const { tours } = useClient().api;
   const shown = useShown('tours');
   const text = useText(consoleText);
   const words = useText(toursText);
   const [isEditing, setEditing] = useState(false);
-  const remove = (reason?: string): Promise<void> =>
-    shown(tours.slots.delete({ id: slot.tourId, slotId: slot.id, reason }));
+  const ids = { id: slot.tourId, slotId: slot.id };
   return (
     <>
       <Button
@@ -89,10 +89,16 @@ export function SlotActions({ slot }: { slot: TourSlot }): ReactNode {
             label: words.cancelQuestion.label,
           }}
           field={{ label: text.reason }}
-          action={remove}
+          action={(reason) => shown(tours.slots.delete({ ...ids, reason }))}
         />
       ) : (
-        <DeleteButton label={text.deleteSlot} confirm={text.deleteSlotQuestion} remove={remove} />
+        <ActionButton
+          kind="danger"
+          size="compact"
+          label={text.deleteSlot}
+          confirm={text.deleteSlotQuestion}
+          action={() => remove(() => tours.slots.delete(ids))}
+        />
       )}
     </>
   );
