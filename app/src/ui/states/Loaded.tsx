@@ -25,14 +25,16 @@ export function Loaded<Answer>({ read, skeleton, children }: Props<Answer>): Rea
   if (!read.error) return skeleton === undefined ? <Skeleton rows={isPart ? 2 : 4} /> : skeleton;
 
   const icon = read.error instanceof Unreachable ? WifiOff : CircleAlert;
+  const isOffline = read.error instanceof Unreachable && read.error.why === 'offline';
+  const title = isOffline ? text.offline : text.couldNotLoad;
   const why = wordError(read.error);
   const retry = { label: text.tryAgain, onPress: () => read.refetch() };
   return isPart ? (
-    <Banner tone="warning" icon={icon} message={`${text.couldNotLoad}\n${why}`}>
+    <Banner tone="warning" icon={icon} message={`${title}\n${why}`}>
       <Button size="compact" {...retry} />
     </Banner>
   ) : (
-    <EmptyState icon={icon} tone="warning" isAlert title={text.couldNotLoad} hint={why}>
+    <EmptyState icon={icon} tone="warning" isAlert title={title} hint={why}>
       <Button kind="secondary" {...retry} />
     </EmptyState>
   );
