@@ -72,6 +72,17 @@ test('the same booking after a restart repeats an unanswered one, but not an ans
   expect(await seatsTaken()).toBe(2);
 });
 
+test('an unanswered booking that its owner has since opened is not taken for a second one', async () => {
+  const { phone, seatsTaken } = await bookWithoutAnswer();
+  for (const control of ['Back', 'Bookings', /^Catamaran sail/]) await phone.tap(control);
+  await phone.sees(/You can cancel until/);
+
+  await confirmAfterRestart(phone);
+
+  await phone.sees('T1002');
+  expect(await seatsTaken()).toBe(2);
+});
+
 test('an unanswered booking that has since been cancelled can be made anew', async () => {
   const { person, phone, seatsTaken } = await bookWithoutAnswer();
   const [{ id }] = (await person.api.tours.bookings.list({})).items;

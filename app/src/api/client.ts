@@ -22,11 +22,11 @@ export class Client {
   readonly session: Session;
   readonly serverClock: ServerClock;
   readonly connectivity: Connectivity;
+  readonly unanswered: Unanswered;
   readonly api: ApiClient;
   readonly socket: Socket;
   /** Tells a sign-out from the screens merely being unmounted, which a driver's duty outlives. */
   wasSignedOut = false;
-  private readonly unanswered: Unanswered;
   private readonly stops: Stop[] = [];
   private readonly lastTasks = new Set<() => Promise<void>>();
   private isOpen = false;
@@ -104,7 +104,10 @@ export class Client {
     const { user } = this.session;
     const choseToLeave = this.isSigningOut || Boolean(user?.deletionRequestedAt);
     await Promise.allSettled([
-      clearAllButUnsent(this.ports, choseToLeave ? undefined : user?.id),
+      // A queue that was still being put back would be left there for whoever signs in next.
+      this.unsentRestored.then(() =>
+        clearAllButUnsent(this.ports, choseToLeave ? undefined : user?.id),
+      ),
       tokenStore.clear(),
       files.clear?.(),
       push?.dismissAll(),

@@ -6,4 +6,5 @@ export { type Pages, putAnswer, usePages, useRead } from './reading';
 export { every, POLL_INTERVAL } from './timing';
 export { outlivesSession } from './unsent';
 export { type Attempt, useAction } from './useAction';
+export { useSeen } from './useSeen';
 export { useShown } from './useShown';

@@ -1,5 +1,5 @@
 import type { Fetch } from '@island-ride/core/api';
-import { DAY } from '@island-ride/core/time';
+import { DAY, SECOND } from '@island-ride/core/time';
 import type { Storage } from '../ports';
 import type { ServerClock } from './serverClock';
 
@@ -7,9 +7,15 @@ const STORAGE_KEY = 'unanswered';
 const KEY_HEADER = 'idempotency-key';
 /** Later than this, the same request is a new wish and not a second try. */
 const LIFETIME = DAY;
+/** How far the phone's idea of the server's time can be out. */
+const CLOCK_ERROR = 5 * SECOND;
+/** People say "OK" twice, and a message shown twice does less harm than one that is dropped. */
+const CHAT = '/messages';
 const ENDED = /"status":"(cancelled|expired|completed)"/;
 
 interface Sent {
+  /** The last part of its address. */
+  route: string;
   /** A digest, since a request can name a caller or a passenger. */
   request: number;
   key: string;
@@ -46,7 +52,8 @@ export class Unanswered {
   readonly fetch: Fetch = async (url, init) => {
     const headers = init.headers as Record<string, string>;
     const ownKey = headers[KEY_HEADER];
-    if (!ownKey) return this.send(url, init);
+    const route = url.slice(url.lastIndexOf('/'));
+    if (!ownKey || route === CHAT) return this.send(url, init);
 
     const request = digest(JSON.stringify([url, init.body]));
     const at = this.clock.now();
@@ -54,7 +61,7 @@ export class Unanswered {
     const sendWith = async (key: string): Promise<Response> => {
       await this.keep([
         ...recent().filter((sent) => sent.request !== request),
-        { request, key, at },
+        { route, request, key, at },
       ]);
       const response = await this.send(url, {
         ...init,
@@ -70,6 +77,12 @@ export class Unanswered {
     const repeated = earlier && (await sendWith(earlier.key));
     return repeated && !(await isOver(repeated)) ? repeated : sendWith(ownKey);
   };
+
+  /** Takes something that `route` made at that time as the answer to the tries before it. */
+  settle(route: string, madeAt: number): void {
+    const open = this.sent.filter((sent) => sent.route !== route || sent.at > madeAt + CLOCK_ERROR);
+    if (open.length < this.sent.length) void this.keep(open);
+  }
 
   private async keep(sent: Sent[]): Promise<void> {
     this.sent = sent;

@@ -1,6 +1,6 @@
 import { metresBetween } from '@island-ride/core/places';
-import { MINUTE, SECOND } from '@island-ride/core/time';
-import { waitFor } from '@testing-library/react-native';
+import { atIslandTime, MINUTE, SECOND } from '@island-ride/core/time';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import { BRIMSTONE_HILL, FRIGATE_BAY, northOf, PORT_ZANTE } from '../../support/places';
 import { bookRide, rideAt } from '../../support/rides';
 import { launch } from '../support/phone';
@@ -20,6 +20,74 @@ test('a Confirm whose answer is lost offers a retry after 15 s, which gives the 
 
   await phone.sees('Asking the nearest drivers');
   expect((await person.api.rides.list({})).items).toHaveLength(1);
+});
+
+test.each([0, 8])(
+  'a ride booked ahead again after a lost answer, from %i m away, is asked about first',
+  async (drift) => {
+    const { world, person, phone } = await riderPhone();
+    const booked = async () => (await person.api.rides.list({})).items;
+    async function confirmForTuesday() {
+      await launch(phone);
+      await quoteTo(phone);
+      await phone.tap('When: Now');
+      const moment = atIslandTime('2027-01-12', '08:00');
+      for (const field of ['Day', 'Pickup time'])
+        await fireEvent(await phone.screen.findByLabelText(field), 'valueChange', {}, moment);
+      for (const control of ['Done', 'Confirm']) await phone.tap(control);
+    }
+    phone.line.loseNextAnswerTo('POST /rides');
+    await confirmForTuesday();
+    await waitFor(async () => expect(await booked()).toHaveLength(1));
+    await world.clock.advance(15 * SECOND);
+
+    phone.ports.location.current = async () => northOf(PORT_ZANTE, drift);
+    await confirmForTuesday();
+    await phone.sees(/You already have a ride booked: .*08:00/);
+    expect(await booked()).toHaveLength(1);
+
+    await phone.tap('Yes, book another');
+    await phone.sees('No driver reserved yet');
+    expect(await booked()).toHaveLength(2);
+  },
+);
+
+test('a message whose answer was lost does not swallow the same words said later', async () => {
+  const { world, person, phone } = await riderPhone();
+  const { id } = await rideAt(world, 'accepted', { rider: person });
+  phone.line.loseNextAnswerTo(`POST /rides/${id}/messages`);
+
+  for (const count of [1, 2]) {
+    await launch(phone);
+    await phone.tap('Chat');
+    await phone.type('Message', 'Yes');
+    await phone.tap('Send');
+    await waitFor(async () =>
+      expect((await person.api.rides.messages.list({ id })).items).toHaveLength(count),
+    );
+    await world.clock.advance(15 * SECOND);
+  }
+});
+
+test('offline, Send is disabled, saved places are still there, and the rest says why not', async () => {
+  const { world, person, phone } = await riderPhone();
+  await person.api.accounts.places.save({ ...FRIGATE_BAY, label: 'Clinic' });
+  await rideAt(world, 'accepted', { rider: person });
+  await launch(phone);
+  await phone.tap('Chat');
+  await phone.type('Message', 'At gate 2');
+  await waitFor(() => expect(phone.ports.storage.items.get('cache')).toContain('Clinic'));
+
+  phone.line.cut();
+  await phone.sees('This needs a connection.');
+  expect(phone.screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+
+  await launch(phone);
+  await phone.tap('Back');
+  await phone.sees('Clinic');
+  await phone.tap(/Notifications/);
+  await phone.sees('You are offline');
+  expect(phone.screen.queryByText('This could not be loaded')).toBeNull();
 });
 
 test('a socket that goes silent is noticed within 30 s, and the ride catches up', async () => {

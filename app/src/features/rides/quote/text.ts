@@ -19,6 +19,8 @@ export const quoteText = translated({
       message: 'You already have a ride under way. This books one more.',
       label: 'Yes, book another',
     },
+    alreadyBooked: (when: string) =>
+      `You already have a ride booked: ${when}. This books one more.`,
     taxiNow: {
       title: 'Send a taxi now?',
       message: 'You are not on the islands. For a later time, go back and tap “When”.',
@@ -59,6 +61,7 @@ export const quoteText = translated({
       message: 'Ya tienes un viaje en curso. Con esto pides uno más.',
       label: 'Sí, pedir otro',
     },
+    alreadyBooked: (when) => `Ya tienes un viaje reservado: ${when}. Con esto pides uno más.`,
     taxiNow: {
       title: '¿Enviar un taxi ahora?',
       message: 'No estás en las islas. Para más tarde, vuelve y toca «Cuándo».',

@@ -1,7 +1,7 @@
 import { type Order, ORDER_STEPS, orderAllows } from '@island-ride/core/store';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
-import { useAccount, useClient, useRead } from '../../../api';
+import { useAccount, useClient, useRead, useSeen } from '../../../api';
 import { useText } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation';
 import {
@@ -64,6 +64,7 @@ export function OrderScreen({ route }: ScreenProps<'Order'>): ReactNode {
   const account = useAccount();
   const isOwn = ({ userId }: Order): boolean => userId === account.id;
   const read = useRead('store.orders.get', { id }, { keep: isOwn });
+  useSeen('/orders', read.data?.createdAt);
   const mayCancel = read.data && isOwn(read.data) && orderAllows(read.data, 'cancelAsCustomer');
 
   async function cancel(): Promise<void> {

@@ -2,7 +2,7 @@ import { MINUTE } from '@island-ride/core/time';
 import { slotEnds, type TourBooking, whyNotCancellable } from '@island-ride/core/tours';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
-import { useClient, useNow, useRead } from '../../../api';
+import { useClient, useNow, useRead, useSeen } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { type ScreenProps, Slot } from '../../../navigation';
 import {
@@ -115,6 +115,7 @@ function Details({ booking }: Props): ReactNode {
 
 export function TourBookingScreen({ route }: ScreenProps<'TourBooking'>): ReactNode {
   const booking = useRead('tours.bookings.get', { id: route.params.id }, { keep: true });
+  useSeen('/tour-bookings', booking.data?.createdAt);
   return (
     <Screen title={useText(toursText).booking}>
       <Loaded read={booking}>{(loaded) => <Details booking={loaded} />}</Loaded>
