@@ -18,10 +18,13 @@ export function ProfileSetupScreen({ user }: { user: User }): ReactNode {
   const text = useText(accountsText);
   const form = useProfileForm(user);
   const isVisitor = isForeign(useWatch({ control: form.control, name: 'phone' }));
-  const { setValue } = form;
+  const { getValues, setValue } = form;
   useEffect(() => {
-    if (isVisitor) setValue('showUsd', true);
-  }, [isVisitor, setValue]);
+    if (!isVisitor || getValues('showUsd')) return undefined;
+    setValue('showUsd', true);
+    // A local number can pass for a foreign one while it is a digit short.
+    return () => setValue('showUsd', false);
+  }, [isVisitor, getValues, setValue]);
   return (
     <Screen
       title={text.setUp}

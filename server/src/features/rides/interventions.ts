@@ -77,7 +77,7 @@ export async function settleRide(
     km: null,
     reason,
   });
-  await notify(tx, tripNotices.settled(ride, reason));
+  await notify(tx, tripNotices.settled(ride));
   await logDeed(tx, operator, ride, 'settled');
 }
 

@@ -23,7 +23,14 @@ import {
   toast,
   usePriceText,
 } from '../../../ui';
-import { type CrossingQuoteProps, EndMarkers, QuotedLines, quoteText, rideText } from '../../rides';
+import {
+  type CrossingQuoteProps,
+  EndMarkers,
+  QuotedLines,
+  quoteText,
+  rideText,
+  useSecondTaxiQuestion,
+} from '../../rides';
 import { usePassageQuotes } from '../reading';
 import { bookPassage } from './bookPassage';
 import { Itinerary } from './Itinerary';
@@ -105,6 +112,8 @@ export function CrossingQuote({
   const read = usePassageQuotes(trip);
   const quotes = read.data?.items ?? [];
   const quote = quotes.find(({ sailing }) => sailing.crossingId === crossingId) ?? quotes[0];
+  const firstTaxi = quote?.toPier ?? quote?.fromPier;
+  const question = useSecondTaxiQuestion({ pickupAt: firstTaxi?.pickupAt });
   if (read.data && !quote) return fallback;
 
   async function book(attempt: Attempt): Promise<void> {
@@ -134,7 +143,7 @@ export function CrossingQuote({
           {signIn && !obstacle ? (
             <Button label={signInToBook} onPress={signIn} />
           ) : (
-            <ActionButton label={confirm} blockedBy={obstacle} action={book} />
+            <ActionButton label={confirm} blockedBy={obstacle} confirm={question} action={book} />
           )}
         </>
       }

@@ -92,8 +92,8 @@ export function TourTaxiQuote({ booking, pickup, ends }: Props): ReactNode {
       <Loaded read={read} skeleton={<Skeleton rows={2} height={76} />}>
         {(quote) => (
           <>
-            <Timing quote={quote} startsAt={startsAt} />
             <FareHeadline quote={quote} />
+            <Timing quote={quote} startsAt={startsAt} />
           </>
         )}
       </Loaded>

@@ -67,13 +67,17 @@ export const tripNotices = {
       es: { title: 'Tu viaje ha terminado', body: `La tarifa es de ${price(fare)}.` },
     })),
 
-  settled: (ride: RideRow, reason: string): Notice => {
-    const body = `${rideReference(ride)}: ${reason}`;
-    return rideNotice(ride, ride.driver_id, {
-      en: { title: 'The office completed your ride', body },
-      es: { title: 'La oficina completó tu viaje', body },
-    });
-  },
+  settled: (ride: RideRow): Notice =>
+    rideNotice(ride, ride.driver_id, {
+      en: {
+        title: 'The office completed your ride',
+        body: `Open ride ${rideReference(ride)} to see why.`,
+      },
+      es: {
+        title: 'La oficina completó tu viaje',
+        body: `Abre el viaje ${rideReference(ride)} para ver el motivo.`,
+      },
+    }),
 
   expired: (ride: RideRow): Notice => ({
     ...rideNotice(ride, ride.rider_id, {
