@@ -31,13 +31,16 @@ interface LabelSize {
   maxFontSizeMultiplier?: number;
 }
 
+const PILL_WIDTH = 48;
+
 const none = (): number => 0;
 
 /** In a bar the labels share one line, so they grow only until they fill it. */
 function sizeInBar(labels: string[], width: number): LabelSize {
   const room = width - (labels.length + 1) * space.sm;
+  if (room / labels.length < PILL_WIDTH) return { size: 'fine', maxFontSizeMultiplier: 1 };
   const most = scaleToFit(labels.join(''), typeScale.caption.fontSize, room);
-  return { size: most < 1 ? 'fine' : 'caption', maxFontSizeMultiplier: Math.max(1, most) };
+  return { size: 'caption', maxFontSizeMultiplier: Math.max(1, most) };
 }
 
 function TabButton({
@@ -121,7 +124,7 @@ const useStyles = makeStyles((colors) => ({
   tab: { alignItems: 'center', gap: 2, paddingVertical: space.sm },
   shared: { flexGrow: 1, flexShrink: 1 },
   pill: {
-    width: 48,
+    width: PILL_WIDTH,
     height: 32,
     alignItems: 'center',
     justifyContent: 'center',
