@@ -48,7 +48,12 @@ export const MAX_SAVED_PLACES = 50;
 /** A landmark for the driver: "yellow house above the church". */
 export const DriverNote = text(300);
 
-export const SavedPlace = Place.merge({ id: 'string', label: 'string', note: 'string' });
+export const SavedPlace = Place.merge({
+  id: 'string',
+  userId: 'string',
+  label: 'string',
+  note: 'string',
+});
 export type SavedPlace = typeof SavedPlace.infer;
 
 export const NewSavedPlace = ChosenPlace.merge({ label: requiredText(30), 'note?': DriverNote });

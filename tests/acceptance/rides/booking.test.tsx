@@ -100,7 +100,9 @@ test('a second live ride is asked about, and can be for someone else', async () 
     phone: '+18694657788',
   });
   await phone.tap('Back');
-  expect(await phone.screen.findAllByRole('button', { name: /^Finding a driver/ })).toHaveLength(2);
+  await waitFor(() =>
+    expect(phone.screen.getAllByRole('button', { name: /^Finding a driver/ })).toHaveLength(2),
+  );
 });
 
 test('a visitor gets a quote, signs in and is back at the same quote', async () => {

@@ -28,7 +28,8 @@ test('booking takes a name and a phone, and a profile edit can change nothing el
 });
 
 test('saved places lie on land, keep a note, and are limited', async ({ world }) => {
-  const { places } = (await world.rider()).api.accounts;
+  const rider = await world.rider();
+  const { places } = rider.api.accounts;
   const home = { ...FRIGATE_BAY, label: 'Home' };
   const { id } = await places.save(home);
   await places.edit({ id, note: 'Yellow house above the church' });
@@ -37,7 +38,7 @@ test('saved places lie on land, keep a note, and are limited', async ({ world })
   expect(await outcome(places.edit({ id, lat: 17 }))).toBe('OFF_ISLAND');
   expect(await outcome(places.edit({ id, label: 'x'.repeat(31) }))).toBe('INVALID_INPUT');
   expect((await places.list()).items).toEqual([
-    { ...home, id, note: 'Yellow house above the church' },
+    { ...home, id, userId: rider.id, note: 'Yellow house above the church' },
   ]);
 
   await places.remove({ id });

@@ -13,6 +13,7 @@ async function expectErased(world, person, { own, others }) {
   await (
     await world.operator()
   ).api.privacy.requests.complete({ userId: person.id, ownsCallerRecords: true });
+  await world.settle();
   expect(await findStored(world, traces)).toEqual([]);
   expect(mailedTo(world, person)).toContain('Your Island Ride data has been deleted');
 }

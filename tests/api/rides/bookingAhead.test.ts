@@ -1,5 +1,6 @@
 import { DAY, HOUR, iso, later, MINUTE, SECOND } from '@island-ride/core/time';
 import { expect } from 'vitest';
+import { logged } from '../../support/desk';
 import { mailedTo, through, toldTo } from '../../support/people';
 import { OUALIE } from '../../support/places';
 import { bookAhead, bookRide, offersTo } from '../../support/rides';
@@ -149,6 +150,9 @@ test('a ride is moved at a new quote, or cancelled, and its driver is told', asy
     driverId: driver.id,
     flightNumber: 'AA 318',
   });
+  expect((await toldTo(driver)).at(-1)).toBe('Your rider has a different flight');
+  await (await world.operator()).api.rides.reschedule({ ...ride, flightNumber: 'BA 2157' });
+  expect(await logged(world, /flight/)).toEqual([`Changed the flight of ride ${ride.reference}`]);
 
   expect(await move(30 * MINUTE)).toMatchObject({ driver: null });
   expect(await toldTo(driver)).toContain('A reservation has ended');

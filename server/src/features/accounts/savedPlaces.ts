@@ -12,7 +12,7 @@ import { changed } from '../../realtime';
 import { once } from './idempotency';
 import { lockUser } from './users';
 
-const FIELDS = ['id', 'label', 'lat', 'lon', 'address', 'note'] as const;
+const FIELDS = ['id', 'user_id as userId', 'label', 'lat', 'lon', 'address', 'note'] as const;
 
 export function listPlaces(db: Db, userId: string): Promise<SavedPlace[]> {
   return db

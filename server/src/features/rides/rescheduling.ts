@@ -34,7 +34,9 @@ export async function rescheduleRide(
   if (!ride.pickup_at) throw rideRefusals.WRONG_RIDE_STATUS({ status: ride.status });
   const flight = { flight_number: flightNumber ?? ride.flight_number };
   if (iso(ride.pickup_at) === wanted.pickupAt) {
-    if (flight.flight_number !== ride.flight_number) await updateRide(tx, ride, flight);
+    if (flight.flight_number === ride.flight_number) return;
+    await notify(tx, scheduleNotices.newFlight(await updateRide(tx, ride, flight)));
+    if (party === 'operator') await logDeed(tx, caller, ride, 'newFlight');
     return;
   }
 

@@ -36,6 +36,12 @@ export const scheduleNotices = {
       es: ['Tu viaje tiene nueva hora', 'Te avisaremos cuando un conductor lo reserve.'],
     }),
 
+  newFlight: (ride: RideRow): Notice =>
+    tell(ride.reserved_by, ride, {
+      en: ['Your rider has a different flight', 'The pickup time is the same.'],
+      es: ['Tu pasajero cambió de vuelo', 'La hora de recogida es la misma.'],
+    }),
+
   reserved: (ride: RideRow, { id, fullName, vehiclePlate }: NamedDriver): Notice => ({
     ...tell(ride.rider_id, ride, {
       en: ['A driver has reserved your ride', `${fullName}, plate ${vehiclePlate}.`],
