@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@island-ride/core/protocol';
 import { waitFor } from '@testing-library/react-native';
 import { CALLER, openShop, orderOf } from '../api/store/shop';
+import { rideAt } from '../support/rides';
 import { launch, newPhone, startWorld } from './support/phone';
 
 test('the console chimes for what arrives, and not for a backlog being worked through', async () => {
@@ -34,6 +35,21 @@ test('the console offers pushes to an operator who has never booked anything', a
   await phone.tap('Turn on notifications');
 
   await waitFor(() => expect(phone.ports.push.requestPermission).toHaveBeenCalled());
+});
+
+test('the office reads what a rider said of a driver', async () => {
+  const world = await startWorld();
+  const driver = await world.driver({ fullName: 'Winston Browne' });
+  const { rider, id } = await rideAt(world, 'completed', { driver });
+  await rider.api.rides.rate({ id, stars: 2, comment: 'He took the long way' });
+  const phone = newPhone(world, { person: await world.operator() });
+  await launch(phone);
+
+  for (const step of [/Console$/, /^Drivers/, /Winston Browne/, 'Ratings and comments'])
+    await phone.tap(step);
+
+  expect(await phone.sees('He took the long way')).toBeOnTheScreen();
+  await phone.sees('2 stars');
 });
 
 test('a rider saves their data and asks for deletion, which then empties the phone', async () => {

@@ -1,5 +1,5 @@
 import { User } from '../accounts';
-import { ByUserId, pageOf, route } from '../protocol';
+import { ByUserId, pageOf, PageRequest, route } from '../protocol';
 import {
   Account,
   AccountSearch,
@@ -8,6 +8,7 @@ import {
   ListedDriver,
   NewDriver,
   NewOperator,
+  Rating,
   Waiting,
 } from './schemas';
 
@@ -62,6 +63,11 @@ export const operatorContract = {
     get: route('operator', 'GET /operator/accounts/{userId}', {
       summary: 'An account',
       ...oneAccount,
+    }),
+    ratings: route('operator', 'GET /operator/accounts/{userId}/ratings', {
+      summary: 'The ratings that someone was given, as a driver or a rider, newest first',
+      input: PageRequest.merge(ByUserId),
+      output: pageOf(Rating),
     }),
     suspend: route('operator', 'POST /operator/accounts/{userId}/suspend', {
       summary: 'Stop an account booking and driving. A trip under way can finish',

@@ -49,6 +49,11 @@ export const operator: Shots = {
   ConsoleEditDriver: driver('/edit'),
   ConsoleAccounts: at('console/accounts'),
   ConsoleAccount: at(ofFirst('console/accounts/:id', (api) => api.operator.accounts.list({}))),
+  ConsoleRatings: at(
+    ofFirst('console/accounts/:id/ratings', (api) =>
+      api.operator.drivers.list({ search: DEMO_VEHICLE.vehiclePlate }),
+    ),
+  ),
   ConsoleReviewers: at('console/reviewers'),
   ConsoleDeletions: at('console/deletions'),
   ConsoleDeletion: at(ofFirst('console/deletions/:id', (api) => api.privacy.requests.list({}))),

@@ -51,6 +51,12 @@ test("each side rates once, and only riders' stars make the average", async ({ w
   expect(await driver.api.drivers.me()).toMatchObject({ ratingAvg: 4.33, ratingCount: 3 });
   expect(await rider.api.rides.get({ id })).toMatchObject({ myStars: 5 });
   expect(await driver.api.rides.get({ id })).toMatchObject({ myStars: 1 });
+
+  const { accounts } = (await world.operator()).api.operator;
+  expect((await accounts.ratings({ userId: driver.id })).items).toHaveLength(4);
+  expect((await accounts.ratings({ userId: rider.id })).items).toMatchObject([
+    { rideId: id, rideReference: 'R1001', fromUserId: driver.id, stars: 1, comment: '' },
+  ]);
 });
 
 test("a receipt is e-mailed line by line, in its rider's language, 20 times an hour", async ({

@@ -14,6 +14,7 @@ declare module '../../navigation/feature' {
     ConsoleEditDriver: { userId: string };
     ConsoleAccounts: undefined;
     ConsoleAccount: { userId: string };
+    ConsoleRatings: { userId: string };
     ConsoleReviewers: undefined;
     ConsoleOffice: undefined;
     ConsoleLog: undefined;
@@ -50,6 +51,7 @@ export const operator: Feature = {
     ConsoleEditDriver: consolePage('EditDriverScreen', 'drivers/:userId/edit'),
     ConsoleAccounts: consolePage('AccountsScreen', 'accounts'),
     ConsoleAccount: consolePage('AccountScreen', 'accounts/:userId'),
+    ConsoleRatings: consolePage('RatingsScreen', 'accounts/:userId/ratings'),
     ConsoleReviewers: consolePage('ReviewersScreen', 'reviewers'),
     ConsoleOffice: consolePage('OfficeScreen', 'office'),
     ConsoleLog: consolePage('LogScreen', 'log'),

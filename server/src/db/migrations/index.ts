@@ -15,6 +15,7 @@ import desk from './014-desk';
 import duty from './015-duty';
 import searchWords from './016-search-words';
 import rideDays from './017-ride-days';
+import ratings from './018-ratings';
 
 /** Run in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -35,4 +36,5 @@ export const MIGRATIONS: Record<string, string> = {
   '015-duty': duty,
   '016-search-words': searchWords,
   '017-ride-days': rideDays,
+  '018-ratings': ratings,
 };

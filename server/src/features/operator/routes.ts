@@ -5,6 +5,7 @@ import type { Db } from '../../db';
 import type { Call, Handlers } from '../../http';
 import type { Services } from '../../services';
 import type { Verdict } from '../drivers';
+import { listRatingsOf } from '../rides';
 import { newOrders, orderRefundsDue } from '../store';
 import { countTourRefundsDue, findGuests } from '../tours';
 import { readAccount, searchAccounts, setSuspended } from './accounts';
@@ -49,6 +50,7 @@ export function startOperator(services: Services): Handlers<Contract['operator']
     accounts: {
       list: ({ input }) => searchAccounts(db, input),
       get: ({ input }) => readAccount(db, input.userId),
+      ratings: ({ input }) => listRatingsOf(db, input),
       suspend: ({ caller, input }) =>
         change(services, (tx) => setSuspended(tx, caller, input.userId, true)),
       restore: ({ caller, input }) =>

@@ -11,6 +11,7 @@ export { isRideMember, lockRide, lockRideAs, otherSide } from './members';
 export { logDeed } from './operatorLog';
 export { eraseRidesOf, eraseRidesOfCaller } from './personalData/erasing';
 export { exportRides } from './personalData/exporting';
+export { listRatingsOf } from './ratings';
 export { PICKUP_TIME, readRide, rideReference, selectRides, toRide } from './reading';
 export { rescheduleRide } from './rescheduling';
 export { changingRide, startRides } from './routes';

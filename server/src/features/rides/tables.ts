@@ -80,6 +80,7 @@ declare module '../../db/tables' {
     };
     ratings: {
       id: Generated<string>;
+      seq: GeneratedAlways<number>;
       ride_id: string;
       given_by: 'rider' | 'driver';
       from_user_id: string | null;

@@ -7,4 +7,5 @@ export { ConsoleScreen } from './home/ConsoleScreen';
 export { WaitingWork } from './home/WaitingWork';
 export { LogScreen } from './log/LogScreen';
 export { OfficeScreen } from './office/OfficeScreen';
+export { RatingsScreen } from './ratings/RatingsScreen';
 export { ReviewersScreen } from './reviewers/ReviewersScreen';

@@ -10,6 +10,7 @@ import { ActionButton, Card, Fact, Loaded, Row, Screen, Stack } from '../../../.
 import { PersonRows } from '../../../accounts';
 import { unlessGone } from '../../unlessGone';
 import { ABOUT_PEOPLE } from '../people';
+import { RatingsRow } from '../ratings/RatingsRow';
 import { Standing } from './Standing';
 import { accountsText } from './text';
 
@@ -66,6 +67,7 @@ function AccountRecord({ account }: { account: Account }): ReactNode {
             onPress={() => navigator.navigate('ConsoleDriver', { userId }, { pop: true })}
           />
         )}
+        <RatingsRow userId={userId} />
         {deletionRequestedAt && (
           <Row
             icon={UserRoundX}

@@ -23,6 +23,7 @@ import { PersonRows } from '../../../accounts';
 import { ApplicationStatus } from '../../../drivers';
 import { unlessGone } from '../../unlessGone';
 import { ABOUT_PEOPLE } from '../people';
+import { RatingsRow } from '../ratings/RatingsRow';
 import { driversText } from './text';
 
 function Refuse({ userId, how }: { userId: string; how: 'reject' | 'suspend' }): ReactNode {
@@ -85,6 +86,7 @@ function DriverRecord({ driver, remove }: { driver: ListedDriver; remove: Remove
           title={text.edit}
           onPress={() => navigator.navigate('ConsoleEditDriver', { userId })}
         />
+        <RatingsRow userId={userId} />
         <Row
           icon={UserRound}
           title={text.account}

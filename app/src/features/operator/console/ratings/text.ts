@@ -1,0 +1,24 @@
+import { translated } from '@island-ride/core/language';
+
+export const ratingsText = translated({
+  en: {
+    title: 'Ratings and comments',
+    about: (name: string): string => `What people said of ${name}. Only the office sees this.`,
+    rating: 'Rating',
+    stars: (count: number): string => (count === 1 ? '1 star' : `${count} stars`),
+    ride: 'Ride',
+    when: 'When',
+    none: 'No ratings yet',
+    noneHint: 'Riders and drivers can rate each other after a ride.',
+  },
+  es: {
+    title: 'Valoraciones',
+    about: (name) => `Lo que han dicho de ${name}. Solo lo ve la oficina.`,
+    rating: 'Valoración',
+    stars: (count) => (count === 1 ? '1 estrella' : `${count} estrellas`),
+    ride: 'Viaje',
+    when: 'Cuándo',
+    none: 'Aún no hay valoraciones',
+    noneHint: 'Pasajeros y conductores pueden valorarse tras un viaje.',
+  },
+});
