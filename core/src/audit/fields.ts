@@ -6,7 +6,7 @@ export interface LoggedField extends Translated<string> {
 }
 
 const FIELDS: Record<string, LoggedField> = {
-  active: { en: 'On sale', es: 'A la venta', kind: 'yesOrNo' },
+  active: { en: 'For sale', es: 'A la venta', kind: 'yesOrNo' },
   address: { en: 'Address', es: 'Dirección' },
   airportSurcharge: { en: 'Airport surcharge', es: 'Recargo de aeropuerto', kind: 'amount' },
   aliases: { en: 'Other names', es: 'Otros nombres' },

@@ -23,7 +23,7 @@ const RULES = {
     where (ended_at is not null) <> (status in ('completed', 'cancelled', 'expired'))`,
   'no fare passes its cap': `
     select id from rides where fare_final_cents > 1.25 * fare_estimate_cents`,
-  "each day's figures are the sum of its rides": `
+  'the figures of a day are the sum of its rides': `
     select (coalesce(pickup_at, requested_at) at time zone 'UTC' - interval '4 hours')::date,
       count(fare_final_cents), count(*) - count(fare_final_cents) as unmatched,
       coalesce(sum(fare_final_cents), 0)

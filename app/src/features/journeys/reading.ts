@@ -8,7 +8,7 @@ import type {
 import type { Page } from '@island-ride/core/protocol';
 import { SECOND } from '@island-ride/core/time';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { type Client, useRead, useUser } from '../../api';
+import { useRead, useUser } from '../../api';
 import { pricedParts } from '../rides';
 
 export function useJourneys(): UseQueryResult<OpenJourneys> {
@@ -52,9 +52,4 @@ export function usePassageQuotes(trip: PassageRequest): UseQueryResult<Page<Pass
     { ...pricedParts(trip), arriveBy: trip.arriveBy },
     LIVE_QUOTE,
   );
-}
-
-/** Waits until the screens show a write, or else the new price or time for which it was refused. */
-export function onceShown<Answer>({ cache }: Client, write: Promise<Answer>): Promise<Answer> {
-  return write.finally(() => Promise.all([cache.refresh('rides'), cache.refresh('journeys')]));
 }

@@ -6,6 +6,8 @@ import { Button, dial } from '../../ui';
 import { officeText } from './text';
 import { useOffice } from './useOffice';
 
+const NO_BREAK = '\u00a0';
+
 /** The number is spelt out for those who will dial it on another phone. */
 export function BookByPhone(): ReactNode {
   const text = useText(officeText);
@@ -16,7 +18,7 @@ export function BookByPhone(): ReactNode {
       kind="plain"
       size="compact"
       icon={Phone}
-      label={text.bookByPhone(formatPhone(phone))}
+      label={text.bookByPhone(formatPhone(phone).replaceAll(' ', NO_BREAK))}
       onPress={() => dial(phone)}
     />
   );

@@ -13,7 +13,7 @@ import { SavedPlaceRow } from './saved/SavedPlaceRow';
 import { useSavedPlaces } from './saved/savedPlaces';
 import { placesText } from './text';
 
-/** The screen opens with this many places on its shelf, and the rest follow at once. */
+/** The screen opens with a rider's own places, or else this many others. The rest follow at once. */
 const FIRST_ROWS = 3;
 
 function Group({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
@@ -39,10 +39,7 @@ export const Suggestions = observer(function Suggestions({
     .places()
     .filter(({ name }) => name !== otherEnd?.address);
   const [shelf, setShelf] = useState<Shelf>('popular');
-  const shelved = placesToBrowse(places, shelf, near).slice(
-    0,
-    useDeferredValue(Infinity, FIRST_ROWS),
-  );
+  const isOpening = useDeferredValue(false, true);
   const isTaken = ({ lat, lon }: Point): boolean => lat === otherEnd?.lat && lon === otherEnd.lon;
 
   const saved = useSavedPlaces().map(
@@ -73,21 +70,25 @@ export const Suggestions = observer(function Suggestions({
     <>
       <Group title={text.saved.title} rows={saved} />
       <Group title={text.recent} rows={recent} />
-      <Stack gap="sm">
-        <Choice
-          hideLabel
-          fill
-          label={text.browse}
-          options={SHELVES.map((value) => ({ value, label: text.shelves[value] }))}
-          value={shelf}
-          onChange={setShelf}
-        />
-        <View>
-          {shelved.map((place) => (
-            <KnownPlaceRow key={place.id} place={place} onPicked={onPicked} />
-          ))}
-        </View>
-      </Stack>
+      {!(isOpening && [...saved, ...recent].some(Boolean)) && (
+        <Stack gap="sm">
+          <Choice
+            hideLabel
+            fill
+            label={text.browse}
+            options={SHELVES.map((value) => ({ value, label: text.shelves[value] }))}
+            value={shelf}
+            onChange={setShelf}
+          />
+          <View>
+            {placesToBrowse(places, shelf, near)
+              .slice(0, isOpening ? FIRST_ROWS : undefined)
+              .map((place) => (
+                <KnownPlaceRow key={place.id} place={place} onPicked={onPicked} />
+              ))}
+          </View>
+        </Stack>
+      )}
     </>
   );
 });

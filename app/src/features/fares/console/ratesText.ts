@@ -10,7 +10,7 @@ export const ratesText = translated({
       perKm: 'Per km (EC$)',
       perMin: 'Per minute (EC$)',
       airportSurcharge: 'Airport extra (EC$)',
-      deliveryFee: 'Store delivery (EC$)',
+      deliveryFee: 'Delivery (EC$)',
     },
     sample: 'Sample fare',
     sampleTrip: 'Sample trip',

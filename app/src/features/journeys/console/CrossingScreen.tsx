@@ -2,7 +2,7 @@ import { type Crossing, NewCrossing } from '@island-ride/core/journeys';
 import { FERRY_TERMINALS, ISLANDS } from '@island-ride/core/places';
 import Ship from 'lucide-react-native/icons/ship';
 import type { ReactNode } from 'react';
-import { type Attempt, useClient, useRead } from '../../../api';
+import { type Attempt, useClient, useRead, useShown } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { type ScreenProps, useNavigator } from '../../../navigation';
 import {
@@ -16,7 +16,6 @@ import {
   UnsavedGuard,
   useForm,
 } from '../../../ui';
-import { onceShown } from '../reading';
 import { ShoreFields } from './ShoreFields';
 import { crossingsText } from './text';
 
@@ -28,15 +27,15 @@ const BLANK = {
 };
 
 function CrossingForm({ crossing }: { crossing?: Crossing }): ReactNode {
-  const client = useClient();
+  const { api } = useClient();
+  const shown = useShown('journeys');
   const navigator = useNavigator();
   const text = useText(crossingsText);
   const form = useForm(NewCrossing, crossing ?? BLANK);
 
   async function save(values: NewCrossing, attempt: Attempt): Promise<void> {
-    const { create, edit } = client.api.journeys.crossings;
-    await onceShown(
-      client,
+    const { create, edit } = api.journeys.crossings;
+    await shown(
       crossing ? edit({ ...editsIn(form, values), id: crossing.id }) : create(values, attempt),
     );
     navigator.popTo('ConsoleCrossings');

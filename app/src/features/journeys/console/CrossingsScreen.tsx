@@ -3,7 +3,7 @@ import { CALENDAR } from '@island-ride/core/language';
 import Plus from 'lucide-react-native/icons/plus';
 import Ship from 'lucide-react-native/icons/ship';
 import type { ReactNode } from 'react';
-import { useClient, useRead } from '../../../api';
+import { useClient, useRead, useShown } from '../../../api';
 import { commonText, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import {
@@ -19,7 +19,6 @@ import {
   Text,
   usePriceText,
 } from '../../../ui';
-import { onceShown } from '../reading';
 import { crossingsText } from './text';
 
 export function CrossingsRow(): ReactNode {
@@ -61,7 +60,8 @@ function Timetable({ pier, departures }: Crossing['nevis']): ReactNode {
 }
 
 function CrossingCard({ id, name, minutes, price, stKitts, nevis }: Crossing): ReactNode {
-  const client = useClient();
+  const { api } = useClient();
+  const shown = useShown('journeys');
   const navigator = useNavigator();
   const text = useText(crossingsText);
   const common = useText(commonText);
@@ -82,7 +82,7 @@ function CrossingCard({ id, name, minutes, price, stKitts, nevis }: Crossing): R
           size="compact"
           label={common.delete}
           confirm={text.deleteQuestion(name)}
-          action={() => onceShown(client, client.api.journeys.crossings.remove({ id }))}
+          action={() => shown(api.journeys.crossings.remove({ id }))}
         />
       </Inline>
     </Card>

@@ -4,7 +4,7 @@ import { DAY, islandDay, later, MINUTE } from '@island-ride/core/time';
 import Moon from 'lucide-react-native/icons/moon';
 import Ship from 'lucide-react-native/icons/ship';
 import { type ReactNode, useState } from 'react';
-import { type Attempt, useClient, useNow } from '../../../api';
+import { type Attempt, useNow } from '../../../api';
 import { commonText, useDates, useText } from '../../../i18n';
 import { useRequireAccount } from '../../../navigation';
 import {
@@ -32,7 +32,7 @@ import {
   useSecondTaxiQuestion,
 } from '../../rides';
 import { usePassageQuotes } from '../reading';
-import { bookPassage } from './bookPassage';
+import { useBookPassage } from './useBookPassage';
 import { Itinerary } from './Itinerary';
 import { narrowsText } from './text';
 
@@ -102,7 +102,7 @@ export function CrossingQuote({
   fallback,
   onBooked,
 }: CrossingQuoteProps): ReactNode {
-  const client = useClient();
+  const bookPassage = useBookPassage();
   const signIn = useRequireAccount();
   const text = useText(narrowsText);
   const { confirm } = useText(commonText);
@@ -118,7 +118,7 @@ export function CrossingQuote({
 
   async function book(attempt: Attempt): Promise<void> {
     if (!quote) return;
-    onBooked(await bookPassage(client, trip, quote, attempt));
+    onBooked(await bookPassage(trip, quote, attempt));
     if (quote.toPier && quote.fromPier) toast.success(text.bothBooked);
   }
 

@@ -1,6 +1,6 @@
 import { isSameSailing, type LaterBoat, type Passage } from '@island-ride/core/journeys';
 import { type ReactNode, useState } from 'react';
-import { useClient, useRead } from '../../../api';
+import { useClient, useRead, useShown } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import {
   ActionButton,
@@ -13,7 +13,6 @@ import {
   toast,
   usePriceText,
 } from '../../../ui';
-import { onceShown } from '../reading';
 import { narrowsText } from './text';
 
 interface Props {
@@ -27,7 +26,8 @@ export function LaterBoatDialog({
   onChanged,
   onClose,
 }: Props): ReactNode {
-  const client = useClient();
+  const { api } = useClient();
+  const shown = useShown('rides', 'journeys');
   const text = useText(narrowsText);
   const { time, dayAndTime } = useDates();
   const priceText = usePriceText();
@@ -42,13 +42,13 @@ export function LaterBoatDialog({
       : `${dayAndTime(departsAt)} · ${name}`;
 
   async function move({ crossingId, departsAt, fareEstimate, pickupAt }: LaterBoat): Promise<void> {
-    const changing = client.api.journeys.passages.changeBoat({
+    const changing = api.journeys.passages.changeBoat({
       id,
       crossingId,
       departsAt,
       fareEstimate,
     });
-    onChanged(await onceShown(client, changing));
+    onChanged(await shown(changing));
     toast.success(text.moved(time(pickupAt)));
   }
 

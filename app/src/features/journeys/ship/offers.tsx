@@ -3,7 +3,7 @@ import type { Money } from '@island-ride/core/money';
 import { drivingTime, type Ride } from '@island-ride/core/rides';
 import { millis, MINUTE, type Moment, SECOND } from '@island-ride/core/time';
 import type { ReactNode } from 'react';
-import { type Attempt, useClient, useNow } from '../../../api';
+import { type Attempt, useClient, useNow, useShown } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { useNavigator, useRequireAccount } from '../../../navigation';
 import {
@@ -19,8 +19,8 @@ import {
 import { usePushes } from '../../notifications';
 import type { PickedPlace } from '../../places';
 import { putRide, useOpenQuote, useSecondTaxiQuestion, useUsualChoices } from '../../rides';
-import { bookPassage } from '../narrows/bookPassage';
-import { onceShown, useArrivalQuote, usePassageQuotes } from '../reading';
+import { useBookPassage } from '../narrows/useBookPassage';
+import { useArrivalQuote, usePassageQuotes } from '../reading';
 import { FareDetails } from './FareDetails';
 import type { ShoreDay } from './shoreDay';
 import { shipText } from './text';
@@ -79,7 +79,8 @@ interface Props {
 
 /** With no signal it still says when to leave, by the straight line. */
 export function ByRoad({ day, pickup, children }: Props): ReactNode {
-  const client = useClient();
+  const { api } = useClient();
+  const shown = useShown('rides', 'journeys');
   const text = useText(shipText);
   const { time } = useDates();
   const wordError = useErrorText();
@@ -102,9 +103,7 @@ export function ByRoad({ day, pickup, children }: Props): ReactNode {
         <BookButton
           pickupAt={terms.pickupAt}
           price={terms.fareEstimate}
-          book={(attempt) =>
-            onceShown(client, client.api.rides.book({ ...trip, ...terms }, attempt))
-          }
+          book={(attempt) => shown(api.rides.book({ ...trip, ...terms }, attempt))}
         />
       )}
       {terms && read.data && <FareDetails taxis={[{ ...read.data, dropoff: day.port }]} />}
@@ -119,7 +118,7 @@ export function ByRoad({ day, pickup, children }: Props): ReactNode {
 }
 
 export function ByBoat({ day, pickup, children }: Props): ReactNode {
-  const client = useClient();
+  const bookPassage = useBookPassage();
   const openQuote = useOpenQuote();
   const text = useText(shipText);
   const { time } = useDates();
@@ -155,7 +154,7 @@ export function ByBoat({ day, pickup, children }: Props): ReactNode {
         <BookButton
           pickupAt={firstTaxi.pickupAt}
           price={best.total}
-          book={(attempt) => bookPassage(client, trip, best, attempt)}
+          book={(attempt) => bookPassage(trip, best, attempt)}
         />
       )}
       {firstTaxi && <FareDetails taxis={[toPier, fromPier].filter((taxi) => taxi !== null)} />}

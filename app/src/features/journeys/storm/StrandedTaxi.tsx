@@ -1,10 +1,9 @@
 import type { Passage } from '@island-ride/core/journeys';
 import { CANCEL_REASONS, canMoveRide } from '@island-ride/core/rides';
 import type { ReactNode } from 'react';
-import { useClient } from '../../../api';
+import { useClient, useShown } from '../../../api';
 import { useText } from '../../../i18n';
 import { ActionButton, Banner } from '../../../ui';
-import { onceShown } from '../reading';
 import { stormText } from './text';
 
 /** Offers to cancel a taxi whose partner across the water the office has cancelled. */
@@ -15,7 +14,8 @@ export function StrandedTaxi({
   passage: Passage;
   rideId: string;
 }): ReactNode {
-  const client = useClient();
+  const { api } = useClient();
+  const shown = useShown('rides', 'journeys');
   const text = useText(stormText);
   const [taxi, other] = toPier?.id === rideId ? [toPier, fromPier] : [fromPier, toPier];
   const isAlone = other?.status === 'cancelled' && other.endedBy === 'operator';
@@ -29,7 +29,7 @@ export function StrandedTaxi({
         kind="secondary"
         size="compact"
         label={text.cancelThisToo}
-        action={() => onceShown(client, client.api.rides.cancel(cancellation))}
+        action={() => shown(api.rides.cancel(cancellation))}
       />
     </>
   );

@@ -3,11 +3,11 @@ import type { Place } from '@island-ride/core/places';
 import { CANCEL_REASONS, canMoveRide } from '@island-ride/core/rides';
 import { meetingPoint } from '@island-ride/core/tours';
 import type { ReactNode } from 'react';
-import { useClient } from '../../../api';
+import { useClient, useShown } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import { ActionButton, Banner, Inline, Text, toast, useErrorText, usePriceText } from '../../../ui';
-import { onceShown, useArrivalQuote } from '../reading';
+import { useArrivalQuote } from '../reading';
 import { tourRideText } from './text';
 import { waysToTour, type WayToTour } from './useTourRides';
 
@@ -17,7 +17,8 @@ interface Props {
 }
 
 function MoveOffer({ tourRide: { id, booking, ride }, pickup }: Props): ReactNode {
-  const client = useClient();
+  const { api } = useClient();
+  const shown = useShown('rides', 'journeys');
   const text = useText(tourRideText);
   const { dayAndTime } = useDates();
   const priceText = usePriceText();
@@ -32,7 +33,7 @@ function MoveOffer({ tourRide: { id, booking, ride }, pickup }: Props): ReactNod
 
   async function move(): Promise<void> {
     if (!terms) return;
-    await onceShown(client, client.api.journeys.tourRides.move({ id, startsAt, ...terms }));
+    await shown(api.journeys.tourRides.move({ id, startsAt, ...terms }));
     toast.success(text.rideMoved);
   }
 
@@ -57,13 +58,14 @@ function MoveOffer({ tourRide: { id, booking, ride }, pickup }: Props): ReactNod
 }
 
 function RideQuestion({ taxis }: { taxis: WayToTour }): ReactNode {
-  const client = useClient();
+  const { api } = useClient();
+  const shown = useShown('rides', 'journeys');
   const navigator = useNavigator();
   const text = useText(tourRideText);
   const { dayAndTime } = useDates();
   const [first] = taxis;
   const { booking, ride, passageId } = first;
-  const { rides, journeys } = client.api;
+  const { rides, journeys } = api;
 
   const { title, meetAddress } = booking.tour;
   const isCancelled = booking.status === 'cancelled';
@@ -73,7 +75,7 @@ function RideQuestion({ taxis }: { taxis: WayToTour }): ReactNode {
   const stillBooked = taxis.length > 1 ? text.bothStillBooked : text.stillBooked;
 
   const forEveryTaxi = (write: (taxi: TourRide) => Promise<unknown>): Promise<unknown> =>
-    onceShown(client, Promise.all(taxis.map(write)));
+    shown(Promise.all(taxis.map(write)));
 
   async function cancel(): Promise<void> {
     await forEveryTaxi((taxi) =>

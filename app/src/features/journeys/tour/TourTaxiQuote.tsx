@@ -3,7 +3,7 @@ import { dueAtTour, type TimedQuote } from '@island-ride/core/journeys';
 import { meetingPoint, type TourBooking } from '@island-ride/core/tours';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
-import { type Attempt, useAccount, useClient } from '../../../api';
+import { type Attempt, useAccount, useClient, useShown } from '../../../api';
 import { commonText, useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import { ActionButton, Banner, Loaded, MapScreen, Skeleton, toast } from '../../../ui';
@@ -18,7 +18,7 @@ import {
   rideText,
   useSecondTaxiQuestion,
 } from '../../rides';
-import { onceShown, useArrivalQuote } from '../reading';
+import { useArrivalQuote } from '../reading';
 import { tourRideText } from './text';
 import { useTourRides } from './useTourRides';
 
@@ -45,7 +45,8 @@ interface Props {
 }
 
 export function TourTaxiQuote({ booking, pickup, ends }: Props): ReactNode {
-  const client = useClient();
+  const { api } = useClient();
+  const shown = useShown('rides', 'journeys');
   const navigator = useNavigator();
   const pushes = usePushes();
   const text = useText(tourRideText);
@@ -65,7 +66,7 @@ export function TourTaxiQuote({ booking, pickup, ends }: Props): ReactNode {
   async function book(attempt: Attempt): Promise<void> {
     if (!terms) return;
     const wanted = { id, startsAt, pickup, ...party, ...terms };
-    await onceShown(client, client.api.journeys.tourRides.book(wanted, attempt));
+    await shown(api.journeys.tourRides.book(wanted, attempt));
     toast.success(text.booked);
     navigator.popTo('TourBooking', { id });
     pushes.ask();
