@@ -4,6 +4,8 @@ import { AIRPORT, FRIGATE_BAY } from '../support/places';
 import { LAPTOP } from './support/tab';
 import { test } from './support/test';
 
+test.override('hasWebGl', true);
+
 async function chooseSheet(tab, lines) {
   const [chooser] = await Promise.all([
     tab.page.waitForEvent('filechooser'),

@@ -6,6 +6,8 @@ import { smallExtractPorts } from '../support/smallExtract';
 import { LAPTOP } from './support/tab';
 import { test } from './support/test';
 
+test.override('hasWebGl', true);
+
 const LONDON = { lat: 51.5, lon: -0.12 };
 
 const HUES = {
@@ -129,8 +131,7 @@ test('a browser without WebGL gets a plain map, on which a point can still be ch
   world,
   open,
 }) => {
-  const tab = await open({ person: await world.rider(), path: '/app/profile' });
-  await tab.page.evaluate(() => (HTMLCanvasElement.prototype.getContext = () => null));
+  const tab = await open({ person: await world.rider(), path: '/app/profile', hasWebGl: false });
   await tab.tap(/^Add a place/);
   await tab.tap('Choose on map');
   const me = await tab.page.getByRole('img', { name: 'You are here' }).boundingBox();

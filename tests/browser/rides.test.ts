@@ -4,6 +4,8 @@ import { AIRPORT, FRIGATE_BAY, northOf, PORT_ZANTE } from '../support/places';
 import { LAPTOP } from './support/tab';
 import { test } from './support/test';
 
+test.override('hasWebGl', true);
+
 /** Pixels between the taxi and the pickup pin, which a move of the camera alone does not change. */
 async function pixelsToPickup({ page }) {
   const boxOf = (name) => page.getByRole('img', { name, exact: true }).boundingBox();

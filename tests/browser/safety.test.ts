@@ -4,6 +4,8 @@ import { rideAt } from '../support/rides';
 import { LAPTOP } from './support/tab';
 import { test } from './support/test';
 
+test.override('hasWebGl', true);
+
 const mapIsDrawn = ({ page }) =>
   page.locator('[aria-busy=false] canvas').filter({ visible: true }).first().waitFor();
 

@@ -76,7 +76,8 @@ test('offline, Send is disabled, saved places are still there, and the rest says
   await launch(phone);
   await phone.tap('Chat');
   await phone.type('Message', 'At gate 2');
-  await waitFor(() => expect(phone.ports.storage.items.get('cache')).toContain('Clinic'));
+  for (const kept of ['Clinic', /rides\W+open/])
+    await waitFor(() => expect(phone.ports.storage.items.get('cache')).toMatch(kept));
 
   phone.line.cut();
   await phone.sees('This needs a connection.');

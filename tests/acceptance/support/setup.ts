@@ -7,6 +7,8 @@ jest.mock(
 
 // React records a stack for every element that it makes, and Jest asks for 100 frames.
 Error.stackTraceLimit = 10;
+// It also times every component, and the preset's mock would keep each call.
+performance.now = Date.now;
 
 configure({ asyncUtilTimeout: 15_000 });
 

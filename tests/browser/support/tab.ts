@@ -8,11 +8,19 @@ import { PORT_ZANTE } from '../../support/places';
 
 export { LAPTOP } from '@island-ride/dev/screens/views';
 
+/** Runs in the page. */
+function removeWebGl() {
+  const { getContext } = HTMLCanvasElement.prototype;
+  HTMLCanvasElement.prototype.getContext = function (kind, options) {
+    return kind.startsWith('webgl') ? null : getContext.call(this, kind, options);
+  };
+}
+
 /** Opens the web client in a browser of its own, with `person` signed in if one is given. */
 export async function openTab(
   browser,
   url,
-  { person, path = '/app', at = PORT_ZANTE, ...options } = {},
+  { person, path = '/app', at = PORT_ZANTE, hasWebGl = true, ...options } = {},
 ) {
   const context = await browser.newContext({
     viewport: PHONE,
@@ -27,6 +35,7 @@ export async function openTab(
     storageState: person && signedInAs(person, url),
   });
   context.setDefaultTimeout(30_000);
+  if (!hasWebGl) await context.addInitScript(removeWebGl);
 
   /** Console errors, uncaught errors and requests that leave this machine. A test ends with none. */
   const complaints = [];

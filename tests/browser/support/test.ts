@@ -13,21 +13,24 @@ export const test = base.extend({
       await provide(browser);
       await browser.close();
     },
-    { scope: 'file' },
+    { scope: 'worker' },
   ],
 
   /** Override it for a world with other ports or settings. */
   worldOptions: {},
+
+  /** With no GPU, MapLibre takes a third of a test's time. Without WebGL the app draws a plain map. */
+  hasWebGl: false,
 
   world: async ({ worldOptions }, provide) =>
     provide(
       await worldForTest({ ticking: true, webClient: join(ROOT, 'app/dist'), ...worldOptions }),
     ),
 
-  open: async ({ browser, world, task }, provide) => {
+  open: async ({ browser, world, hasWebGl, task }, provide) => {
     const tabs = [];
     await provide(async (options) => {
-      const tab = await openTab(browser, world.url, options);
+      const tab = await openTab(browser, world.url, { hasWebGl, ...options });
       tabs.push(tab);
       return tab;
     });
