@@ -1,4 +1,6 @@
 /// <reference lib="dom" />
+import { setTimeout } from 'node:timers/promises';
+import { SECOND } from '@island-ride/core/time';
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
@@ -34,11 +36,17 @@ function findPoorControls(): string[] {
   return problems;
 }
 
+/** Now and then a run never answers, and that copy of axe then refuses another. */
+async function violationsOn(page: Page): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  const givingUp = setTimeout(30 * SECOND, null, { ref: false });
+  const found = await Promise.race([page.evaluate(findViolations, WCAG_AA), givingUp]);
+  if (found) return found;
+  await page.evaluate(axe.source);
+  return page.evaluate(findViolations, WCAG_AA);
+}
+
 /** WCAG 2.2 AA violations, unlabelled controls and touch targets under 44 pt on the current screen. */
 export async function accessProblems(page: Page): Promise<string[]> {
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
-  return [
-    ...(await page.evaluate(findViolations, WCAG_AA)),
-    ...(await page.evaluate(findPoorControls)),
-  ];
+  return [...(await violationsOn(page)), ...(await page.evaluate(findPoorControls))];
 }

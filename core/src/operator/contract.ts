@@ -1,5 +1,6 @@
 import { User } from '../accounts';
 import { ByUserId, pageOf, PageRequest, route } from '../protocol';
+import { Rating } from '../rides';
 import {
   Account,
   AccountSearch,
@@ -8,7 +9,6 @@ import {
   ListedDriver,
   NewDriver,
   NewOperator,
-  Rating,
   Waiting,
 } from './schemas';
 

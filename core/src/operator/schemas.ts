@@ -39,15 +39,3 @@ export const Waiting = type({
   tourRefunds: { count: 'number', items: Guest.array() },
 });
 export type Waiting = typeof Waiting.infer;
-
-export const Rating = type({
-  id: 'string',
-  rideId: 'string',
-  rideReference: 'string',
-  /** Null once that person's data has been deleted. */
-  fromUserId: 'string | null',
-  stars: 'number',
-  comment: 'string',
-  createdAt: 'string',
-});
-export type Rating = typeof Rating.infer;

@@ -89,6 +89,17 @@ export type Leg = typeof Leg.infer;
 export const NewRating = type({ stars: '1 <= number.integer <= 5', 'comment?': text(300) });
 export type NewRating = typeof NewRating.infer;
 
+export const Rating = type({
+  id: 'string',
+  rideId: 'string',
+  /** Null once that person's data has been deleted. */
+  fromUserId: 'string | null',
+  stars: 'number',
+  comment: 'string',
+  createdAt: 'string',
+});
+export type Rating = typeof Rating.infer;
+
 export const MAX_MESSAGE_CHARACTERS = 500;
 export const MAX_MESSAGES_PER_RIDE = 1000;
 export const MessageText = requiredText(MAX_MESSAGE_CHARACTERS);

@@ -5,7 +5,10 @@ function badCursor(): Error {
   return refusals.INVALID_INPUT({ cause: 'cursor must come from the previous page' });
 }
 
-/** Reads one page, newest first. `seq` names the table's counter, which the query must select. */
+/**
+ * Reads one page, newest first. `seq` names the table's counter, which the query must select.
+ * The limit stays a parameter: given a constant, PostgreSQL keeps one plan for every filter's value.
+ */
 export async function newestFirst<DB, Table extends keyof DB, Row extends { seq: number }, Item>(
   query: SelectQueryBuilder<DB, Table, Row>,
   seq: StringReference<DB, Table>,

@@ -55,7 +55,7 @@ test("each side rates once, and only riders' stars make the average", async ({ w
   const { accounts } = (await world.operator()).api.operator;
   expect((await accounts.ratings({ userId: driver.id })).items).toHaveLength(4);
   expect((await accounts.ratings({ userId: rider.id })).items).toMatchObject([
-    { rideId: id, rideReference: 'R1001', fromUserId: driver.id, stars: 1, comment: '' },
+    { rideId: id, fromUserId: driver.id, stars: 1, comment: '' },
   ]);
 });
 

@@ -1,6 +1,5 @@
-import type { Rating } from '@island-ride/core/operator';
 import type { Page, PageRequest } from '@island-ride/core/protocol';
-import { type NewRating, rideRefusals } from '@island-ride/core/rides';
+import { type NewRating, type Rating, rideRefusals } from '@island-ride/core/rides';
 import { iso } from '@island-ride/core/time';
 import { sql } from 'kysely';
 import type { Caller } from '../../caller';
@@ -9,7 +8,6 @@ import { type Db, newestFirst } from '../../db';
 import { changed } from '../../realtime';
 import { lockDriver } from '../drivers';
 import { lockRideAs, otherSide } from './members';
-import { rideReference } from './reading';
 import { updateRide } from './writing';
 
 async function recountStars(tx: Change, driverId: string): Promise<void> {
@@ -59,16 +57,10 @@ export function listRatingsOf(
   db: Db,
   { userId, ...page }: PageRequest & { userId: string },
 ): Promise<Page<Rating>> {
-  const given = db
-    .selectFrom('ratings')
-    .innerJoin('rides', 'rides.id', 'ride_id')
-    .selectAll('ratings')
-    .select('rides.seq as ride_seq')
-    .where('to_user_id', '=', userId);
-  return newestFirst(given, 'ratings.seq', page, (row) => ({
+  const given = db.selectFrom('ratings').selectAll().where('to_user_id', '=', userId);
+  return newestFirst(given, 'seq', page, (row) => ({
     id: row.id,
     rideId: row.ride_id,
-    rideReference: rideReference({ seq: row.ride_seq }),
     fromUserId: row.from_user_id,
     stars: row.stars,
     comment: row.comment,

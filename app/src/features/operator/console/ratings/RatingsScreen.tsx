@@ -1,4 +1,4 @@
-import type { Rating } from '@island-ride/core/operator';
+import type { Rating } from '@island-ride/core/rides';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { usePages, useRead } from '../../../../api';
@@ -22,7 +22,6 @@ export function RatingsScreen({ route }: ScreenProps<'ConsoleRatings'>): ReactNo
       share: 3,
       cell: ({ stars, comment }) => <TwoLines first={text.stars(stars)} second={comment} />,
     },
-    { title: text.ride, cell: ({ rideReference }) => rideReference },
     { title: text.when, cell: ({ createdAt }) => dates.date(createdAt) },
   ];
 
@@ -33,7 +32,7 @@ export function RatingsScreen({ route }: ScreenProps<'ConsoleRatings'>): ReactNo
         columns={columns}
         keyOf={({ id }) => id}
         open={{
-          label: ({ rideReference }) => `${text.ride} ${rideReference}`,
+          label: ({ createdAt }) => text.openRide(dates.dayAndTime(createdAt)),
           onPress: ({ rideId }) => navigator.navigate('Ride', { id: rideId }),
         }}
         header={person && <Text tone="muted">{text.about(person.fullName || person.email)}</Text>}
