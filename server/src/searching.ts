@@ -11,6 +11,9 @@ const APOSTROPHES = /['`´‘’ʼ]/g;
 const BETWEEN_WORDS =
   /[\ufe0f\s!-/:-@[-`{-\u00bf\u2000-\u2bff\u3000-\u3003\u30fb\u{1f000}-\u{1faff}]+/u;
 
+/** A range is read from the index alone, where a test for a prefix is repeated on each entry. */
+const LAST_CHARACTER = '\u{10ffff}';
+
 const isWord = (typed: string): boolean => /[\p{L}\p{N}]/u.test(typed);
 
 const allOf = (tests: Condition[]): Condition => sql`(${sql.join(tests, sql` and `)})`;
@@ -54,7 +57,8 @@ export function isPerson(personWords: RawBuilder<unknown>, search: string): Cond
 /** A query for the ids of the users for whom `isPerson` holds. */
 function peopleNamed(search: string): RawBuilder<unknown> {
   const bearers = plainWordsOf(joinPhoneDigits(search)).map(
-    (word) => sql`select user_id from user_words where word ^@ trim(${word})`,
+    (word) => sql`select user_id from user_words
+      where word between trim(${word}) and trim(${word}) || ${LAST_CHARACTER}`,
   );
   return bearers.length > 0
     ? sql.join(bearers, sql` intersect `)

@@ -35,8 +35,9 @@ export async function openDatabase(url: string, log: Logger): Promise<Db> {
     connectionTimeoutMillis: 5 * SECOND,
     // A process that hangs or loses its network must not keep its locks.
     idle_in_transaction_session_timeout: 8 * SECOND,
-    // Compiling a query takes far longer than any of ours runs. `Date` reads only ISO times rightly.
-    options: '-c jit=off -c datestyle=iso',
+    // Compiling a query takes far longer than any of ours runs, and a join's cache is sized for the
+    // whole table even where one page is read. `Date` reads only ISO times rightly.
+    options: '-c jit=off -c enable_memoize=off -c datestyle=iso',
   });
   const onLost = (err: Error): void => log.warn({ err }, 'A database connection was lost');
   // The pool listens only to idle connections; an error on a borrowed one would end the process.

@@ -6,7 +6,7 @@ const MAX_STATEMENTS = 1000;
 /** A statement with more is a batch, whose text differs with its size. */
 const MAX_PARAMETERS = 30;
 /** The best plan for a search depends on what is searched for. */
-const SEARCH = /like\b|\^@/;
+const SEARCH = /like\b/;
 /** PostgreSQL's answer once a migration has changed the columns that a statement returns. */
 const OUTDATED = '0A000';
 
