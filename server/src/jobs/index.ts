@@ -6,7 +6,7 @@ import type { Ports } from '../ports';
  * restart or a second process changes nothing, and a failed run is simply left to the next.
  */
 export interface Jobs {
-  /** Runs now and then at an interval. Returns a function that asks for an extra run. */
+  /** Runs at the start, and then at an interval. Returns a function that asks for an extra run. */
   repeat: (name: string, interval: number, task: () => unknown) => () => void;
   /** Runs once, with nobody waiting for it. It is for work that must leave nothing stored. */
   aside: (name: string, task: () => unknown) => void;
@@ -21,6 +21,7 @@ export function createJobs({ clock, log }: Pick<Ports, 'clock' | 'log'>): Jobs {
   const cancels: (() => void)[] = [];
   const running = new Set<Promise<void>>();
   const lastTasks = new Map<string, () => unknown>();
+  let firstRuns = Promise.resolve();
   let stopped = false;
 
   async function attempt(name: string, task: () => unknown): Promise<void> {
@@ -48,7 +49,8 @@ export function createJobs({ clock, log }: Pick<Ports, 'clock' | 'log'>): Jobs {
       });
       const run = (): Promise<void> => track(start());
       cancels.push(clock.every(interval, run));
-      void run();
+      // In turn: all at once, they would take every connection just as the phones reconnect.
+      firstRuns = track(firstRuns.then(start));
       return () => void run();
     },
     aside: (name, task) => void track(attempt(name, task)),
