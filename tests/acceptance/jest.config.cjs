@@ -8,6 +8,10 @@ const transform = [
 ];
 
 const ES_MODULES = 'arktype|cheap-ruler|mobx|lucide-react-native|sonner-native';
+/** These need nothing of Expo's Babel preset, and esbuild compiles them many times faster. */
+const PLAIN =
+  '/node_modules/(@react-navigation|arktype|mobx|lucide-react-native|' +
+  'react-native-(gesture-handler|reanimated|screens|svg|worklets))/.*\\.m?[jt]sx?$';
 
 module.exports = {
   preset: 'jest-expo',
@@ -17,12 +21,15 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/support/setup.ts'],
-  transform: { '\\.[jt]sx?$': transform, '\\.mjs$': transform },
+  transform: {
+    [PLAIN]: '<rootDir>/support/esbuild.cjs',
+    '\\.[jt]sx?$': transform,
+    '\\.mjs$': transform,
+  },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
   ),
+  // A global is slow to look up in Jest's sandbox, unless it is named here.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set'],
   testTimeout: 90_000,
-  // Vitest runs beside this, and a second worker would compile every module a second time.
-  maxWorkers: 1,
-  workerIdleMemoryLimit: '1.5GB',
 };

@@ -15,9 +15,4 @@ module.exports = class extends PhoneEnvironment {
     const { startWorld } = await loading;
     this.global.node = { startWorld, fetch, WebSocket };
   }
-
-  async teardown() {
-    await (await loading).lastDrop();
-    await super.teardown();
-  }
 };

@@ -72,9 +72,10 @@ export function fakeLine() {
 
   async function fetch(url, init) {
     if (!isUp) throw new TypeError('Network request failed');
-    const response = await globalThis.node.fetch(url, init);
-    if (`${init.method} ${new URL(url).pathname}` !== loseAnswerTo) return response;
+    const answer = globalThis.node.fetch(url, init);
+    if (`${init.method} ${new URL(url).pathname}` !== loseAnswerTo) return answer;
     loseAnswerTo = undefined;
+    await answer;
     init.signal.throwIfAborted();
     return new Promise((_, reject) =>
       init.signal.addEventListener('abort', () => reject(init.signal.reason)),

@@ -5,9 +5,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// React records a stack for every element that it makes, and Jest asks for 100 frames.
-Error.stackTraceLimit = 10;
-// It also times every component, and the preset's mock would keep each call.
+// React records a stack for every element that it makes, and Jest asks for 100 frames. The preset
+// needs them until the modules have loaded, to find its mocks.
+beforeAll(() => void (Error.stackTraceLimit = 3));
+// React also times every component, and the preset's mock would keep each call.
 performance.now = Date.now;
 
 configure({ asyncUtilTimeout: 15_000 });
