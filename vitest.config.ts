@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { BaseSequencer } from 'vitest/node';
 
@@ -10,7 +9,7 @@ Map.groupBy ??= (items, keyOf) =>
   );
 
 /** Vitest guesses a file's time from its size, and would leave these to finish alone at the end. */
-const SLOW = /\/(bundles|devEntry|breakage)\.test\.ts$/;
+const SLOW = /\/(devEntry|breakage)\.test\.ts$/;
 
 class SlowestFirst extends BaseSequencer {
   async sort(files) {
@@ -19,30 +18,36 @@ class SlowestFirst extends BaseSequencer {
   }
 }
 
+const SHARED = {
+  isolate: false,
+  execArgv: ['--max-semi-space-size=128'],
+  hookTimeout: 60_000,
+  expect: { poll: { timeout: 30_000 } },
+};
+
 export default defineConfig({
   test: {
     // Each test runs a server with a pool of its own, and PostgreSQL allows 100 connections.
-    maxWorkers: Math.min(3, availableParallelism()),
+    maxWorkers: 3,
     sequence: { sequencer: SlowestFirst },
     globalSetup: 'tests/support/databases.ts',
     projects: [
       {
         test: {
+          ...SHARED,
           name: 'source',
           include: ['{core,server,app}/src/**/*.test.ts', 'tests/{api,faults}/**/*.test.ts'],
-          isolate: false,
+          globalSetup: 'tests/faults/support/build.ts',
           testTimeout: 60_000,
-          hookTimeout: 60_000,
         },
       },
       {
         test: {
+          ...SHARED,
           name: 'built',
           include: ['tests/{browser,release}/**/*.test.ts'],
           globalSetup: 'tests/support/build.ts',
-          isolate: false,
           testTimeout: 180_000,
-          hookTimeout: 60_000,
         },
       },
     ],

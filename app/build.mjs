@@ -7,10 +7,14 @@ import { generateSW } from 'workbox-build';
 
 function exportWebClient() {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web'], {
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  execFileSync(
+    process.execPath,
+    ['--max-semi-space-size=128', expo, 'export', '--platform', 'web'],
+    {
+      stdio: 'inherit',
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
 }
 
 /**

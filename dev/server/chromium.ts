@@ -24,9 +24,9 @@ const UNWANTED = [
 ];
 
 /** The `chromium` on PATH, or the program that `CHROMIUM` names. */
-export async function launchChromium(): Promise<Browser> {
+export async function launchChromium(flags: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: await which(process.env.CHROMIUM ?? 'chromium'),
-    args: ['--disable-quic', `--disable-features=${UNWANTED.join()}`],
+    args: ['--disable-quic', `--disable-features=${UNWANTED.join()}`, ...flags],
   });
 }

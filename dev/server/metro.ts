@@ -32,7 +32,8 @@ export async function startMetro(serverUrl: string): Promise<Metro> {
   const port = await freePort(0);
   const url = `http://${LOOPBACK}:${port}`;
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const child = spawn(process.execPath, [expo, 'start', '--localhost', '--port', String(port)], {
+  const command = [expo, 'start', '--localhost', '--port', String(port)];
+  const child = spawn(process.execPath, ['--max-semi-space-size=128', ...command], {
     cwd: new URL('..', import.meta.url),
     env: {
       ...process.env,

@@ -3,10 +3,11 @@ import { SECOND } from '@island-ride/core/time';
 import { administer } from '@island-ride/dev/server/databases';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
+import { createOwnDatabase } from '../support/databases';
 import { PORT_ZANTE } from '../support/places';
 import { rideAt } from '../support/rides';
 import { everythingStored } from '../support/stored';
-import { outcome, test } from '../support/test';
+import { outcome, test, worldForTest } from '../support/test';
 
 test('/openapi.json describes every route, and who may call it', async ({ world }) => {
   const { openapi, paths } = await (await fetch(`${world.url}/openapi.json`)).json();
@@ -41,7 +42,8 @@ test('a malformed body is refused with its cause, and changes nothing', async ({
   expect(await everythingStored(world)).toEqual(before);
 });
 
-test('logs hold no token, code, chat or position, even of what fails', async ({ world }) => {
+test('logs hold no token, code, chat or position, even of what fails', async () => {
+  const world = await worldForTest({ database: await createOwnDatabase() });
   const { rider, driver, id } = await rideAt(world, 'in_progress');
   const pushToken = 'ExponentPushToken[secret]';
   await driver.api.accounts.setPushToken({ pushToken });
@@ -69,13 +71,12 @@ test('logs hold no token, code, chat or position, even of what fails', async ({ 
   }
 });
 
-test('times are read rightly whatever zone and date style PostgreSQL is set to', async ({
-  world,
-}) => {
+test('times are read rightly whatever zone and date style PostgreSQL is set to', async () => {
+  const database = await createOwnDatabase();
+  const world = await worldForTest({ database });
   const { accounts } = (await world.rider()).api;
-  const name = new URL(world.databaseUrl).pathname.slice(1);
-  await administer(`alter database ${name} set datestyle = 'SQL, DMY'`);
-  await administer(`alter database ${name} set timezone = 'Asia/Kathmandu'`);
+  await administer(`alter database ${database.name} set datestyle = 'SQL, DMY'`);
+  await administer(`alter database ${database.name} set timezone = 'Asia/Kathmandu'`);
   await world.restart();
   expect((await accounts.me()).createdAt).toBe(world.clock.now().toISOString());
 });

@@ -22,7 +22,7 @@ test('a newcomer follows a link, signs in, sets up a profile and lands on that l
   await tab.check('profile-setup');
   await tab.type('Full name', 'Ann Liburd');
   await tab.page.getByLabel('Phone', { exact: true }).pressSequentially('1 869 465 2521');
-  expect(await tab.control(/^Show US/).isChecked()).toBe(false);
+  await expect.poll(() => tab.control(/^Show US/).isChecked()).toBe(false);
   await tab.type('Phone', '(310) 555-0142');
   await tab.tap('Continue');
 

@@ -4,8 +4,6 @@ import { AIRPORT, FRIGATE_BAY } from '../support/places';
 import { LAPTOP } from './support/tab';
 import { test } from './support/test';
 
-test.override('hasWebGl', true);
-
 async function chooseSheet(tab, lines) {
   const [chooser] = await Promise.all([
     tab.page.waitForEvent('filechooser'),
@@ -24,7 +22,7 @@ test('an operator changes the rates, then draws, prices and publishes a tariff',
 }) => {
   const person = await world.operator();
   const { fares } = person.api;
-  const tab = await open({ person, path: '/app/console/fares' });
+  const tab = await open({ person, path: '/app/console/fares', hasWebGl: true });
 
   await tab.sees('EC$38.50');
   await tab.type('Per km (EC$)', '5');

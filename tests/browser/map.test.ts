@@ -37,7 +37,7 @@ async function huesOf(tab) {
   return { ...shares, contrast: (await sharp(picture).stats()).channels[0].stdev };
 }
 
-const seen = (tab, hue) => expect.poll(async () => (await huesOf(tab))[hue], { timeout: 30_000 });
+const seen = (tab, hue) => expect.poll(async () => (await huesOf(tab))[hue]);
 
 test('a rider sees the islands, searches, and saves a pin placed by keyboard', async ({
   world,

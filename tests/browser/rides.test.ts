@@ -4,8 +4,6 @@ import { AIRPORT, FRIGATE_BAY, northOf, PORT_ZANTE } from '../support/places';
 import { LAPTOP } from './support/tab';
 import { test } from './support/test';
 
-test.override('hasWebGl', true);
-
 /** Pixels between the taxi and the pickup pin, which a move of the camera alone does not change. */
 async function pixelsToPickup({ page }) {
   const boxOf = (name) => page.getByRole('img', { name, exact: true }).boundingBox();
@@ -29,7 +27,10 @@ test('a rider and a driver complete a cash ride, and then one whose card fails',
   await person.api.accounts.places.save({ ...AIRPORT, label: 'Work', note: 'Staff gate' });
   const rank = northOf(PORT_ZANTE, 1200);
   const driver = await world.driver({ fullName: 'Desmond Hanley', at: rank });
-  const [rider, taxi] = await Promise.all([open({ person }), open({ person: driver, at: rank })]);
+  const [rider, taxi] = await Promise.all([
+    open({ person, hasWebGl: true }),
+    open({ person: driver, at: rank }),
+  ]);
   await rider.sees('No rides yet – where to?');
   await rider.page.getByRole('img', { name: 'You are here' }).waitFor();
   await rider.check('ride-home');
@@ -52,9 +53,7 @@ test('a rider and a driver complete a cash ride, and then one whose card fails',
   const before = await pixelsToPickup(rider);
   await taxi.moveTo(northOf(rank, -500));
   await rider.sees('2 min');
-  await expect
-    .poll(() => pixelsToPickup(rider), { timeout: 10 * SECOND })
-    .toBeLessThan(before * 0.8);
+  await expect.poll(() => pixelsToPickup(rider)).toBeLessThan(before * 0.8);
 
   await rider.tap('Chat');
   await rider.type('Message', 'At gate 2');

@@ -120,9 +120,7 @@ test("an operator renames a product as it sells, then takes, edits and deletes a
   await desk.tap('Nevis honey');
   await desk.type('Name', 'Wild honey');
   const order = await buy(await world.rider(), [product, 2]);
-  await expect
-    .poll(() => desk.page.getByRole('textbox', { name: 'Stock' }).inputValue(), { timeout: 30_000 })
-    .toBe('8');
+  await expect.poll(() => desk.page.getByRole('textbox', { name: 'Stock' }).inputValue()).toBe('8');
   await desk.check('console-product');
   await desk.tap('Save');
   await desk.control('Wild honey').waitFor();

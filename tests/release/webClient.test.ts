@@ -21,7 +21,7 @@ import { scheduleTour } from '../support/tours';
 
 const workerIsInCharge = ({ page }) =>
   expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 30_000 })
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
     .toBe('activated');
 
 const keptPaths = ({ page }) =>
@@ -51,9 +51,7 @@ test('a visitor opens their bookings with no signal, at any address', async ({ w
     manifest: { name: 'Island Ride', startUrl: `${world.url}/app` },
   });
   for (const { id } of [ride, booking, order])
-    await expect
-      .poll(() => tab.page.evaluate(() => localStorage.cache), { timeout: 10_000 })
-      .toContain(id);
+    await expect.poll(() => tab.page.evaluate(() => localStorage.cache)).toContain(id);
   expect(tab.complaints).toEqual([]);
 
   const page = readFileSync(join(ROOT, 'app/dist/index.html'), 'utf8');
@@ -62,7 +60,7 @@ test('a visitor opens their bookings with no signal, at any address', async ({ w
 
   await devTools.send('Network.clearBrowserCache');
   await tab.context.setOffline(true);
-  await world.close();
+  await world.stop();
   for (const [path, detail] of [
     ['bookings', order.reference],
     [`rides/${ride.id}`, ride.dropoff.address],
@@ -125,6 +123,7 @@ test('a tab left open across a release moves to the new one', async ({ browser }
     person,
     path: '/app/bookings',
     serviceWorkers: 'allow',
+    hasWebGl: true,
   });
   await workerIsInCharge(tab);
   await tab.page.locator('html[lang=es]').waitFor();

@@ -2,13 +2,13 @@ import { randomBytes } from 'node:crypto';
 import {
   administer,
   createFilledDatabase,
-  createScratchDatabase,
   databaseUrl,
   dropDatabase,
   scratchName,
 } from '@island-ride/dev/server/databases';
 import { createLog } from '@island-ride/server/adapters/log';
 import { openDatabase } from '@island-ride/server/db/index';
+import pg from 'pg';
 
 /** Before a run: migrates the one database that each of its worlds copies. */
 export async function setup() {
@@ -29,25 +29,53 @@ export async function teardown() {
   for (const { datname } of rows) await dropDatabase(datname);
 }
 
-let dropping;
+/** The statements that put a database's rows and counters back as they are now. */
+async function wayBack(client) {
+  const { rows: tables } = await client.query(`
+    select tablename as name from pg_tables where schemaname = 'public' and tablename !~ '^kysely'`);
+  const { rows: seeds } = await client.query(
+    tables
+      .map(({ name }) => `select '${name}' as name, t::text from ${name} t`)
+      .join(' union all '),
+  );
+  return [
+    `with ${tables.map(({ name }) => `no_${name} as (delete from ${name})`).join()} select`,
+    ...seeds.map(({ name, t }) => `insert into ${name} select (${pg.escapeLiteral(t)}::${name}).*`),
+    'select setval(sequencename::text, start_value, false) from pg_sequences',
+  ].join(';');
+}
 
-export const lastDrop = () => dropping;
-
-/** Outside Vitest and Jest there is no template, and the server migrates an empty database. */
-export async function createTestDatabase() {
-  const template = process.env.TEST_TEMPLATE;
-  if (!template) return createScratchDatabase();
-
-  const name = `${template}_${randomBytes(6).toString('hex')}`;
-  await administer(`create database ${name} template ${template}`);
+async function copyTemplate() {
+  const name = `${process.env.TEST_TEMPLATE}_${randomBytes(6).toString('hex')}`;
+  await administer(`create database ${name} template ${process.env.TEST_TEMPLATE}`);
   // Waiting for the disk guards only against a crash of PostgreSQL, which no test causes.
   await administer(`alter database ${name} set synchronous_commit = off`);
-  return {
-    url: databaseUrl(name),
-    /** A drop waits for a checkpoint, so it runs beside the next test. `teardown` has the last try. */
+  return name;
+}
+
+/** For a test that alters a table or the database itself, so that no other may have it after. */
+export async function createOwnDatabase() {
+  const name = await copyTemplate();
+  return { name, url: databaseUrl(name), drop: () => dropDatabase(name) };
+}
+
+const spare = [];
+
+/** Copying and dropping a database costs more than most tests, so one is emptied and lent again. */
+export async function borrowDatabase() {
+  if (spare.length > 0) return spare.pop();
+  const url = databaseUrl(await copyTemplate());
+  const cleaner = new pg.Pool({ connectionString: url, max: 1, allowExitOnIdle: true });
+  // `teardown` drops the database under this connection.
+  cleaner.on('error', () => undefined);
+  const reset = await wayBack(cleaner);
+  const database = {
+    url,
+    /** Drops what the test has stored, and keeps the tables. */
     async drop() {
-      await dropping;
-      dropping = dropDatabase(name).catch(() => undefined);
+      await cleaner.query(reset);
+      spare.push(database);
     },
   };
+  return database;
 }

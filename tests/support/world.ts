@@ -6,15 +6,13 @@ import { change } from '@island-ride/server/change';
 import { createServer } from '@island-ride/server/createServer';
 import { serveWebClient } from '@island-ride/server/http/index';
 import { createMovableClock } from './clock';
-import { createTestDatabase } from './databases';
+import { borrowDatabase } from './databases';
 import { PORT_ZANTE } from './places';
 import { openSocket } from './socket';
 
-export { lastDrop } from './databases';
-
-/** A real server on a database of its own, with the people and the clock of one test. */
+/** A real server with a database to itself, with the people and the clock of one test. */
 export async function startWorld({ ticking = false, webClient, ports, settings, database } = {}) {
-  database ??= await createTestDatabase();
+  database ??= await borrowDatabase();
   const clock = createMovableClock({ ticking });
   const [mail, push, logs] = [createMailbox(), createPushBox(), []];
   const servers = [];

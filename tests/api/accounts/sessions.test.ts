@@ -3,9 +3,10 @@ import { DAY } from '@island-ride/core/time';
 import { administer } from '@island-ride/dev/server/databases';
 import { apiAt } from '@island-ride/dev/server/people';
 import { expect } from 'vitest';
+import { createOwnDatabase } from '../../support/databases';
 import { onAnotherDevice, through } from '../../support/people';
 import { rideAt } from '../../support/rides';
-import { outcome, test } from '../../support/test';
+import { outcome, test, worldForTest } from '../../support/test';
 
 const me = ({ api }) => outcome(api.accounts.me());
 
@@ -29,21 +30,22 @@ test('signing out ends that session on every server, with its sockets and pushes
   expect(world.push.sent.map(({ token }) => token)).toEqual(['tablet']);
 });
 
-test('a server that cannot hear the others trusts no session from memory', async ({ world }) => {
+test('a server that cannot hear the others trusts no session from memory', async () => {
+  const database = await createOwnDatabase();
+  const world = await worldForTest({ database });
   const rider = await world.rider();
   const elsewhere = through(await world.addServer(), rider);
   expect(await me(elsewhere)).toBe('OK');
 
   // As when PostgreSQL has run out of connections: the pools keep theirs, and the links get none.
-  const name = new URL(world.databaseUrl).pathname.slice(1);
-  await administer(`alter database ${name} allow_connections false`);
+  await administer(`alter database ${database.name} allow_connections false`);
   await administer(
     `select pg_terminate_backend(pid) from pg_stat_activity
      where datname = $1 and query ~ '^(listen|select pg_notify)'`,
-    [name],
+    [database.name],
   );
   const linksDown = () => world.logs.filter(({ msg }) => msg?.endsWith('processes is down'));
-  await expect.poll(linksDown, { timeout: 5000 }).toHaveLength(2);
+  await expect.poll(linksDown).toHaveLength(2);
 
   await rider.api.accounts.signOut();
   expect(await me(elsewhere)).toBe('NOT_SIGNED_IN');

@@ -115,7 +115,7 @@ test('a booking that found the island open, and has yet to commit, is cancelled 
   const { id } = await world.change(async (tx) => {
     const ride = await bookInChange(tx, straightLineRouter, { ...trip, fareEstimate, riderId });
     closing = desk.storm.close(storm(world));
-    await expect.poll(() => waiting.executeTakeFirst(), { timeout: 5000 }).toBeDefined();
+    await expect.poll(() => waiting.executeTakeFirst()).toBeDefined();
     return ride;
   });
   await closing;
@@ -134,9 +134,7 @@ test('a seat that waited for a closure, or for its slot to move into one, is ref
     await world.change(async (tx) => {
       await work(tx);
       booking = outcome(book(rider));
-      await expect
-        .poll(async () => (await waiting.execute(world.db)).rows, { timeout: 5000 })
-        .not.toEqual([]);
+      await expect.poll(async () => (await waiting.execute(world.db)).rows).not.toEqual([]);
     });
     return booking;
   }

@@ -119,7 +119,7 @@ test("another project's token does not hold back the rest of a full batch", asyn
 test('requests that hang do not hold up the next', async () => {
   const stuck = Promise.allSettled(many(8, () => send('hanging')));
   expect(await send('good')).toEqual([{ status: 'accepted', ticket: 'good' }]);
-  await expect.poll(() => hanging, { timeout: 5000 }).toHaveLength(8);
+  await expect.poll(() => hanging).toHaveLength(8);
   for (const response of hanging) response.destroy();
   await stuck;
 });

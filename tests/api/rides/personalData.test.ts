@@ -132,9 +132,7 @@ test("a booking that meets its rider's erasure is refused, and the erasure compl
   await world.change(async (tx) => {
     await lockUser(tx, rider.id);
     booking = outcome(bookRide(rider, {}, { context: { idempotencyKey: 'one tap' } }));
-    await expect
-      .poll(async () => (await waitingForLocks.execute(world.db)).rows, { timeout: 5 * SECOND })
-      .toHaveLength(1);
+    await expect.poll(async () => (await waitingForLocks.execute(world.db)).rows).toHaveLength(1);
     await deleteAccount(tx, rider.id);
   });
   expect(await booking).toBe('NOT_SIGNED_IN');

@@ -20,10 +20,12 @@ function removeWebGl() {
 export async function openTab(
   browser,
   url,
-  { person, path = '/app', at = PORT_ZANTE, hasWebGl = true, ...options } = {},
+  { person, path = '/app', at = PORT_ZANTE, hasWebGl = false, ...options } = {},
 ) {
   const context = await browser.newContext({
     viewport: PHONE,
+    // The layout is the same, with a quarter of the pixels to paint.
+    deviceScaleFactor: process.env.SHOTS ? 1 : 0.5,
     // Far from the islands, so that any time shown in the device's own zone is wrong.
     timezoneId: 'Europe/Berlin',
     permissions: ['geolocation'],

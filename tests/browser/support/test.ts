@@ -5,11 +5,14 @@ import { ROOT } from '../../support/build';
 import { worldForTest } from '../../support/test';
 import { openTab } from './tab';
 
+/** A test's page closes before optimising its scripts, or collecting in parallel, has paid off. */
+const SHORT_LIVED = '--js-flags=--no-opt --no-maglev --single-threaded-gc';
+
 /** The production web client in Chromium, against a real server. */
 export const test = base.extend({
   browser: [
     async ({}, provide) => {
-      const browser = await launchChromium();
+      const browser = await launchChromium([SHORT_LIVED]);
       await provide(browser);
       await browser.close();
     },

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import pg from 'pg';
 import { startWorld } from '../../support/world';
+import { SERVER_PROGRAM } from './build';
 import { startExpo, startSmtp } from './providers';
 import { startProxy } from './proxy';
 
@@ -31,8 +32,8 @@ async function prepareProcess(name, { world, smtp, expo, logs }) {
     name,
     network,
     async start() {
-      child = fork(new URL('./serverProcess.ts', import.meta.url), {
-        execArgv: ['--import', 'tsx'],
+      child = fork(SERVER_PROGRAM, {
+        execArgv: [],
         stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
         env: {
           ...process.env,
