@@ -49,12 +49,11 @@ export function bookings(db: Db): Bookings {
 }
 
 export function listBookings(
-  db: Db,
+  all: Bookings,
   userId: string,
   request: PageRequest,
 ): Promise<Page<TourBooking>> {
-  const own = bookings(db).where('user_id', '=', userId);
-  return newestFirst(own, 'tour_bookings.seq', request, toBooking);
+  return newestFirst(all.where('user_id', '=', userId), 'tour_bookings.seq', request, toBooking);
 }
 
 /** With `userId`, somebody else's booking is not found. */

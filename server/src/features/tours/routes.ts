@@ -12,13 +12,14 @@ import { completeEndedTours, remindGuests } from './deadlines';
 import { createTour, deleteTour, editTour } from './editing';
 import { checkIn, findGuests, guestsOf, readGuest, recordPayment } from './guests';
 import { writeGuestSheet } from './guestSheet';
-import { listBookings, readBooking } from './reading';
+import { bookings, listBookings, readBooking } from './reading';
 import { addSeries, addSlot, deleteSlot, editSlot } from './scheduling';
 import { listSlots, readSlot } from './slots';
 import type { TourHooks } from './writing';
 
 export function startTours(services: Services, hooks: TourHooks): Handlers<Contract['tours']> {
   const { db, clock, jobs } = services;
+  const allBookings = bookings(db);
   jobs.repeat('complete tours', MINUTE, () => change(services, completeEndedTours));
   jobs.repeat('remind guests', MINUTE, () => change(services, remindGuests));
 
@@ -32,7 +33,7 @@ export function startTours(services: Services, hooks: TourHooks): Handlers<Contr
     get: ({ input }) => readTourOnOffer(db, clock.now(), input),
     bookings: {
       create: (call) => bookTour(services, call),
-      list: ({ caller, input }) => listBookings(db, caller.id, input),
+      list: ({ caller, input }) => listBookings(allBookings, caller.id, input),
       get: ({ caller, input }) =>
         readBooking(db, input.id, caller.role === 'operator' ? undefined : caller.id),
       async cancel({ caller, input: { id } }) {
