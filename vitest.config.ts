@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { BaseSequencer } from 'vitest/node';
 
@@ -28,7 +29,7 @@ const SHARED = {
 export default defineConfig({
   test: {
     // Each test runs a server with a pool of its own, and PostgreSQL allows 100 connections.
-    maxWorkers: 3,
+    maxWorkers: Math.min(3, availableParallelism()),
     sequence: { sequencer: SlowestFirst },
     globalSetup: 'tests/support/databases.ts',
     projects: [

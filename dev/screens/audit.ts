@@ -1,9 +1,12 @@
 /// <reference lib="dom" />
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { setTimeout } from 'node:timers/promises';
 import { SECOND } from '@island-ride/core/time';
-import axe from 'axe-core';
+import type axe from 'axe-core';
 import type { Page } from 'playwright-core';
 
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Runs in the page. */
@@ -38,11 +41,11 @@ function findPoorControls(): string[] {
 
 /** Now and then a run never answers, and that copy of axe then refuses another. */
 async function violationsOn(page: Page): Promise<string[]> {
-  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(AXE);
   const givingUp = setTimeout(30 * SECOND, null, { ref: false });
   const found = await Promise.race([page.evaluate(findViolations, WCAG_AA), givingUp]);
   if (found) return found;
-  await page.evaluate(axe.source);
+  await page.evaluate(AXE);
   return page.evaluate(findViolations, WCAG_AA);
 }
 

@@ -11,13 +11,12 @@ export function controlOn(page: Page, name: string | RegExp): Locator {
   ).last();
 }
 
-export function signedInAs(
-  { token, api: _api, ...user }: Person,
-  origin: string,
-): BrowserContextOptions['storageState'] {
-  const localStorage = [
-    { name: 'token', value: token },
-    { name: 'user', value: JSON.stringify(user) },
-  ];
+/** What the web client keeps in `localStorage` for someone who is signed in. */
+export function sessionOf({ token, api: _api, ...user }: Person): Record<string, string> {
+  return { token, user: JSON.stringify(user) };
+}
+
+export function signedInAs(person: Person, origin: string): BrowserContextOptions['storageState'] {
+  const localStorage = Object.entries(sessionOf(person)).map(([name, value]) => ({ name, value }));
   return { cookies: [], origins: [{ origin, localStorage }] };
 }

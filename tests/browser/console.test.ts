@@ -146,23 +146,13 @@ async function readTheLog({ tab, check }) {
 test.for([
   ['phone', {}],
   ['laptop', { viewport: LAPTOP, colorScheme: 'dark' }],
-])(
-  'an operator runs the office from a %s',
-  { timeout: 180_000 },
-  async ([size, options], { world, open }) => {
-    const tab = await open({ person: await world.operator(), path: '/app/console', ...options });
-    const check = (name) => tab.check(`console-${size}-${name}`);
-    for (const part of [
-      dealWithWhatArrives,
-      manageDrivers,
-      manageAccounts,
-      eraseData,
-      readTheLog,
-    ]) {
-      await part({ world, tab, check });
-    }
-  },
-);
+])('an operator runs the office from a %s', async ([size, options], { world, open }) => {
+  const tab = await open({ person: await world.operator(), path: '/app/console', ...options });
+  const check = (name) => tab.check(`console-${size}-${name}`);
+  for (const part of [dealWithWhatArrives, manageDrivers, manageAccounts, eraseData, readTheLog]) {
+    await part({ world, tab, check });
+  }
+});
 
 test('with no app, someone reads the privacy page, signs in, downloads and leaves', async ({
   world,

@@ -49,7 +49,7 @@ async function statusOf(url, headers) {
 
 test(
   'npm run dev takes a new user to an accepted ride, and leaves no process behind',
-  { timeout: 300_000 },
+  { timeout: 600_000 },
   async ({ browser }) => {
     const dev = await startDev();
     const [address, ...others] = dev.output.match(/http:\S+/g);

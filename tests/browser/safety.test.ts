@@ -58,7 +58,7 @@ test('a trip is shared, an emergency raised and the ride reported, and the offic
   await office.control(/^1 report to read/).waitFor();
   await office.check('safety-console');
   await office.tap('Emergency, Help needed: Ann Liburd');
-  await mapIsDrawn(office);
+  await office.control('Mark as dealt with').waitFor();
   await office.check('safety-emergencies');
   await office.tap('Mark as dealt with');
   await office.type('What was done? (optional)', 'Phoned her. She is safe.');

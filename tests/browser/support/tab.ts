@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { accessProblems } from '@island-ride/dev/screens/audit';
-import { controlOn, signedInAs } from '@island-ride/dev/screens/browsing';
+import { controlOn, sessionOf } from '@island-ride/dev/screens/browsing';
 import { PHONE } from '@island-ride/dev/screens/views';
 import { expect } from 'vitest';
 import { ROOT } from '../../support/build';
@@ -34,7 +34,6 @@ export async function openTab(
     // A toast caught as it fades in would fail the contrast check.
     reducedMotion: 'reduce',
     ...options,
-    storageState: person && signedInAs(person, url),
   });
   context.setDefaultTimeout(30_000);
   if (!hasWebGl) await context.addInitScript(removeWebGl);
@@ -51,7 +50,13 @@ export async function openTab(
   });
 
   const page = await context.newPage();
+  // Playwright's `storageState` would open a second window to do this.
+  const signingIn = await page.addInitScript(
+    (session) => location.host && Object.assign(localStorage, session),
+    person && sessionOf(person),
+  );
   await page.goto(url + path);
+  await signingIn.dispose();
 
   const control = (name) => controlOn(page, name);
 
