@@ -22,7 +22,7 @@ function shrink(original: Buffer, size: PhotoSize): Promise<Buffer> {
   // Many phones write JPEGs that raise harmless warnings.
   return sharp(original, { autoOrient: true, failOn: 'error' })
     .resize(LONGEST_SIDE[size], LONGEST_SIDE[size], { fit: 'inside', withoutEnlargement: true })
-    .webp({ smartSubsample: true })
+    .webp()
     .toBuffer()
     .catch(refuseUnreadable);
 }
