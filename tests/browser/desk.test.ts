@@ -44,7 +44,8 @@ test('an operator runs the desk by keyboard, reads the figures and closes for a 
   const tab = await open({ person, path: '/app/console/desk', viewport: LAPTOP });
   const { keyboard } = tab.page;
   await tab.sees('Needs attention (3)');
-  for (const at of [FRIGATE_BAY, BRIMSTONE_HILL, CHARLESTOWN]) await world.driver({ at });
+  const nearest = await world.driver({ at: FRIGATE_BAY });
+  for (const at of [BRIMSTONE_HILL, CHARLESTOWN]) await world.driver({ at });
   await tab.sees('Free: 3');
   await tab.check('desk');
 
@@ -59,6 +60,7 @@ test('an operator runs the desk by keyboard, reads the figures and closes for a 
   await keyboard.press('Enter');
   await tab.sees('Book the ride · EC$');
   await tab.check('desk-booking-priced');
+  await nearest.moveTo(FRIGATE_BAY);
   await keyboard.press('Enter');
   await tab.sees('Waiting for an answer');
   await tab.check('desk-ride');

@@ -89,6 +89,8 @@ test(
     await beside.getByRole('button', { name: 'Demo panel' }).click();
     await beside.getByRole('button', { name: 'Rider' }).click();
     await beside.getByText('Hello, Alicia').waitFor();
+    await beside.locator('[aria-busy=false] canvas').waitFor();
+    await beside.close();
     await tab.page.reload();
     await tab.sees('Winston Francis');
     expect(tab.complaints).toEqual([]);

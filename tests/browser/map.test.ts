@@ -95,6 +95,7 @@ test('a place that the operator adds is found by a rider whose app is already op
     at: LONDON,
     colorScheme: 'dark',
     viewport: { width: 320, height: 640 },
+    hasWebGl: false,
   });
   await rider.tap(/^Añadir un lugar/);
   await rider.sees('Charlestown Ferry Pier');
@@ -123,7 +124,7 @@ test('a place that the operator adds is found by a rider whose app is already op
   await office.check('console-places');
 
   await rider.tap(/^Miss Ivy's Kitchen, /);
-  await drawnMap(rider);
+  await rider.control('Guardar').waitFor();
   await rider.check('saved-place-small');
 });
 

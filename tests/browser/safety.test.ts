@@ -15,6 +15,7 @@ test('a trip is shared, an emergency raised and the ride reported, and the offic
   const driver = await world.driver({ fullName: 'Calvin Browne' });
   const { id } = await rideAt(world, 'in_progress', { rider, driver });
   const ann = await open({ person: rider, path: `/app/rides/${id}`, at: AIRPORT });
+  await ann.control('Share trip').waitFor();
   await ann.check('safety-live');
   await ann.tap('Share trip');
   const { pathname, hash } = new URL(await ann.page.getByText(/#token=/).innerText());

@@ -59,23 +59,24 @@ export async function createOwnDatabase() {
   return { name, url: databaseUrl(name), drop: () => dropDatabase(name) };
 }
 
-const spare = [];
-
-/** Copying and dropping a database costs more than most tests, so one is emptied and lent again. */
-export async function borrowDatabase() {
-  if (spare.length > 0) return spare.pop();
+async function createLendableDatabase() {
   const url = databaseUrl(await copyTemplate());
   const cleaner = new pg.Pool({ connectionString: url, max: 1, allowExitOnIdle: true });
   // `teardown` drops the database under this connection.
   cleaner.on('error', () => undefined);
-  const reset = await wayBack(cleaner);
-  const database = {
-    url,
+  const statements = await wayBack(cleaner);
+  return { url, reset: () => cleaner.query(statements) };
+}
+
+const spare = [];
+
+/** Copying and dropping a database costs more than most tests, so one is emptied and lent again. */
+export async function borrowDatabase() {
+  const database = spare.pop() ?? (await createLendableDatabase());
+  let returning;
+  return {
+    url: database.url,
     /** Drops what the test has stored, and keeps the tables. */
-    async drop() {
-      await cleaner.query(reset);
-      spare.push(database);
-    },
+    drop: () => (returning ??= database.reset().then(() => spare.push(database))),
   };
-  return database;
 }

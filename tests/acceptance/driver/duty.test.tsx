@@ -65,8 +65,12 @@ test('with a clock 10 minutes fast a driver is matched, and the offer counts dow
   expect(phone.ports.push.requestPermission).toHaveBeenCalled();
 
   await phone.tap('Profile');
+  const bookedAt = world.clock.now();
   const { id } = await bookRide(rider);
-  expect(await phone.screen.findByRole('timer')).toHaveTextContent(/^(20|19|18)$/);
+  const timer = await phone.screen.findByRole('timer');
+  const secondsGone = Math.ceil((world.clock.now() - bookedAt) / SECOND);
+  const stillPossible = Array.from({ length: secondsGone + 1 }, (_, gone) => 20 - gone);
+  expect(timer).toHaveTextContent(new RegExp(`^(${stillPossible.join('|')})$`));
   expect(phone.ports.alarm.isRinging).toBe(true);
   await world.clock.advance(21 * SECOND);
   await phone.stopsSeeing('New ride');

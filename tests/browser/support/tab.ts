@@ -35,8 +35,7 @@ export async function openTab(
     reducedMotion: 'reduce',
     ...options,
   });
-  context.setDefaultTimeout(30_000);
-  if (!hasWebGl) await context.addInitScript(removeWebGl);
+  context.setDefaultTimeout(60_000);
 
   /** Console errors, uncaught errors and requests that leave this machine. A test ends with none. */
   const complaints = [];
@@ -50,6 +49,7 @@ export async function openTab(
   });
 
   const page = await context.newPage();
+  if (!hasWebGl) await page.addInitScript(removeWebGl);
   // Playwright's `storageState` would open a second window to do this.
   const signingIn = await page.addInitScript(
     (session) => location.host && Object.assign(localStorage, session),

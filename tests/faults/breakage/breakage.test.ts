@@ -99,6 +99,7 @@ describe.each(['reset', 'silence'])('cut off for 30 s by %s', { timeout: PATIENC
     await withinTenSeconds(async () => {
       const [{ id }, again] = await Promise.all(town.servers.map(order));
       expect([again.id, await town.openOrders()]).toEqual([id, [before.id, id]]);
+      await town.sendFix();
       await town.expectOffer(screens[0], await bookRide(through(first, town.rider), {}, options));
       await town.expectInStep(...screens);
     });
@@ -132,8 +133,8 @@ describe.each(['reset', 'silence'])('cut off for 30 s by %s', { timeout: PATIENC
     await withinTenSeconds(() => expect(pushed()).toContain(`After the ${how}`));
 
     // What failed waits for its next attempt, about as long again as the outage has lasted.
-    await withinTenSeconds(async () => {
-      await town.pass(2 * SECOND);
+    await town.pass(OUTAGE);
+    await withinTenSeconds(() => {
       expect(pushed()).toContain(`During the ${how}`);
       expect(town.smtp.received).toContain(town.rider.email);
     });

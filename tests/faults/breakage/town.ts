@@ -33,6 +33,11 @@ export function useTown() {
         through(server, town.rider).api.store.orders.place(orderOf([town.product, 2]), options);
     },
 
+    sendFix() {
+      const fixes = [{ ...PORT_ZANTE, at: iso(town.now()) }];
+      return through(town.servers[0], town.driver).api.rides.sendFixes({ fixes });
+    },
+
     openOrders: async () =>
       (await town.rows('select id from orders where open order by seq')).map(({ id }) => id),
 
@@ -66,8 +71,7 @@ export function useTown() {
       for (const id of await town.openOrders()) {
         await api.store.console.orders.move({ id, status: 'cancelled' });
       }
-      const fixes = [{ ...PORT_ZANTE, at: iso(town.now()) }];
-      await through(town.servers[0], town.driver).api.rides.sendFixes({ fixes });
+      await town.sendFix();
     });
     town.logs.length = 0;
   }, PATIENCE);
