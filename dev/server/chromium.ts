@@ -23,10 +23,11 @@ const UNWANTED = [
   'ThirdPartyStoragePartitioning',
 ];
 
-/** The `chromium` on PATH, or the program that `CHROMIUM` names. */
+/** The program that `CHROMIUM` names, or else one on PATH. The shell has no windows to open. */
 export async function launchChromium(flags: string[] = []): Promise<Browser> {
+  const shell = await which('chromium-headless-shell', { nothrow: true });
   return chromium.launch({
-    executablePath: await which(process.env.CHROMIUM ?? 'chromium'),
+    executablePath: await which(process.env.CHROMIUM ?? shell ?? 'chromium'),
     args: ['--disable-quic', `--disable-features=${UNWANTED.join()}`, ...flags],
   });
 }

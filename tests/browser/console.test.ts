@@ -143,15 +143,16 @@ async function readTheLog({ tab, check }) {
   await check('log');
 }
 
+const EVERY_PART = [dealWithWhatArrives, manageDrivers, manageAccounts, eraseData, readTheLog];
+
+// A laptop differs in its rail and its tables, and the first two parts use both.
 test.for([
-  ['phone', {}],
-  ['laptop', { viewport: LAPTOP, colorScheme: 'dark' }],
-])('an operator runs the office from a %s', async ([size, options], { world, open }) => {
+  ['phone', {}, EVERY_PART],
+  ['laptop', { viewport: LAPTOP, colorScheme: 'dark' }, EVERY_PART.slice(0, 2)],
+])('an operator runs the office from a %s', async ([size, options, parts], { world, open }) => {
   const tab = await open({ person: await world.operator(), path: '/app/console', ...options });
   const check = (name) => tab.check(`console-${size}-${name}`);
-  for (const part of [dealWithWhatArrives, manageDrivers, manageAccounts, eraseData, readTheLog]) {
-    await part({ world, tab, check });
-  }
+  for (const part of parts) await part({ world, tab, check });
 });
 
 test('with no app, someone reads the privacy page, signs in, downloads and leaves', async ({

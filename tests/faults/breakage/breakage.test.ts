@@ -135,7 +135,7 @@ describe.each(['reset', 'silence'])('cut off for 30 s by %s', { timeout: PATIENC
     // What failed waits for its next attempt, about as long again as the outage has lasted.
     await town.pass(OUTAGE);
     await withinTenSeconds(async () => {
-      await town.pass(SECOND / 10);
+      await town.pass(SECOND / 2);
       expect(pushed()).toContain(`During the ${how}`);
       expect(town.smtp.received).toContain(town.rider.email);
     });

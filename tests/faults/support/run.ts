@@ -19,6 +19,7 @@ export function diceFor(name) {
 }
 
 const TICK = 50;
+const BETWEEN_TRIES = 250;
 
 /**
  * Tries `check` until it passes, for 10 s. They are counted in ticks, so the time that a busy
@@ -32,7 +33,11 @@ export async function withinTenSeconds(check) {
       .then(check)
       .then(
         (result) => (passed = { result }),
-        (error) => ([failure, trying] = [error, undefined]),
+        async (error) => {
+          failure = error;
+          await sleep(BETWEEN_TRIES);
+          trying = undefined;
+        },
       );
     await sleep(TICK);
     if (passed) return passed.result;
