@@ -27,8 +27,8 @@ interface BuiltServer {
 async function startBuiltServer(settings: Environment): Promise<BuiltServer> {
   const port = Number(settings.PORT ?? (await freePort(0)));
   const url = `http://${LOOPBACK}:${port}`;
-  // No .env is read, so a real deployment's settings can never be used here.
-  const child = spawn(process.execPath, ['server/start.mjs'], {
+  // As `npm start`, but no .env is read, so a real deployment's settings can never be used here.
+  const child = spawn(process.execPath, ['--max-semi-space-size=16', 'server/start.mjs'], {
     cwd: ROOT,
     env: { PORT: String(port), PUBLIC_URL: url, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
