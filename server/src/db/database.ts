@@ -1,4 +1,4 @@
-import { SECOND } from '@island-ride/core/time';
+import { MINUTE, SECOND } from '@island-ride/core/time';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -33,6 +33,8 @@ export async function openDatabase(url: string, log: Logger): Promise<Db> {
     types,
     keepAlive: true,
     connectionTimeoutMillis: 5 * SECOND,
+    // A new connection must plan every statement afresh, which the next burst would wait for.
+    idleTimeoutMillis: 10 * MINUTE,
     // A process that hangs or loses its network must not keep its locks.
     idle_in_transaction_session_timeout: 8 * SECOND,
     // Compiling a query takes far longer than any of ours runs, and a join's cache is sized for the
