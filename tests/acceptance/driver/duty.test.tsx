@@ -93,14 +93,17 @@ test('with a clock 10 minutes fast a driver is matched, and the offer counts dow
 test('a driver who loses the race for an offer is told, and is free again', async () => {
   const world = await startWorld();
   const [person, rider] = [await world.driver(), await world.rider()];
-  const phone = newPhone(world, { person });
+  async function fetch(url, init) {
+    if (url.endsWith('/accept')) await rider.api.rides.cancel({ id });
+    return phone.line.ports.fetch(url, init);
+  }
+  const phone = newPhone(world, { person, ports: { fetch } });
   await launch(phone);
   await phone.sees('You are online');
   const { id } = await bookRide(rider);
   await phone.sees('New ride');
 
   for (const socket of phone.line.sockets) socket.pause();
-  await rider.api.rides.cancel({ id });
   await phone.tap('Accept');
 
   await phone.sees(/That offer is no longer open/);
