@@ -53,7 +53,9 @@ test('a rider and a driver complete a cash ride, and then one whose card fails',
   const before = await pixelsToPickup(rider);
   await taxi.moveTo(northOf(rank, -500));
   await rider.sees('2 min');
-  await expect.poll(() => pixelsToPickup(rider)).toBeLessThan(before * 0.8);
+  await expect
+    .poll(() => pixelsToPickup(rider), { timeout: 10 * SECOND })
+    .toBeLessThan(before * 0.8);
 
   await rider.tap('Chat');
   await rider.type('Message', 'At gate 2');

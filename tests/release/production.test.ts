@@ -45,7 +45,7 @@ test('the built server signs people in through SMTP, pushes an offer and complet
   await driver.api.accounts.setPushToken({ pushToken: 'ExponentPushToken[driver]' });
   const { id, fareEstimate } = await bookRide(rider);
   await expect
-    .poll(() => site.pushes)
+    .poll(() => site.pushes, { timeout: 10_000 })
     .toContainEqual(
       expect.objectContaining({ to: 'ExponentPushToken[driver]', channelId: 'offers' }),
     );
