@@ -93,8 +93,17 @@ test('with a clock 10 minutes fast a driver is matched, and the offer counts dow
 test('a driver who loses the race for an offer is told, and is free again', async () => {
   const world = await startWorld();
   const [person, rider] = [await world.driver(), await world.rider()];
+  let stalled, resume;
   async function fetch(url, init) {
-    if (url.endsWith('/accept')) await rider.api.rides.cancel({ id });
+    if (url.endsWith('/driver')) await stalled;
+    if (url.endsWith('/accept')) {
+      // While Accept is on its way, a newer copy of the offer arrives, and then the rider cancels.
+      const { offer } = await person.api.drivers.me();
+      const copy = { type: 'offer', room: `driver:${person.id}`, ...offer, passengers: 2 };
+      for (const socket of phone.line.sockets) socket.emit('message', JSON.stringify(copy), false);
+      await phone.sees(/2 passengers/);
+      await rider.api.rides.cancel({ id });
+    }
     return phone.line.ports.fetch(url, init);
   }
   const phone = newPhone(world, { person, ports: { fetch } });
@@ -103,12 +112,15 @@ test('a driver who loses the race for an offer is told, and is free again', asyn
   const { id } = await bookRide(rider);
   await phone.sees('New ride');
 
+  stalled = new Promise((resolve) => (resume = resolve));
   for (const socket of phone.line.sockets) socket.pause();
   await phone.tap('Accept');
 
   await phone.sees(/That offer is no longer open/);
   expect(await phone.sees('You are online')).toBeOnTheScreen();
+  await waitFor(() => expect(phone.ports.alarm.isRinging).toBe(false));
   phone.line.cut();
+  resume();
 });
 
 test('a caller has no app, so their driver is told to call and is offered no chat', async () => {

@@ -24,7 +24,8 @@ class Offers {
 
   /** With no signal, nothing but the clock says that an offer is over. */
   ifOpen(offer: Offer | null): Offer | null {
-    if (!offer || offer === this.lapsed) return null;
+    const { rideId, expiresAt } = this.lapsed ?? {};
+    if (!offer || (offer.rideId === rideId && offer.expiresAt === expiresAt)) return null;
     return millis(offer.expiresAt) > this.client.serverClock.now() ? offer : null;
   }
 
