@@ -102,8 +102,11 @@ export function putAnswer<Name extends RouteName>(
   answer: AnswerOf<Name>,
   options: Pick<ReadOptions<AnswerOf<Name>>, 'keep'> = {},
 ): void {
-  const query = queries.getQueryCache().build(queries, settingsFor(name, input, options));
-  queries.setQueryData(query.queryKey, answer);
+  const settings = settingsFor(name, input, options);
+  const { queryKey, state } = queries.getQueryCache().build(queries, settings);
+  queries.setQueryData(queryKey, answer);
+  // A read under way may have been answered before this was, and would undo it. So it starts again.
+  if (state.fetchStatus === 'fetching') void queries.refetchQueries({ queryKey, exact: true });
 }
 
 export type Pages<Item> = UseInfiniteQueryResult<Item[]>;

@@ -90,12 +90,33 @@ test('with a clock 10 minutes fast a driver is matched, and the offer counts dow
   expect(service.isRunning).toBe(false);
 });
 
+test('an offer stays when the answer to an earlier read arrives after it', async () => {
+  const world = await startWorld();
+  const [person, rider] = [await world.driver(), await world.rider()];
+  const phone = newPhone(world, { person });
+  await launch(phone);
+  await phone.sees('You are online');
+  const { id } = await bookRide(rider);
+  await phone.sees('New ride');
+  const answers = phone.line.holdAnswersTo('GET /driver');
+  await rider.api.rides.cancel({ id });
+  await phone.stopsSeeing('New ride');
+  await waitFor(() => expect(answers).not.toHaveLength(0));
+  const earlier = answers.splice(0);
+
+  await bookRide(rider, { passengers: 2 });
+  await phone.sees(/2 passengers/);
+  for (const deliver of earlier) deliver();
+  await waitFor(() => expect(answers).not.toHaveLength(0));
+
+  expect(phone.screen.getByText(/2 passengers/)).toBeOnTheScreen();
+  expect(phone.ports.alarm.isRinging).toBe(true);
+});
+
 test('a driver who loses the race for an offer is told, and is free again', async () => {
   const world = await startWorld();
   const [person, rider] = [await world.driver(), await world.rider()];
-  let stalled, resume;
   async function fetch(url, init) {
-    if (url.endsWith('/driver')) await stalled;
     if (url.endsWith('/accept')) {
       // While Accept is on its way, a newer copy of the offer arrives, and then the rider cancels.
       const { offer } = await person.api.drivers.me();
@@ -112,7 +133,7 @@ test('a driver who loses the race for an offer is told, and is free again', asyn
   const { id } = await bookRide(rider);
   await phone.sees('New ride');
 
-  stalled = new Promise((resolve) => (resume = resolve));
+  phone.line.holdAnswersTo('GET /driver');
   for (const socket of phone.line.sockets) socket.pause();
   await phone.tap('Accept');
 
@@ -120,7 +141,6 @@ test('a driver who loses the race for an offer is told, and is free again', asyn
   expect(await phone.sees('You are online')).toBeOnTheScreen();
   await waitFor(() => expect(phone.ports.alarm.isRinging).toBe(false));
   phone.line.cut();
-  resume();
 });
 
 test('a caller has no app, so their driver is told to call and is offered no chat', async () => {

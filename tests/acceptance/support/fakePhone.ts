@@ -59,6 +59,7 @@ export function fakePush(token, permission) {
 export function fakeLine() {
   const sockets = new Set();
   const listeners = new Set();
+  const heldAnswers = new Map();
   let isUp = true;
   let loseAnswerTo;
 
@@ -73,13 +74,16 @@ export function fakeLine() {
   async function fetch(url, init) {
     if (!isUp) throw new TypeError('Network request failed');
     const answer = globalThis.node.fetch(url, init);
-    if (`${init.method} ${new URL(url).pathname}` !== loseAnswerTo) return answer;
-    loseAnswerTo = undefined;
+    const request = `${init.method} ${new URL(url).pathname}`;
+    const held = heldAnswers.get(request);
+    if (request === loseAnswerTo) loseAnswerTo = undefined;
+    else if (!held) return answer;
     await answer;
     init.signal.throwIfAborted();
-    return new Promise((_, reject) =>
-      init.signal.addEventListener('abort', () => reject(init.signal.reason)),
-    );
+    return new Promise((resolve, reject) => {
+      held?.push(() => resolve(answer));
+      init.signal.addEventListener('abort', () => reject(init.signal.reason));
+    });
   }
 
   function set(up) {
@@ -102,5 +106,7 @@ export function fakeLine() {
     restore: () => set(true),
     /** The server gets the next such request ("POST /rides"), and its answer never arrives. */
     loseNextAnswerTo: (request) => void (loseAnswerTo = request),
+    /** From now on each answer to such a request waits in the returned list, until it is called. */
+    holdAnswersTo: (request) => heldAnswers.set(request, []).get(request),
   };
 }

@@ -22,7 +22,7 @@ export function useDriver(): DriverRead {
   return { data: application.data && null, error: application.error, refetch: application.refetch };
 }
 
-/** Shows news of the driver at once. A read under way may be older than it, so another follows. */
+/** Shows news of the driver at once, and then reads whatever else came with it. */
 export function amendDriver(client: Client, news: Partial<DriverAtWork>): void {
   const held = client.cache.queries.getQueryData<DriverAtWork>(['drivers', 'me', null]);
   if (held) putAnswer(client, ['drivers.me', undefined], { ...held, ...news }, { keep: true });
