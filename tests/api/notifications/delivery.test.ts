@@ -78,11 +78,24 @@ test('pushes leave in hundreds, and are retried less and less often', async ({ w
   send.mockClear().mockRejectedValue(new Error('Down'));
   await tell(world, rider);
   for (let second = 0; second < 14; second += 1) await world.pass(SECOND);
-  expect(send).toHaveBeenCalledTimes(4);
-  for (let hour = 0; hour < 16; hour += 1) await world.pass(HOUR);
-  expect(send).toHaveBeenCalledTimes(18);
+  expect(send).toHaveBeenCalledTimes(5);
+  for (let hour = 0; hour < 48; hour += 1) await world.pass(HOUR);
+  expect(send).toHaveBeenCalledTimes(51);
   const { deliveries, notifications } = await everythingStored(world);
   expect([deliveries.length, notifications.length]).toEqual([0, 251]);
+});
+
+test('what 30 s without push or mail held back goes out within 10 s', async ({ world }) => {
+  const [rider, visitor] = [await withPush(await world.rider(), 'phone'), await world.rider()];
+  const outages = [world.push, world.mail].map((provider) =>
+    vi.spyOn(provider, 'send').mockRejectedValue(new Error('Down')),
+  );
+  for (const person of [rider, visitor]) await tell(world, person, { important: true });
+  for (let second = 0; second < 30; second += 1) await world.pass(SECOND);
+
+  for (const outage of outages) outage.mockRestore();
+  await world.pass(10 * SECOND);
+  expect([world.push.sent.length, mailedTo(world, visitor)]).toEqual([1, ['Booked']]);
 });
 
 test('what matters is e-mailed, once, where there is no push or it proves dead', async ({

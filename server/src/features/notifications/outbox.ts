@@ -8,9 +8,11 @@ import type { DeliveryStep } from './tables';
 /** If the process that claimed a delivery dies, another takes it after this long. */
 const LEASE = 30 * SECOND;
 const RECEIPT_DELAY = 15 * MINUTE;
-/** The waits between attempts double from 2 s up to this, and add up to about four hours. */
-const LONGEST_WAIT = 30 * MINUTE;
-const MAX_ATTEMPTS = 18;
+const FIRST_WAIT = 2 * SECOND;
+/** Slow growth, so that what an outage held back follows within about a seventh of its length. */
+const WAIT_GROWTH = 1.15;
+/** The waits add up to four hours. */
+const MAX_ATTEMPTS = 51;
 
 export interface Delivery extends Pick<
   Selectable<Tables['notifications']>,
@@ -27,6 +29,7 @@ export interface Delivery extends Pick<
   notification_id: string;
   step: DeliveryStep;
   attempts: number;
+  tried_at: Date;
   ticket: string | null;
   push_token: string | null;
   email: string;
@@ -50,7 +53,8 @@ export async function claimDue(
     )
     select n.title, n.body, n.target_type, n.target_id, n.prospective, n.channel, n.expires_at,
       n.created_at, claimed.seq, claimed.notification_id, claimed.step, claimed.attempts,
-      claimed.ticket, (select push_token from sessions where id = claimed.session_id),
+      claimed.ticket, ${now}::timestamptz as tried_at,
+      (select push_token from sessions where id = claimed.session_id),
       (select email from users where id = n.user_id)
     from claimed
     cross join lateral (select * from notifications where id = claimed.notification_id limit 1) n
@@ -61,7 +65,7 @@ export async function claimDue(
 type NextStep = Pick<Delivery, 'seq' | 'step' | 'ticket'> & { due_at: Date };
 
 function nextStep(
-  { seq, step, attempts }: Delivery,
+  { seq, step, attempts, tried_at }: Delivery,
   outcome: PushOutcome,
   now: Date,
 ): NextStep | null {
@@ -70,8 +74,9 @@ function nextStep(
     return { seq, step: 'receipt', ticket: outcome.ticket, due_at: later(now, RECEIPT_DELAY) };
   }
   if (outcome.status !== 'failed') return null;
-  const wait = Math.min(2 ** attempts * SECOND, LONGEST_WAIT);
-  return { seq, step: step === 'mail' ? 'mail' : 'push', ticket: null, due_at: later(now, wait) };
+  // The time that an attempt spent hanging counts towards the wait.
+  const due_at = later(tried_at, FIRST_WAIT * WAIT_GROWTH ** (attempts - 1));
+  return { seq, step: step === 'mail' ? 'mail' : 'push', ticket: null, due_at };
 }
 
 export interface Result {
