@@ -113,6 +113,24 @@ test('an offer stays when the answer to an earlier read arrives after it', async
   expect(phone.ports.alarm.isRinging).toBe(true);
 });
 
+test('an offer stays when the withdrawal of the one before arrives after it', async () => {
+  const world = await startWorld();
+  const [person, rider] = [await world.driver(), await world.rider()];
+  const { id: rideId } = await bookRide(rider);
+  await rider.api.rides.cancel({ id: rideId });
+  await bookRide(rider);
+  const phone = newPhone(world, { person });
+  await launch(phone);
+  await phone.sees('New ride');
+
+  phone.line.holdAnswersTo('GET /driver');
+  phone.line.hear({ type: 'offer_withdrawn', room: `driver:${person.id}`, rideId });
+  await world.pass(SECOND);
+
+  await phone.tap('Accept');
+  expect(await phone.sees('Arrived')).toBeOnTheScreen();
+});
+
 test('a driver who loses the race for an offer is told, and is free again', async () => {
   const world = await startWorld();
   const [person, rider] = [await world.driver(), await world.rider()];
@@ -120,8 +138,7 @@ test('a driver who loses the race for an offer is told, and is free again', asyn
     if (url.endsWith('/accept')) {
       // While Accept is on its way, a newer copy of the offer arrives, and then the rider cancels.
       const { offer } = await person.api.drivers.me();
-      const copy = { type: 'offer', room: `driver:${person.id}`, ...offer, passengers: 2 };
-      for (const socket of phone.line.sockets) socket.emit('message', JSON.stringify(copy), false);
+      phone.line.hear({ type: 'offer', room: `driver:${person.id}`, ...offer, passengers: 2 });
       await phone.sees(/2 passengers/);
       await rider.api.rides.cancel({ id });
     }

@@ -104,6 +104,8 @@ export function fakeLine() {
     sockets,
     cut: () => set(false),
     restore: () => set(true),
+    /** Hands the phone a socket message, for an order of events that a server gives only by chance. */
+    hear: (message) => [...sockets].at(-1).emit('message', JSON.stringify(message), false),
     /** The server gets the next such request ("POST /rides"), and its answer never arrives. */
     loseNextAnswerTo: (request) => void (loseAnswerTo = request),
     /** From now on each answer to such a request waits in the returned list, until it is called. */

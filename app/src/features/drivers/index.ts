@@ -4,7 +4,7 @@ import { VehicleScreen } from './VehicleScreen';
 
 export { ApplicationStatus } from './ApplicationStatus';
 export { DrivingSection } from './DrivingSection';
-export { amendDriver, useDriver } from './useDriver';
+export { amendDriver, heldDriver, useDriver } from './useDriver';
 export { VehicleFields } from './VehicleFields';
 
 declare module '../../navigation/feature' {

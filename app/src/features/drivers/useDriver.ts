@@ -22,9 +22,14 @@ export function useDriver(): DriverRead {
   return { data: application.data && null, error: application.error, refetch: application.refetch };
 }
 
+/** What the phone holds this instant, which the screen may not show yet. */
+export function heldDriver({ cache }: Client): DriverAtWork | undefined {
+  return cache.queries.getQueryData(['drivers', 'me', null]);
+}
+
 /** Shows news of the driver at once, and then reads whatever else came with it. */
 export function amendDriver(client: Client, news: Partial<DriverAtWork>): void {
-  const held = client.cache.queries.getQueryData<DriverAtWork>(['drivers', 'me', null]);
+  const held = heldDriver(client);
   if (held) putAnswer(client, ['drivers.me', undefined], { ...held, ...news }, { keep: true });
   void client.cache.refresh('drivers');
 }

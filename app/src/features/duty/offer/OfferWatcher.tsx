@@ -5,7 +5,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useClient, useRoom } from '../../../api';
 import { useText } from '../../../i18n';
 import { Dialog, toast } from '../../../ui';
-import { amendDriver } from '../../drivers';
+import { amendDriver, heldDriver } from '../../drivers';
 import { OfferAnswers } from './OfferAnswers';
 import { OfferDetails } from './OfferDetails';
 import { useOffers } from './offers';
@@ -50,6 +50,9 @@ export const OfferWatcher = observer(function OfferWatcher({
       const { type: _type, room: _room, ...offered } = message;
       amendDriver(client, { offer: offered });
     } else if (message.type === 'offer_withdrawn') {
+      // From another server process, it can arrive after the next offer.
+      const held = heldDriver(client)?.offer;
+      if (held && held.rideId !== message.rideId) return;
       amendDriver(client, { offer: null });
       if (message.rideId !== offers.declinedRideId) toast(text.gone, { id: message.rideId });
     } else if (message.type === 'joined') {
