@@ -131,10 +131,12 @@ function detour({ pickup, startedAt }, now) {
   return { fixes, at: fixes.at(-1)?.at };
 }
 
-export async function driveOn({ api }, { now }, id) {
+export async function driveOn({ api }, { now, isLastTurn }, id) {
   const ride = await api.rides.get({ id });
   const step = nextDriverStep(ride.status);
   if (step !== 'complete') return step && api.rides[step]({ id });
+  // A trip that outlasts its rush has time for the whole detour.
+  if (isLastTurn) return undefined;
   await api.rides.complete({ id, ...detour(ride, now()) });
   await api.rides.recordPayment({ id, paymentState: 'paid' });
 }

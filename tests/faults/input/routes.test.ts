@@ -105,7 +105,8 @@ describe('bad input is refused, and changes nothing', () => {
   let stored;
   test.each(routes)('%s', async (_, route) => {
     const before = stored ?? (await everythingStored(world));
-    const wrong = await wrongAnswers(route, false, (status) => status >= 400 && status < 500);
+    // Any other refusal would mean that the input got as far as the route's own rules.
+    const wrong = await wrongAnswers(route, false, (status) => [400, 401, 413].includes(status));
     stored = await everythingStored(world);
     expect(wrong).toEqual([]);
     expect(stored).toEqual(before);

@@ -67,7 +67,7 @@ export async function startCluster(populate) {
   const shared = { world, smtp: await startSmtp(), expo: await startExpo(), logs: [] };
   const servers = [await prepareProcess('first', shared), await prepareProcess('second', shared)];
   const pool = new pg.Pool({ connectionString: world.databaseUrl, max: 2 });
-  // The database is dropped while these connections are still saying goodbye.
+  // The run may drop the database while these connections are still saying goodbye.
   pool.on('error', () => undefined);
   const running = () => servers.filter(({ url }) => url);
 

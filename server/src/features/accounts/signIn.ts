@@ -65,7 +65,7 @@ async function checkCodeLimits(tx: Change, email: string, ip: Buffer): Promise<v
 
 /**
  * Neither its answer nor its timing tells who has an account. A store reviewer gets no e-mail:
- * asking makes their standing code the one to guess, under the same limits as any other.
+ * asking makes their standing code the one to guess, under the usual limits.
  */
 export async function sendCode(
   services: Services,
