@@ -6,7 +6,7 @@ import {
   updatedPlaces,
 } from '@island-ride/core/places';
 import { useEffect } from 'react';
-import { type Client, defineStore, useClient, useRead } from '../../api';
+import { type Client, defineStore, useClient, useRead, useUser } from '../../api';
 import type { Geocoder } from '../../ports';
 
 const STORAGE_KEY = 'places';
@@ -48,7 +48,9 @@ const useUpdater = defineStore((client) => new Updater(client));
 /** The geocoder, kept up to date for as long as the caller is mounted. */
 export function useGeocoder(): Geocoder {
   const updater = useUpdater();
-  const { data, dataUpdatedAt } = useRead('places.map', undefined, { keep: true });
+  // A visitor has no socket to tell of a change.
+  const steady = useUser() !== null;
+  const { data, dataUpdatedAt } = useRead('places.map', undefined, { keep: true, steady });
   useEffect(() => {
     if (data) updater.catchUpWith(data.placesRevision);
   }, [updater, data, dataUpdatedAt]);

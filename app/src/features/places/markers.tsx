@@ -2,7 +2,7 @@ import type { Point } from '@island-ride/core/places';
 import Flag from 'lucide-react-native/icons/flag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { useClient } from '../../api';
@@ -20,7 +20,7 @@ interface PinProps {
   glyph?: Glyph;
 }
 
-function Pin({ point, label, fill, glyph: Drawing }: PinProps): ReactNode {
+const Pin = memo(function Pin({ point, label, fill, glyph: Drawing }: PinProps): ReactNode {
   const { Marker } = useClient().ports.map;
   const colors = useColors();
   return (
@@ -37,7 +37,7 @@ function Pin({ point, label, fill, glyph: Drawing }: PinProps): ReactNode {
       </View>
     </Marker>
   );
-}
+});
 
 export function PickupMarker({ point }: { point: Point }): ReactNode {
   const { pickup } = useText(placesText).markers;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps, useWindowDimensions } from 'react-native';
 import { useEnlargement, useFontScale } from '../display';
 import { type Ink, makeStyles, PANEL_WIDTH, space, typeScale } from '../theme';
@@ -56,10 +56,10 @@ function Headline(props: Props & { size: 'title' | 'display' }): ReactNode {
   return <Words maxFontSizeMultiplier={Number.isFinite(most) ? most : undefined} {...props} />;
 }
 
-export function Text({ size, ...props }: Props): ReactNode {
+export const Text = memo(function Text({ size, ...props }: Props): ReactNode {
   if (size === 'title' || size === 'display') return <Headline size={size} {...props} />;
   return <Words size={size} {...props} />;
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   ...typeScale,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from '../theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
-  align?: ViewStyle['alignItems'];
+  align?: keyof typeof alignments;
   /** Takes the room that its neighbours leave. */
   grow?: boolean;
 }
@@ -12,14 +12,7 @@ interface Props extends ViewProps {
 /** Children one below another. */
 export function Stack({ gap = 'lg', align, grow, style, ...props }: Props): ReactNode {
   return (
-    <View
-      {...props}
-      style={[
-        { gap: gap === 'none' ? 0 : space[gap], alignItems: align },
-        grow && { flex: 1 },
-        style,
-      ]}
-    />
+    <View {...props} style={[gaps[gap], align && alignments[align], grow && styles.grow, style]} />
   );
 }
 
@@ -37,12 +30,32 @@ export function Inline({
       gap={gap}
       align={align}
       {...props}
-      style={[
-        { flexDirection: 'row' },
-        wrap && { flexWrap: 'wrap', maxWidth: '100%' },
-        spread && { justifyContent: 'space-between' },
-        style,
-      ]}
+      style={[styles.row, wrap && styles.wrap, spread && styles.spread, style]}
     />
   );
 }
+
+// In a browser these become classes, where a style written in place is compiled at every render.
+const gaps = StyleSheet.create<Record<string, ViewStyle>>(
+  Object.fromEntries(
+    Object.entries({ ...space, none: 0 }).map(([name, gap]) => [
+      name,
+      { rowGap: gap, columnGap: gap },
+    ]),
+  ),
+);
+
+const alignments = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
+  spread: { justifyContent: 'space-between' },
+});

@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { KeyboardAvoidingView, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { commonText, useLanguage, useText } from '../../i18n';
+import { commonText, useText } from '../../i18n';
 import { IconButton } from '../actions/IconButton';
 import { useColors } from '../theme';
 
@@ -51,11 +51,10 @@ export function Page({
 }): ReactNode {
   const navigation = useNavigation();
   const backgroundColor = useColors().background;
-  const language = { lang: useLanguage() };
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor }}>
-      <View role="main" {...language} style={[{ flex: 1 }, style]}>
+      <View role="main" style={[{ flex: 1 }, style]}>
         {children}
       </View>
     </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { commonText, useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import { Card, Inline, Price, space, Text, Touchable, usePriceText } from '../../../ui';
@@ -9,7 +9,7 @@ import { rideText } from '../ride/text';
 import { TripEnds } from '../ride/TripEnds';
 
 /** A ride in the list of bookings. */
-export function RideCard({ ride, openQuote }: ListedRide): ReactNode {
+export const RideCard = memo(function RideCard({ ride, openQuote }: ListedRide): ReactNode {
   const navigator = useNavigator();
   const text = useText(rideText);
   const common = useText(commonText);
@@ -56,4 +56,4 @@ export function RideCard({ ride, openQuote }: ListedRide): ReactNode {
       </Inline>
     </Card>
   );
-}
+});

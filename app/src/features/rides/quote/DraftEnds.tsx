@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useText } from '../../../i18n';
 import { Button, Inline, Stack, useIsLargeText } from '../../../ui';
 import { type PickedPlace, usePickPlace } from '../../places';
@@ -7,7 +7,7 @@ import { type RideDraft, useDrafts } from './draft';
 import { quoteText } from './text';
 
 /** Each end can be changed. Some places are known only roughly, and their pin can be moved too. */
-export function DraftEnds({ draft }: { draft: RideDraft }): ReactNode {
+export const DraftEnds = memo(function DraftEnds(ends: Pick<RideDraft, End>): ReactNode {
   const text = useText(quoteText);
   const drafts = useDrafts();
   const pick = usePickPlace();
@@ -16,7 +16,7 @@ export function DraftEnds({ draft }: { draft: RideDraft }): ReactNode {
   function change(end: End, pin?: PickedPlace): void {
     pick({
       purpose: end,
-      near: draft.pickup,
+      near: ends.pickup,
       pin,
       onPicked: (place) => drafts.change({ [end]: place }),
     });
@@ -25,7 +25,7 @@ export function DraftEnds({ draft }: { draft: RideDraft }): ReactNode {
   return (
     <Stack gap="none">
       {ENDS.map((end) => {
-        const place = draft[end];
+        const place = ends[end];
         return (
           <Line key={end} gap="md">
             <EndLine
@@ -47,4 +47,4 @@ export function DraftEnds({ draft }: { draft: RideDraft }): ReactNode {
       })}
     </Stack>
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { Quote } from '@island-ride/core/fares';
 import { sum } from '@island-ride/core/money';
 import { later, MINUTE } from '@island-ride/core/time';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useDates, useText } from '../../../i18n';
 import { Inline, makeStyles, Price, radius, space, Stack, Text, usePriceText } from '../../../ui';
 import { rideText } from '../ride/text';
@@ -15,7 +15,11 @@ interface Props {
 }
 
 /** The price in large figures, with how far and how long. */
-export function FareHeadline({ quote, back, pickupAt }: Props): ReactNode {
+export const FareHeadline = memo(function FareHeadline({
+  quote,
+  back,
+  pickupAt,
+}: Props): ReactNode {
   const styles = useStyles();
   const text = useText(quoteText);
   const { estimatedFare, fixedFare } = useText(rideText);
@@ -52,7 +56,7 @@ export function FareHeadline({ quote, back, pickupAt }: Props): ReactNode {
       )}
     </Stack>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   panel: {

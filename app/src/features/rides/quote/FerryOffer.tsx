@@ -43,7 +43,7 @@ export function FerryOffer({ draft, island, refusal }: Props): ReactNode {
         )
       }
     >
-      <DraftEnds draft={draft} />
+      <DraftEnds pickup={draft.pickup} dropoff={draft.dropoff} />
       <Banner tone="warning" icon={Ship} message={`${wordError(refusal)}\n${advice}`} />
     </MapScreen>
   );

@@ -77,7 +77,7 @@ export const QuoteScreen = observer(function QuoteScreen(): ReactNode {
       name="crossingQuote"
       with={{
         trip: { ...draft, note: noteOf(draft), returnTrip: undefined },
-        ends: <DraftEnds draft={draft} />,
+        ends: <DraftEnds pickup={draft.pickup} dropoff={draft.dropoff} />,
         count,
         choices: <RideChoices draft={draft} />,
         fallback,

@@ -1,5 +1,5 @@
 import type { Quote } from '@island-ride/core/fares';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useText } from '../../../i18n';
 import { Section } from '../../../ui';
 import { FareBreakdown } from '../../fares';
@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** How a quoted fare adds up, once there is one. */
-export function QuotedLines({ quote, title }: Props): ReactNode {
+export const QuotedLines = memo(function QuotedLines({ quote, title }: Props): ReactNode {
   const { breakdown } = useText(quoteText);
   if (!quote) return null;
   return (
@@ -19,4 +19,4 @@ export function QuotedLines({ quote, title }: Props): ReactNode {
       <FareBreakdown lines={quote.fareLines} />
     </Section>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { earliestReturn } from '@island-ride/core/rides';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useDates, useText } from '../../../i18n';
 import { Inline, Stack } from '../../../ui';
 import { DepartureForm } from './DepartureForm';
@@ -15,43 +15,55 @@ interface Props {
   durationMin?: number;
 }
 
+const WhenAndWho = memo(function WhenAndWho({
+  pickupAt,
+  flightNumber,
+  returnTrip,
+  passenger,
+  durationMin,
+}: Partial<RideDraft> & Pick<Props, 'durationMin'>): ReactNode {
+  const text = useText(quoteText);
+  const { dayAndTime } = useDates();
+  return (
+    <Inline wrap align="stretch">
+      <Option
+        words={text.when}
+        value={pickupAt && dayAndTime(pickupAt)}
+        cleared={{ pickupAt: undefined, flightNumber: undefined }}
+      >
+        {(apply) => <DepartureForm initial={{ pickupAt, flightNumber }} onDone={apply} />}
+      </Option>
+      {durationMin !== undefined && (
+        <Option
+          words={text.back}
+          value={returnTrip && dayAndTime(returnTrip.pickupAt)}
+          cleared={{ returnTrip: undefined }}
+        >
+          {(apply) => (
+            <DepartureForm
+              initial={returnTrip}
+              returnFrom={(now) => earliestReturn({ pickupAt, durationMin }, now)}
+              onDone={(departure) => apply({ returnTrip: departure })}
+            />
+          )}
+        </Option>
+      )}
+      <Option words={text.who} value={passenger?.fullName} cleared={{ passenger: undefined }}>
+        {(apply) => (
+          <PassengerForm initial={passenger} onDone={(person) => apply({ passenger: person })} />
+        )}
+      </Option>
+    </Inline>
+  );
+});
+
 /** All but a ride's ends and its count. Each starts at the usual answer, so none needs a tap. */
 export function RideChoices({ draft, durationMin }: Props): ReactNode {
   const drafts = useDrafts();
-  const text = useText(quoteText);
-  const { dayAndTime } = useDates();
   const { pickupAt, flightNumber, returnTrip, passenger } = draft;
   return (
     <Stack gap="sm">
-      <Inline wrap align="stretch">
-        <Option
-          words={text.when}
-          value={pickupAt && dayAndTime(pickupAt)}
-          cleared={{ pickupAt: undefined, flightNumber: undefined }}
-        >
-          {(apply) => <DepartureForm initial={{ pickupAt, flightNumber }} onDone={apply} />}
-        </Option>
-        {durationMin !== undefined && (
-          <Option
-            words={text.back}
-            value={returnTrip && dayAndTime(returnTrip.pickupAt)}
-            cleared={{ returnTrip: undefined }}
-          >
-            {(apply) => (
-              <DepartureForm
-                initial={returnTrip}
-                returnFrom={(now) => earliestReturn({ pickupAt, durationMin }, now)}
-                onDone={(departure) => apply({ returnTrip: departure })}
-              />
-            )}
-          </Option>
-        )}
-        <Option words={text.who} value={passenger?.fullName} cleared={{ passenger: undefined }}>
-          {(apply) => (
-            <PassengerForm initial={passenger} onDone={(person) => apply({ passenger: person })} />
-          )}
-        </Option>
-      </Inline>
+      <WhenAndWho {...{ pickupAt, flightNumber, returnTrip, passenger, durationMin }} />
       <PaymentAndNote
         value={{ ...draft, note: noteOf(draft) }}
         onChange={(changes) => drafts.change(changes)}

@@ -65,7 +65,7 @@ export function TaxiQuote({ draft, count, problem, onBooked }: Props): ReactNode
       }
     >
       <Stack gap="sm">
-        <DraftEnds draft={draft} />
+        <DraftEnds pickup={pickup} dropoff={dropoff} />
         {problem ? (
           <Banner tone="danger" message={wordError(problem)}>
             {mayBeFartherApart && <Text size="small">{text.moveRoughPin}</Text>}

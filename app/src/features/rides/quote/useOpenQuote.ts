@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useUser } from '../../../api';
 import { useNavigator } from '../../../navigation';
 import type { RideWithEnds } from '../ride/hasEnds';
@@ -18,11 +19,14 @@ export function useUsualChoices(): Pick<RideDraft, 'paymentMethod' | 'passengers
 export function useOpenQuote(): (trip: Prefill) => void {
   const drafts = useDrafts();
   const navigator = useNavigator();
-  const usual = useUsualChoices();
-  return (trip) => {
-    drafts.replace({ ...usual, ...trip });
-    navigator.navigate('Quote');
-  };
+  const { paymentMethod, passengers } = useUsualChoices();
+  return useCallback(
+    (trip) => {
+      drafts.replace({ paymentMethod, passengers, ...trip });
+      navigator.navigate('Quote');
+    },
+    [drafts, navigator, paymentMethod, passengers],
+  );
 }
 
 /** An earlier ride's trip, party and note, for now. */

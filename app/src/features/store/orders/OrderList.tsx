@@ -1,7 +1,7 @@
 import { PAYMENT_WORDS } from '@island-ride/core/payments';
 import { listLines, type Order, ORDER_WORDS } from '@island-ride/core/store';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
 import { Card, EmptyState, Inline, PagedList, Price, Stack, Text, usePriceText } from '../../../ui';
@@ -11,7 +11,7 @@ import { storeText } from '../text';
 import { useOrders } from './keeping';
 import { OrderStatusBadge } from './OrderProgress';
 
-function OrderCard({ order }: { order: Order }): ReactNode {
+const OrderCard = memo(function OrderCard({ order }: { order: Order }): ReactNode {
   const navigator = useNavigator();
   const priceText = usePriceText();
   const { refund_due } = useText(PAYMENT_WORDS);
@@ -41,7 +41,7 @@ function OrderCard({ order }: { order: Order }): ReactNode {
       </Inline>
     </Card>
   );
-}
+});
 
 export function OrderList(): ReactNode {
   const text = useText(storeText);

@@ -1,6 +1,6 @@
 import { PAYMENT_WORDS } from '@island-ride/core/payments';
 import type { TourBooking } from '@island-ride/core/tours';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDates, useText } from '../../../i18n';
 import { useNavigator } from '../../../navigation';
@@ -22,7 +22,7 @@ import { BookingStatus, TOUR_PHOTO } from '../looks';
 import { toursText } from '../text';
 import { useTourBookings } from './keeping';
 
-function BookingCard({ booking }: { booking: TourBooking }): ReactNode {
+const BookingCard = memo(function BookingCard({ booking }: { booking: TourBooking }): ReactNode {
   const { id, tour, status, reference } = booking;
   const navigator = useNavigator();
   const text = useText(toursText);
@@ -59,7 +59,7 @@ function BookingCard({ booking }: { booking: TourBooking }): ReactNode {
       </Inline>
     </Card>
   );
-}
+});
 
 export function TourBookingList(): ReactNode {
   const navigator = useNavigator();
