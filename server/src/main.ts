@@ -25,7 +25,9 @@ await runProgram(async () => {
   serveAppLinks(http, settings);
   await http.ready();
   onShutdown(() => http.close());
-  await http.listen({ host: settings.host, port: settings.port }).catch((cause: unknown) => {
+  // After a restart every phone connects at once. Node's own queue of 511 would drop most of them.
+  const address = { host: settings.host, port: settings.port, backlog: 4096 };
+  await http.listen(address).catch((cause: unknown) => {
     throw new SetupError(`${(cause as Error).message}\nFree that address, or set HOST and PORT.`);
   });
 });

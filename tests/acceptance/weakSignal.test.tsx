@@ -1,5 +1,6 @@
 import { Client } from '@island-ride/app/src/api';
 import { SECOND } from '@island-ride/core/time';
+import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { bookRide } from '../support/rides';
 import { lastRideOf, quoteTo, riderPhone } from './rides/steps';
@@ -119,4 +120,52 @@ test("a visitor's phone learns the office's new number when the app starts", asy
     await launch(phone);
     await waitFor(() => expect(phone.ports.storage.items.get('cache')).toContain(number));
   }
+});
+
+/** A screen that shows each of these topics. `asked` lists the reads that wait for an answer. */
+function showTopics({ cache }, topics) {
+  const asked = [];
+  for (const topic of topics) {
+    const observer = new QueryObserver(cache.queries, {
+      queryKey: [topic],
+      queryFn: () => new Promise((answer) => asked.push({ topic, answer })),
+      initialData: 'old',
+      staleTime: Infinity,
+    });
+    stops.push(observer.subscribe(() => undefined));
+  }
+  return asked;
+}
+
+test('after a gap, rides are read first and the rest two at a time', async () => {
+  const client = await openClient(newPhone(await startWorld()));
+  const topics = ['rides', 'drivers', 'office', 'tours', 'store'];
+  const asked = showTopics(client, topics);
+
+  const resync = client.cache.refresh();
+  for (const turn of [['drivers', 'rides'], ['store', 'tours'], ['office']]) {
+    await waitFor(() => expect(asked.map(({ topic }) => topic)).toEqual(turn));
+    for (const { answer } of asked.splice(0)) answer('new');
+  }
+  await resync;
+
+  for (const topic of topics) expect(client.cache.queries.getQueryData([topic])).toBe('new');
+});
+
+test('what a busy server would not tell is asked for again within 15 s', async () => {
+  const { world, phone } = await riderPhone();
+  const fates = tamperWith(phone);
+  const { api, cache, session, socket } = await openClient(phone);
+  await waitFor(() => expect([socket.isConnected, cache.queries.isFetching()]).toEqual([true, 0]));
+  const text = async () => JSON.stringify({ code: 'UNAVAILABLE', message: 'Busy' });
+  fates['GET /me'] = ({ headers }) => ({ status: 503, headers, text });
+  await api.accounts.editProfile({ fullName: 'Ann Browne' });
+  await cache.refresh();
+  await waitFor(() => expect(cache.queries.isFetching()).toBe(0));
+  expect(session.user.fullName).not.toBe('Ann Browne');
+
+  delete fates['GET /me'];
+  await world.clock.advance(15 * SECOND);
+
+  await waitFor(() => expect(session.user.fullName).toBe('Ann Browne'));
 });

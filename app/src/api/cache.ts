@@ -13,6 +13,7 @@ import {
   replaceEqualDeep,
 } from '@tanstack/react-query';
 import type { Stop, Storage } from '../ports';
+import { rereadAll } from './rereading';
 
 /** Nothing expires, but Android reads no stored value over 2 MB, and a ride is about 1.3 KB. */
 const MAX_KEPT_FOR_A_ROUTE = 200;
@@ -100,7 +101,7 @@ export class Cache {
       coalesce(async () => {
         // A read that is already under way may have been answered before the change.
         await this.queries.cancelQueries({ predicate, type: 'active' });
-        await this.queries.invalidateQueries({ predicate });
+        await (topic ? this.queries.invalidateQueries({ predicate }) : rereadAll(this.queries));
       });
     this.refreshers.set(topic, refresher);
     return refresher();

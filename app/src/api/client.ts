@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import type { Ports, Stop, Storage } from '../ports';
 import { Cache } from './cache';
 import { Connectivity } from './connectivity';
+import { rereadFailed } from './rereading';
 import { ServerClock } from './serverClock';
 import { Session } from './session';
 import { Socket } from './socket';
@@ -155,7 +156,8 @@ export class Client {
     );
     this.untilClosed(
       every(this.ports.clock, POLL_INTERVAL, () => {
-        if (session.token && connectivity.isOnline && !socket.isConnected) void cache.refresh();
+        if (!connectivity.isOnline) return;
+        void (session.token && !socket.isConnected ? cache.refresh() : rereadFailed(cache.queries));
       }),
     );
     connectivity.probe();

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@island-ride/core/time';
+import { waitFor } from '@testing-library/react-native';
 import { PORT_ZANTE } from '../../support/places';
 import { rideAt } from '../../support/rides';
 import { signIn } from '../rides/steps';
@@ -88,9 +89,11 @@ test('queued steps that the server refuses are dropped and explained, and the of
 
   await phone.sees('Your arrival was not recorded');
   await phone.sees(/The office has been shown/);
+  await waitFor(() =>
+    expect(JSON.parse(phone.ports.storage.items.get('logbook')).steps).toEqual([]),
+  );
   await phone.tap('Got it');
   await phone.stopsSeeing(/was not recorded/);
-  expect(JSON.parse(phone.ports.storage.items.get('logbook')).steps).toEqual([]);
 });
 
 test('Sign out is refused while a finished trip cannot be sent, and sends it once it can', async () => {

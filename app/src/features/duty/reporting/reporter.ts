@@ -82,9 +82,12 @@ class Reporter {
 
   private async show(ride: Ride | null): Promise<void> {
     const { cache } = this.client;
-    if (!ride) return cache.refresh();
-    putRide(this.client, ride);
-    if (ride.endedAt) void Promise.all([cache.refresh('drivers'), cache.refresh('duty')]);
+    if (ride) {
+      putRide(this.client, ride);
+      if (ride.endedAt) void Promise.all([cache.refresh('drivers'), cache.refresh('duty')]);
+    } else {
+      await Promise.all([cache.refresh('rides'), cache.refresh('drivers'), cache.refresh('duty')]);
+    }
   }
 }
 
