@@ -3,7 +3,7 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import { Unreachable } from './connectivity';
 
 /** After a restart every phone reads everything, and all at once the server would refuse many. */
-const READS_AT_ONCE = 2;
+export const READS_AT_ONCE = 2;
 const LIVE_TOPICS: unknown[] = ['rides', 'drivers'] satisfies Topic[];
 
 const isLive = ({ queryKey }: Query): boolean => LIVE_TOPICS.includes(queryKey[0]);
