@@ -66,7 +66,8 @@ export async function startCluster(populate) {
   const world = await startWorld({ ticking: true });
   const shared = { world, smtp: await startSmtp(), expo: await startExpo(), logs: [] };
   const servers = [await prepareProcess('first', shared), await prepareProcess('second', shared)];
-  const pool = new pg.Pool({ connectionString: world.databaseUrl, max: 2 });
+  // Compiling the query of the invariants would take a hundred times as long as running it.
+  const pool = new pg.Pool({ connectionString: world.databaseUrl, max: 2, options: '-c jit=off' });
   // The run may drop the database while these connections are still saying goodbye.
   pool.on('error', () => undefined);
   const running = () => servers.filter(({ url }) => url);
