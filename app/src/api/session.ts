@@ -1,7 +1,7 @@
 import type { User } from '@island-ride/core/accounts';
 import { Language } from '@island-ride/core/language';
 import { getLocales } from 'expo-localization';
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { makeAutoObservable, observableStruct, runInAction } from 'mobx';
 import type { Storage, TokenStore } from '../ports';
 
 const USER_KEY = 'user';
@@ -29,7 +29,8 @@ export class Session {
     makeAutoObservable<this, 'storage' | 'tokenStore'>(this, {
       storage: false,
       tokenStore: false,
-      user: observableRef,
+      // Every start reads the account again, and an unchanged one must not redraw the whole app.
+      user: observableStruct,
     });
   }
 
