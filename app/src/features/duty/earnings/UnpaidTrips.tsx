@@ -13,7 +13,7 @@ export const UnpaidTrips = observer(function UnpaidTrips(): ReactNode {
   const text = useText(earningsText);
   const common = useText(commonText);
   const pages = usePages('duty.unpaid', { limit: 3 }, { keep: true, alsoOn: ['rides'] });
-  const waiting = useReporter().outbox.book?.steps ?? [];
+  const waiting = useReporter().outbox.queue?.steps ?? [];
   const unpaid = pages.data?.filter((ride) => afterSteps(ride, waiting).paymentState !== 'paid');
   if (!unpaid?.length) return null;
   return (

@@ -4,9 +4,10 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useCallback } from 'react';
 import { useClient } from '../../../api';
 import { useText } from '../../../i18n';
-import { Loaded, MapScreen, Screen } from '../../../ui';
+import { Loaded, Screen } from '../../../ui';
 import { DrivingSection, useDriver } from '../../drivers';
-import { Car, DropoffMarker, PickupMarker } from '../../places';
+import { DropoffMarker, PickupMarker } from '../../places';
+import { DrivingMap } from '../DrivingMap';
 import { UnpaidTrips } from '../earnings/UnpaidTrips';
 import { OfferAnswers } from '../offer/OfferAnswers';
 import { OfferDetails } from '../offer/OfferDetails';
@@ -14,8 +15,6 @@ import { useOffers } from '../offer/offers';
 import { offerText } from '../offer/text';
 import { hasCompleted } from '../reporting/logbook';
 import { useReporter } from '../reporting/reporter';
-import { dutyText } from '../text';
-import { useMyPosition } from '../useMyPosition';
 import { DutyButtons } from './DutyButtons';
 import { homeText } from './text';
 import { type DutyState, TodaySummary } from './TodaySummary';
@@ -29,10 +28,8 @@ function dutyState({ online, rideId }: DriverAtWork, hasSignal: boolean): DutySt
 const DriverHome = observer(function DriverHome({ driver }: { driver: DriverAtWork }): ReactNode {
   const state = dutyState(driver, useClient().connectivity.isOnline);
   const offers = useOffers();
-  const car = useMyPosition();
   const text = useText(homeText);
   const { newRide } = useText(offerText);
-  const { map: label } = useText(dutyText);
   const offer = offers.isHomeInFront ? offers.ifOpen(driver.offer) : null;
 
   useFocusEffect(
@@ -43,14 +40,15 @@ const DriverHome = observer(function DriverHome({ driver }: { driver: DriverAtWo
   );
 
   return (
-    <MapScreen
+    <DrivingMap
       title={offer ? newRide : text.title[state]}
-      map={{ label, focus: [car, offer?.pickup, offer?.dropoff].flatMap((point) => point ?? []) }}
+      stops={[offer?.pickup, offer?.dropoff]}
+      // Under a trip's screen, the car would go on gliding for nobody.
+      hidesCar={state === 'offDuty' || !offers.isHomeInFront}
       markers={
         <>
           {offer && <PickupMarker point={offer.pickup} />}
           {offer && <DropoffMarker point={offer.dropoff} />}
-          {car && state !== 'offDuty' && <Car point={car} />}
         </>
       }
       footer={
@@ -58,18 +56,18 @@ const DriverHome = observer(function DriverHome({ driver }: { driver: DriverAtWo
       }
     >
       {offer ? <OfferDetails offer={offer} /> : <TodaySummary driver={driver} state={state} />}
-    </MapScreen>
+    </DrivingMap>
   );
 });
 
 export const DriverHomeScreen = observer(function DriverHomeScreen(): ReactNode {
   const read = useDriver();
-  const { book } = useReporter().outbox;
+  const { queue } = useReporter().outbox;
   const text = useText(homeText);
   const driver = read.data;
   if (driver && (driver.approved || driver.rideId)) {
     // A trip that ended in a dead spot is over for the driver, though the server has not heard.
-    const rideId = book && hasCompleted(book, driver.rideId) ? null : driver.rideId;
+    const rideId = queue && hasCompleted(queue, driver.rideId) ? null : driver.rideId;
     return <DriverHome driver={{ ...driver, rideId }} />;
   }
   return (

@@ -15,9 +15,9 @@ export const OutboxBanners = observer(function OutboxBanners(): ReactNode {
   const { outbox } = useReporter();
   const text = useText(reportingText);
   const wordError = useErrorText();
-  if (!outbox.book) return null;
+  if (!outbox.queue) return null;
 
-  const { steps, refused } = outbox.book;
+  const { steps, refused } = outbox.queue;
   return (
     <>
       {refused && (

@@ -19,6 +19,8 @@ export interface Logbook {
   refused: (Pick<Refusal, 'status' | 'code' | 'message' | 'data'> & { kind: StepKind }) | null;
 }
 
+export type Queue = Pick<Logbook, 'steps' | 'refused'>;
+
 const NO_TRACK: Track = { stored: [], unsent: [] };
 const EMPTY: Logbook = { rideId: null, track: NO_TRACK, steps: [], refused: null };
 
@@ -43,7 +45,7 @@ export function followTrip(rideId: string | null): Edit {
   return (book) => (book.rideId === rideId ? book : { ...book, rideId, track: NO_TRACK });
 }
 
-export function hasCompleted({ steps }: Logbook, rideId: string | null): boolean {
+export function hasCompleted({ steps }: Queue, rideId: string | null): boolean {
   return steps.some((step) => step.rideId === rideId && step.kind === 'complete');
 }
 

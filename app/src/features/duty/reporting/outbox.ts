@@ -3,13 +3,14 @@ import type { QueuedStep } from '@island-ride/core/duty';
 import { Refusal } from '@island-ride/core/protocol';
 import type { Ride } from '@island-ride/core/rides';
 import { coalesce } from '@island-ride/core/tasks';
-import { makeObservable, observableRef, runInAction } from 'mobx';
+import { makeObservable, observableStruct, runInAction } from 'mobx';
 import type { Storage } from '../../../ports';
 import {
   type Edit,
   editLogbook,
   type Logbook,
   markStored,
+  type Queue,
   refuseStep,
   removeStep,
 } from './logbook';
@@ -36,8 +37,11 @@ function isFinal(error: unknown): error is Refusal {
 
 /** Sends what the logbook holds, in order, and strikes out only what the server has answered. */
 export class Outbox {
-  /** Null until it has been read from storage. */
-  book: Logbook | null = null;
+  /**
+   * What screens show of the logbook, or null until it has been read. The track is left out, since
+   * it would redraw them with every fix.
+   */
+  queue: Queue | null = null;
 
   /** Never rejects: whatever does not get through stays in the logbook for the next try. */
   readonly send = coalesce(() => this.sendAll().catch(() => undefined));
@@ -48,12 +52,12 @@ export class Outbox {
     /** Hears the ride after each step, or null where the step was refused. */
     private readonly onAnswer?: (ride: Ride | null) => unknown,
   ) {
-    makeObservable(this, { book: observableRef });
+    makeObservable(this, { queue: observableStruct });
   }
 
   async edit(edit: Edit): Promise<Logbook> {
     const book = await editLogbook(this.storage, edit);
-    runInAction(() => (this.book = book));
+    runInAction(() => (this.queue = { steps: book.steps, refused: book.refused }));
     return book;
   }
 

@@ -30,7 +30,7 @@ class Reporter {
   keepTrying(): Stop {
     const { outbox, client } = this;
     const stopTimer = every(client.ports.clock, FIX_INTERVAL, () => {
-      if (outbox.book?.steps.length) void outbox.send();
+      if (outbox.queue?.steps.length) void outbox.send();
     });
     const stopReacting = reaction(
       () => client.connectivity.isOnline,

@@ -20,7 +20,7 @@ export const DriverTripScreen = observer(function DriverTripScreen({
   const me = useAccount();
   const navigator = useNavigator();
   const read = useRide(id);
-  const { book } = useReporter().outbox;
+  const { queue } = useReporter().outbox;
   const text = useText(rideText);
 
   const isAnothers = read.data !== undefined && read.data.driverId !== me.id;
@@ -28,14 +28,14 @@ export const DriverTripScreen = observer(function DriverTripScreen({
     if (isAnothers) navigator.replace('Ride', { id });
   }, [navigator, isAnothers, id]);
 
-  if (!read.data || !book || isAnothers) {
+  if (!read.data || !queue || isAnothers) {
     return (
       <Screen title={text.ride}>
         <Loaded read={read} />
       </Screen>
     );
   }
-  const ride = afterSteps(read.data, book.steps);
+  const ride = afterSteps(read.data, queue.steps);
   const step = nextDriverStep(ride.status);
   if (step) return <TripUnderWay key={id} ride={ride} step={step} />;
   if (ride.fareFinal && ride.paymentState !== 'paid')

@@ -1,4 +1,4 @@
-import { type DriverStep, minutesLeft, type Ride } from '@island-ride/core/rides';
+import { type DriverStep, type Leg, minutesLeft, type Ride } from '@island-ride/core/rides';
 import Navigation from 'lucide-react-native/icons/navigation';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { observer } from 'mobx-react-lite';
@@ -6,26 +6,23 @@ import type { ReactNode } from 'react';
 import { useRead } from '../../../api';
 import { useDates, useText } from '../../../i18n';
 import { Slot } from '../../../navigation';
-import {
-  Banner,
-  Button,
-  Inline,
-  MapScreen,
-  Stack,
-  Text,
-  useDirections,
-  usePriceText,
-} from '../../../ui';
-import { Car, DropoffMarker, PickupMarker } from '../../places';
+import { Banner, Button, Inline, Stack, Text, useDirections, usePriceText } from '../../../ui';
+import { DropoffMarker, PickupMarker } from '../../places';
 import { CallButton, CancelRideButton, ChatButton } from '../../rides';
+import { DrivingMap } from '../DrivingMap';
 import { OutboxBanners } from '../reporting/OutboxBanners';
 import { PositionBanner } from '../reporting/PositionBanner';
 import { useReporter } from '../reporting/reporter';
-import { dutyText } from '../text';
 import { TripFacts } from '../TripFacts';
 import { useMyPosition } from '../useMyPosition';
 import { StepButton } from './StepButton';
 import { tripText } from './text';
+
+const MinutesToGo = observer(function MinutesToGo({ leg }: { leg: Leg }): ReactNode {
+  const text = useText(tripText);
+  const car = useMyPosition();
+  return car && text.minutes(minutesLeft(leg, car));
+});
 
 export const TripUnderWay = observer(function TripUnderWay({
   ride,
@@ -36,32 +33,30 @@ export const TripUnderWay = observer(function TripUnderWay({
 }): ReactNode {
   const text = useText(tripText);
   const priceText = usePriceText();
-  const { map: label } = useText(dutyText);
   const dates = useDates();
   const openDirections = useDirections();
-  const car = useMyPosition();
   const { id, pickup, dropoff, rider } = ride;
   const isCaller = ride.riderId === null;
   const stop = step === 'complete' ? dropoff : pickup;
 
   // The server's leg leads to the wrong stop until it has heard every step.
   const serversLeg = useRead('rides.leg', { id }).data;
-  const isAheadOfServer = Boolean(useReporter().outbox.book?.steps.length);
+  const isAheadOfServer = Boolean(useReporter().outbox.queue?.steps.length);
   const leg = isAheadOfServer || step === 'start' ? undefined : serversLeg;
   const timing =
     step === 'start'
       ? ride.arrivedAt && text.since(dates.time(ride.arrivedAt))
-      : leg && car && text.minutes(minutesLeft(leg, car));
+      : leg && <MinutesToGo leg={leg} />;
 
   return (
-    <MapScreen
+    <DrivingMap
       title={text.title[step](stop?.address ?? '')}
-      map={{ label, line: leg?.line, focus: [car, stop].flatMap((point) => point ?? []) }}
+      stops={[stop]}
+      line={leg?.line}
       markers={
         <>
           {pickup && <PickupMarker point={pickup} />}
           {dropoff && <DropoffMarker point={dropoff} />}
-          {car && <Car point={car} />}
         </>
       }
       actions={<Slot name="driverTripActions" with={{ ride }} />}
@@ -107,6 +102,6 @@ export const TripUnderWay = observer(function TripUnderWay({
         </Stack>
         <CancelRideButton ride={ride} />
       </Inline>
-    </MapScreen>
+    </DrivingMap>
   );
 });
