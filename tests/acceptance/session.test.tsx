@@ -1,6 +1,18 @@
 import { SECOND } from '@island-ride/core/time';
 import { launch, newPhone, startWorld } from './support/phone';
 
+test("a field's error follows a change of language", async () => {
+  const phone = newPhone(await startWorld());
+  await launch(phone);
+  await phone.type('E-mail address', 'ana');
+  await phone.tap('Send code');
+  await phone.sees(/^Enter an e-mail address/);
+
+  await phone.tap('Español');
+
+  expect(await phone.sees(/^Escribe un correo/)).toBeOnTheScreen();
+});
+
 test('signing out leaves nothing of the account on the phone', async () => {
   const world = await startWorld();
   const phone = newPhone(world, { person: await world.rider({ fullName: 'Ann Liburd' }) });

@@ -1,5 +1,5 @@
 import { type Type, type } from 'arktype';
-import { createRef, type RefObject, useState } from 'react';
+import { createRef, type RefObject, useEffect, useEffectEvent, useState } from 'react';
 import {
   type DefaultValues,
   type FieldErrors,
@@ -49,6 +49,12 @@ export function useForm<Rules extends Schema>(
       return { values: {}, errors };
     },
   });
+
+  const rewordErrors = useEffectEvent(() => {
+    const atFault = Object.keys(form.formState.errors) as FieldPath<Rules['inferIn']>[];
+    if (atFault.length > 0) void form.trigger(atFault);
+  });
+  useEffect(() => rewordErrors(), [language]);
   return { ...form, submitter };
 }
 
