@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { Linking, Share } from 'react-native';
 import { AIRPORT, BRIMSTONE_HILL } from '../support/places';
 import { bookRide, offersTo, rideAt } from '../support/rides';
+import { signIn } from './rides/steps';
 import { launch, newPhone, startWorld } from './support/phone';
 
 afterEach(() => jest.clearAllMocks());
@@ -74,6 +75,26 @@ test('SOS dials 911 with no signal, and its alert outlives a restart and rings u
   await office.tap('Mark as dealt with');
   await office.sees('Nothing is waiting for you');
   await rings(false);
+});
+
+test('an unsent alert outlives a session that the server ends', async () => {
+  const { world, rider } = await annRidesWithCalvin();
+  const ann = newPhone(world, { person: rider });
+  const office = newPhone(world, { person: await world.operator() });
+  await launch(ann, office);
+  await ann.sees('TA 482');
+  ann.line.cut();
+  await ann.tap('SOS, emergency');
+  await ann.tap('Only alert the office');
+  await ann.sees('The office has not been alerted yet');
+
+  await rider.api.accounts.signOut();
+  ann.line.restore();
+  await ann.sees('Send code');
+  expect(office.ports.alarm.isRinging).toBe(false);
+
+  await signIn(ann, world, rider.email);
+  await waitFor(() => expect(office.ports.alarm.isRinging).toBe(true));
 });
 
 test('a driver alerts the office without a call, and reports the ride', async () => {
