@@ -41,3 +41,22 @@ test('on a trip it moves the car and the minutes to go, and does not redraw the 
   await drive(world, phone, [ROAD.at(-5)]);
   await phone.sees(/\b1 min to go/);
 });
+
+test('under another screen the car keeps its place and its heading, but does not glide', async () => {
+  const world = await startWorld();
+  const phone = newPhone(world, { person: await world.driver({ at: ROAD[9] }), at: ROAD[9] });
+  const hidden = { includeHiddenElements: true };
+  const marker = () => phone.screen.getByTestId('marker', hidden).props;
+  await launch(phone);
+  const drawing = await phone.screen.findByLabelText('Taxi');
+
+  await phone.tap(/^Earnings/);
+  await drive(world, phone, [ROAD[0]]);
+  await waitFor(() => expect(marker().point.lat).toBeCloseTo(ROAD[0].lat, 4));
+  expect(marker().glides).toBe(false);
+
+  await phone.tap('Back');
+  await waitFor(() => expect(marker().glides).toBe(true));
+  // A car that was mounted anew would point north.
+  expect(phone.screen.getByLabelText('Taxi') === drawing).toBe(true);
+});

@@ -12,6 +12,7 @@ export function useGlide({ point, glides }: MapMarkerProps): Point {
   const [shown, setShown] = useState({ lat, lon });
   const readShown = useEffectEvent(() => shown);
   const lastArrival = useRef(0);
+  if (!glides && (shown.lat !== lat || shown.lon !== lon)) setShown({ lat, lon });
 
   useEffect(() => {
     const [from, start] = [readShown(), performance.now()];
@@ -27,5 +28,5 @@ export function useGlide({ point, glides }: MapMarkerProps): Point {
     return () => clearInterval(steps);
   }, [lat, lon, glides]);
 
-  return glides ? shown : point;
+  return shown;
 }

@@ -24,7 +24,7 @@ export const DrivingMap = observer(function DrivingMap({
   ...screen
 }: Props): ReactNode {
   const { map: label } = useText(dutyText);
-  const car = useMyPosition({ isLive: !hidesCar });
+  const car = useMyPosition();
   return (
     <MapScreen
       {...screen}

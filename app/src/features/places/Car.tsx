@@ -1,4 +1,5 @@
 import { bearingBetween, metresBetween, type Point } from '@island-ride/core/places';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
@@ -28,8 +29,10 @@ export function Car({ point }: { point: Point }): ReactNode {
   const colors = useColors();
   const { car } = useText(placesText).markers;
   const heading = useHeading(point);
+  // Driver home lies under the trip's screen for the whole trip, where a glide would be wasted.
+  const isInFront = useIsFocused();
   return (
-    <Marker point={point} glides>
+    <Marker point={point} glides={isInFront}>
       <View accessible role="img" aria-label={car} style={SIZE}>
         <Svg {...SIZE} viewBox="-26 -26 52 52">
           <G transform={`rotate(${Math.round(heading)})`}>

@@ -16,9 +16,13 @@ export function WebMarker(props: MapMarkerProps): ReactNode {
   const [marker] = useState(() => {
     const element = document.createElement('div');
     element.style.pointerEvents = 'none';
-    return new Marker({ element, anchor: props.anchor, subpixelPositioning: props.glides });
+    return new Marker({ element, anchor: props.anchor });
   });
 
+  useEffect(
+    () => void marker.setSubpixelPositioning(Boolean(props.glides)),
+    [marker, props.glides],
+  );
   useEffect(() => void marker.setLngLat(toPosition({ lat, lon })), [marker, lat, lon]);
   useEffect(() => {
     if (map) marker.addTo(map);

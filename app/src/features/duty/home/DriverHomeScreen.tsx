@@ -43,8 +43,7 @@ const DriverHome = observer(function DriverHome({ driver }: { driver: DriverAtWo
     <DrivingMap
       title={offer ? newRide : text.title[state]}
       stops={[offer?.pickup, offer?.dropoff]}
-      // Under a trip's screen, the car would go on gliding for nobody.
-      hidesCar={state === 'offDuty' || !offers.isHomeInFront}
+      hidesCar={state === 'offDuty'}
       markers={
         <>
           {offer && <PickupMarker point={offer.pickup} />}

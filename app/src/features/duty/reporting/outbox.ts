@@ -38,8 +38,8 @@ function isFinal(error: unknown): error is Refusal {
 /** Sends what the logbook holds, in order, and strikes out only what the server has answered. */
 export class Outbox {
   /**
-   * What screens show of the logbook, or null until it has been read. The track is left out, since
-   * it would redraw them with every fix.
+   * What screens show of the logbook, or null until it has been read. The growing track is left
+   * out, since it would redraw them with every fix.
    */
   queue: Queue | null = null;
 
