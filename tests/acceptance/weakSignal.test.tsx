@@ -74,6 +74,16 @@ test('a request from a dead spot that times out after it does not take the app o
   expect(connectivity.isOnline).toBe(true);
 });
 
+test('an account that is read again unchanged stays the object that screens hold', async () => {
+  const { phone } = await riderPhone();
+  const { api, session } = await openClient(phone);
+  const held = session.user;
+
+  session.setUser(await api.accounts.me());
+
+  expect(session.user).toBe(held);
+});
+
 test('a read of the account that is cut short does not undo an edit', async () => {
   const { phone } = await riderPhone();
   const fates = tamperWith(phone);
