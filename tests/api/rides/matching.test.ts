@@ -1,4 +1,5 @@
 import { iso, later, MINUTE, SECOND } from '@island-ride/core/time';
+import { FIRST_LOOK } from '@island-ride/server/features/rides/dispatch/step';
 import { expect } from 'vitest';
 import { toldTo } from '../../support/people';
 import {
@@ -10,7 +11,7 @@ import {
   PORT_ZANTE,
 } from '../../support/places';
 import { bookRide, offersTo, rideAt } from '../../support/rides';
-import { outcome, test } from '../../support/test';
+import { many, outcome, test } from '../../support/test';
 
 test('an offer moves outward on a decline or a timeout, and never comes back', async ({
   world,
@@ -85,6 +86,19 @@ test('only a driver who suits is asked, however late they come', async ({ world 
   expect((await busy.api.drivers.me()).offer).toMatchObject({ rideId: id, expiresAt: matchUntil });
   await world.pass(10 * SECOND);
   expect(await outcome(busy.api.rides.accept({ id }))).toBe('OFFER_GONE');
+});
+
+test('the nearest driver who suits is found in a crowd, and beyond one', async ({ world }) => {
+  const rider = await world.rider();
+  await Promise.all(many(FIRST_LOOK, () => world.driver({ at: northOf(AIRPORT, 1000), seats: 3 })));
+  // 980 m east, which in plain degrees would seem the farther.
+  const near = await world.driver({ at: { ...AIRPORT, lon: AIRPORT.lon + 0.00923 }, seats: 3 });
+  const minibus = await world.driver({ at: BRIMSTONE_HILL });
+
+  const party = await bookRide(rider, { pickup: AIRPORT, passengers: 5 });
+  expect(await offersTo(world, minibus)).toEqual([party.id]);
+  const alone = await bookRide(rider, { pickup: AIRPORT, passengers: 1 });
+  expect(await offersTo(world, near)).toEqual([alone.id]);
 });
 
 test('a driver whose clock is ten minutes fast, online at second 90, is matched', async ({

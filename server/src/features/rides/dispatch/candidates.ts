@@ -1,4 +1,5 @@
 import { FIX_STALE_AFTER } from '@island-ride/core/drivers';
+import type { Point } from '@island-ride/core/places';
 import {
   ASK_AGAIN_AFTER,
   type Commitment,
@@ -38,22 +39,31 @@ export async function readCommitments(
   }));
 }
 
-export async function readFreeDrivers(tx: Pick<Change, 'db' | 'now'>): Promise<FreeDriver[]> {
-  const rows = await tx.db
+/** Flat geometry, which on islands this small errs by about a part in a thousand. */
+function remoteness({ lat, lon }: Point): RawBuilder<number> {
+  return sql`point((last_lon - ${lon}) * cosd(${lat}), last_lat - ${lat}) <-> point(0, 0)`;
+}
+
+/** All of them, or only so many of the nearest to a point. */
+export async function readFreeDrivers(
+  tx: Pick<Change, 'db' | 'now'>,
+  nearest?: { to: Point; count: number },
+): Promise<FreeDriver[]> {
+  const free = tx.db
     .selectFrom('drivers')
-    .innerJoin('users', 'users.id', 'drivers.user_id')
-    .select(['users.id', 'island', 'seats', 'last_lat as lat', 'last_lon as lon'])
+    .select(['user_id as id', 'island', 'seats', 'last_lat as lat', 'last_lon as lon'])
     .select(
-      sql<boolean>`users.id in (select reserved_by from rides where reserved_by is not null)`.as(
+      sql<boolean>`user_id in (select reserved_by from rides where reserved_by is not null)`.as(
         'hasReserved',
       ),
     )
     .where('online_since', 'is not', null)
-    .where('users.suspended_at', 'is', null)
+    .where(sql<boolean>`user_id not in (select id from users where suspended_at is not null)`)
     .where('last_fix_at', '>', earlier(tx.now, FIX_STALE_AFTER))
-    .where(sql<boolean>`not exists (select from assignments where open and driver_id = users.id)`)
-    .$narrowType<{ island: NotNull; lat: NotNull; lon: NotNull }>()
-    .execute();
+    .where(sql<boolean>`not exists (select from assignments where open and driver_id = user_id)`)
+    .$narrowType<{ island: NotNull; lat: NotNull; lon: NotNull }>();
+  const wanted = nearest ? free.orderBy(remoteness(nearest.to)).limit(nearest.count) : free;
+  const rows = await wanted.execute();
 
   const reserving = rows.filter(({ hasReserved }) => hasReserved).map(({ id }) => id);
   const reserved = reserving.length > 0 ? await readCommitments(tx, reserving) : [];

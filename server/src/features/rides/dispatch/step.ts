@@ -1,4 +1,4 @@
-import { MATCHING_LEAD, matchRides } from '@island-ride/core/rides';
+import { type Match, MATCHING_LEAD, matchRides, type WaitingRide } from '@island-ride/core/rides';
 import { later } from '@island-ride/core/time';
 import { type NotNull, sql } from 'kysely';
 import type { Change } from '../../../change';
@@ -10,6 +10,8 @@ import type { OpenRideRow } from '../tables';
 import { moveRides } from '../writing';
 import { readFreeDrivers, readUnwanted, toWaitingRide } from './candidates';
 import { closeAssignments, makeOffers } from './offers';
+
+export const FIRST_LOOK = 12;
 
 /**
  * Rides whose matching is due to start, and requested ones with no offer that could still be
@@ -47,6 +49,20 @@ async function releaseScheduled(tx: Change, rides: OpenRideRow[]): Promise<OpenR
   return [...rides.filter((ride) => ride.status === 'requested'), ...released];
 }
 
+/** Most steps have one ride, and one of the nearest few drivers suits it. The rest are then not read. */
+async function findMatches(
+  tx: Change,
+  rides: (OpenRideRow & WaitingRide)[],
+): Promise<Match<OpenRideRow>[]> {
+  const [ride] = rides;
+  if (ride && rides.length === 1) {
+    const nearest = await readFreeDrivers(tx, { to: ride.pickup, count: FIRST_LOOK });
+    const matches = matchRides(rides, nearest, tx.now);
+    if (matches.length > 0 || nearest.length < FIRST_LOOK) return matches;
+  }
+  return matchRides(rides, await readFreeDrivers(tx), tx.now);
+}
+
 /**
  * Steps take turns across processes, so that two do not choose the same nearest driver. The turn
  * is taken after a user's lock and before a ride's.
@@ -75,5 +91,5 @@ export async function dispatch(tx: Change): Promise<void> {
   if (waiting.length === 0) return;
   const unwanted = await readUnwanted(tx, waiting);
   const candidates = waiting.map((ride) => toWaitingRide(ride, unwanted.get(ride.id)));
-  await makeOffers(tx, matchRides(candidates, await readFreeDrivers(tx), tx.now));
+  await makeOffers(tx, await findMatches(tx, candidates));
 }
