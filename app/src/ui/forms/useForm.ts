@@ -51,7 +51,9 @@ export function useForm<Rules extends Schema>(
   });
 
   const rewordErrors = useEffectEvent(() => {
-    const atFault = Object.keys(form.formState.errors) as FieldPath<Rules['inferIn']>[];
+    // Reading `formState.errors` would have the whole form redrawn for each field's error.
+    const names = Object.keys(form.getValues()) as FieldPath<Rules['inferIn']>[];
+    const atFault = names.filter((name) => form.getFieldState(name).invalid);
     if (atFault.length > 0) void form.trigger(atFault);
   });
   useEffect(() => rewordErrors(), [language]);
