@@ -18,7 +18,7 @@ export function useGlide({ point, glides }: MapMarkerProps): Point {
     const [from, start] = [readShown(), performance.now()];
     const duration = Math.min(start - lastArrival.current, LONGEST_GLIDE);
     lastArrival.current = start;
-    if (!glides || (from.lat === lat && from.lon === lon)) return;
+    if (from.lat === lat && from.lon === lon) return;
 
     const steps = setInterval(() => {
       const left = Math.max(0, 1 - (performance.now() - start) / duration);
@@ -26,7 +26,7 @@ export function useGlide({ point, glides }: MapMarkerProps): Point {
       if (left === 0) clearInterval(steps);
     }, STEP);
     return () => clearInterval(steps);
-  }, [lat, lon, glides]);
+  }, [lat, lon]);
 
   return shown;
 }
