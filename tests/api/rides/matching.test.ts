@@ -76,8 +76,19 @@ test('only a driver who suits is asked, however late they come', async ({ world 
     await world.driver({ at: OUALIE }),
     await world.driver({ online: false }),
   ];
+  // For a moment after a suspension, its driver is still online.
+  const suspended = await world.driver();
+  await world.settle();
+  await world.db
+    .updateTable('users')
+    .set({ suspended_at: world.clock.now() })
+    .where('id', '=', suspended.id)
+    .execute();
   const { id, matchUntil } = await bookRide(self, { passengers: 4 });
   expect(await offersTo(world, ...unsuited)).toEqual(unsuited.map(() => null));
+  expect(
+    await world.db.selectFrom('assignments').selectAll().where('ride_id', '=', id).execute(),
+  ).toEqual([]);
 
   await world.pass(110 * SECOND);
   await busy.moveTo(FRIGATE_BAY);

@@ -60,7 +60,9 @@ export async function readFreeDrivers(
     .where('online_since', 'is not', null)
     .where(sql<boolean>`user_id not in (select id from users where suspended_at is not null)`)
     .where('last_fix_at', '>', earlier(tx.now, FIX_STALE_AFTER))
-    .where(sql<boolean>`not exists (select from assignments where open and driver_id = user_id)`)
+    .where(
+      sql<boolean>`not exists (select from assignments where open and driver_id = drivers.user_id)`,
+    )
     .$narrowType<{ island: NotNull; lat: NotNull; lon: NotNull }>();
   const wanted = nearest ? free.orderBy(remoteness(nearest.to)).limit(nearest.count) : free;
   const rows = await wanted.execute();
